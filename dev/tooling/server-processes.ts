@@ -1,0 +1,92 @@
+import { execa } from 'execa';
+import waitOn from 'wait-on';
+
+import { getServerExecutable, ROOT_DIRECTORY } from './paths';
+
+export const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
+
+const STARTUP_TIMEOUT_MS = 60_000;
+
+export type ServerEnvironment = Record<string, string>;
+
+export interface RunningProcess {
+  stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+export function createServerEnvironment(databaseUrl: string): ServerEnvironment {
+  return {
+    DATABASE_URL: databaseUrl,
+    REDIS_URL,
+    SECRET_KEY: 'development-only-secret-key-that-is-not-for-production',
+  };
+}
+
+export async function migrateDatabase(env: ServerEnvironment): Promise<void> {
+  await execa(getServerExecutable('yieldband'), ['migrate'], { env });
+}
+
+export async function seedDemoCompany(env: ServerEnvironment, code: string): Promise<void> {
+  await execa(getServerExecutable('python'), ['-m', 'dev.server.seed', '--code', code], {
+    env,
+    cwd: ROOT_DIRECTORY,
+  });
+}
+
+export interface NewCompany {
+  code: string;
+  name: string;
+  administratorEmail: string;
+  password: string;
+}
+
+export async function createCompany(env: ServerEnvironment, company: NewCompany): Promise<void> {
+  const options = [
+    ['--code', company.code],
+    ['--name', company.name],
+    ['--time-zone', 'UTC'],
+    ['--currency', 'USD'],
+    ['--admin-email', company.administratorEmail],
+  ];
+  await execa(
+    getServerExecutable('yieldband'),
+    ['create-company', ...options.flat(), '--password-stdin'],
+    { env, input: company.password },
+  );
+}
+
+/** Starts an executable of the server's virtual environment, printing only its standard error. */
+export function startServerProcess(
+  executable: string,
+  commandArguments: string[],
+  env: ServerEnvironment,
+): RunningProcess {
+  const subprocess = execa(getServerExecutable(executable), commandArguments, {
+    env,
+    cwd: ROOT_DIRECTORY,
+    stdout: 'ignore',
+    stderr: 'inherit',
+    reject: false,
+  });
+  return {
+    async stop(signal = 'SIGTERM') {
+      subprocess.kill(signal);
+      await subprocess;
+    },
+  };
+}
+
+/** Starts the production API on `port`, and resolves when it answers its health check. */
+export async function startApi(env: ServerEnvironment, port: number): Promise<RunningProcess> {
+  const api = startServerProcess(
+    'uvicorn',
+    ['yieldband.main:app', '--port', String(port), '--log-level', 'warning'],
+    env,
+  );
+  await waitOn({
+    resources: [`http-get://127.0.0.1:${port}/health`],
+    interval: 100,
+    window: 0,
+    timeout: STARTUP_TIMEOUT_MS,
+  });
+  return api;
+}
