@@ -2,6 +2,9 @@ import type { Unsubscribe } from '../subscription';
 
 export type BluetoothState = 'on' | 'off' | 'unauthorized' | 'unsupported';
 
+/** Android 11 and older cannot scan while location services are off. */
+export type ScanFailure = 'locationOff' | 'failed';
+
 export interface Advertisement {
   id: string;
   name: string;
@@ -24,6 +27,9 @@ export interface ConnectionListeners {
 export interface BluetoothCentral {
   /** Calls `listener` with the current state and on every change. */
   subscribeToState(listener: (state: BluetoothState) => void): Unsubscribe;
-  scan(onDiscover: (advertisement: Advertisement) => void, onError: () => void): Unsubscribe;
+  scan(
+    onDiscover: (advertisement: Advertisement) => void,
+    onError: (failure: ScanFailure) => void,
+  ): Unsubscribe;
   connect(deviceId: string, listeners: ConnectionListeners): Promise<BluetoothConnection>;
 }

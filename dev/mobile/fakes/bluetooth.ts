@@ -1,0 +1,47 @@
+import type { BluetoothCentral, BluetoothState } from '@yieldband/mobile/services/bluetooth/types';
+
+import { createEmitter } from './emitter';
+import type { FakeScale } from './scale';
+
+const ADVERTISING_INTERVAL_MS = 1000;
+
+export interface FakeBluetooth extends BluetoothCentral {
+  scales: FakeScale[];
+  setState(state: BluetoothState): void;
+}
+
+export function createFakeBluetooth(scales: FakeScale[]): FakeBluetooth {
+  const stateChanges = createEmitter<BluetoothState>();
+  let state: BluetoothState = 'on';
+  const getReachableScales = () => scales.filter((scale) => state === 'on' && scale.isPoweredOn);
+
+  return {
+    scales,
+    subscribeToState(listener) {
+      listener(state);
+      return stateChanges.subscribe(listener);
+    },
+    scan(onDiscover) {
+      const advertise = () =>
+        getReachableScales().forEach(({ id, name, rssi }) => onDiscover({ id, name, rssi }));
+      advertise();
+      const timer = setInterval(advertise, ADVERTISING_INTERVAL_MS);
+      return () => clearInterval(timer);
+    },
+    async connect(deviceId, listeners) {
+      const scale = getReachableScales().find(({ id }) => id === deviceId);
+      if (!scale) throw new Error(`Device ${deviceId} is not reachable`);
+      scale.openConnection(listeners);
+      return {
+        transport: 'serial',
+        write: async () => {},
+        disconnect: async () => scale.closeConnection(),
+      };
+    },
+    setState(value) {
+      state = value;
+      if (state !== 'on') scales.forEach((scale) => scale.dropConnection());
+      stateChanges.emit(state);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { QrScannerComponent, QrScannerProps } from '@yieldband/mobile/services/qr/types';
+import { colors, illustrationColors } from '@yieldband/shared/tokens';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createEmitter } from './emitter';
+
+const FRAMES_PER_CARD = 3;
+
+export interface FakeCamera {
+  QrScanner: QrScannerComponent;
+  /** Reports the card in several consecutive frames, as a camera does. */
+  showCard(value: string): void;
+}
+
+export function createFakeCamera(): FakeCamera {
+  const detections = createEmitter<string>();
+
+  function QrScanner({ isTorchOn, onDetect }: QrScannerProps): ReactElement {
+    useEffect(() => detections.subscribe(onDetect), [onDetect]);
+    const backgroundColor = isTorchOn ? illustrationColors.indigoLight : colors.surfaceInverse;
+    return <View testID="camera-preview" style={[StyleSheet.absoluteFill, { backgroundColor }]} />;
+  }
+
+  return {
+    QrScanner,
+    showCard(value) {
+      for (let index = 0; index < FRAMES_PER_CARD; index++) detections.emit(value);
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import Big from 'big.js';
+
+import { convertToGrams, type Mass } from './mass';
+import type { ScaleReading } from './types';
+
+/** What is on the scale. Its `id` changes when it is taken off, so it can be recorded only once. */
+export interface Load {
+  id: number;
+  /** The last stable weight. It no longer changes once the load is recorded. */
+  weight: Mass | null;
+  isRecorded: boolean;
+}
+
+export const INITIAL_LOAD: Load = { id: 0, weight: null, isRecorded: false };
+
+/**
+ * A load is off once the scale reads less than half of its net weight. An unstable reading counts,
+ * because a quick swap of two crates never settles at zero.
+ */
+function isRemoved(loadWeight: Mass, reading: ScaleReading, tare: Mass | null): boolean {
+  if (!('weight' in reading)) return reading.status === 'underload';
+  const loadGrams = convertToGrams(loadWeight);
+  const tareGrams = tare ? convertToGrams(tare) : new Big(0);
+  const emptyGrams = tareGrams.lt(loadGrams) ? tareGrams : new Big(0);
+  return convertToGrams(reading.weight).lt(loadGrams.plus(emptyGrams).div(2));
+}
+
+export function trackLoad(load: Load, reading: ScaleReading, tare: Mass | null): Load {
+  const current =
+    load.weight && isRemoved(load.weight, reading, tare)
+      ? { ...INITIAL_LOAD, id: load.id + 1 }
+      : load;
+  if (reading.status !== 'stable' || current.isRecorded) return current;
+  return { ...current, weight: reading.weight };
+}

@@ -1,0 +1,31 @@
+import Big from 'big.js';
+
+export const massUnits = ['kg', 'g', 'lb', 'oz'] as const;
+export type MassUnit = (typeof massUnits)[number];
+
+export interface Mass {
+  /** A decimal string. */
+  value: string;
+  unit: MassUnit;
+}
+
+// Exact by definition of the international pound.
+const GRAMS_PER_UNIT: Record<MassUnit, string> = {
+  kg: '1000',
+  g: '1',
+  lb: '453.59237',
+  oz: '28.349523125',
+};
+
+export function convertToGrams({ value, unit }: Mass): Big {
+  return new Big(value).times(GRAMS_PER_UNIT[unit]);
+}
+
+/** Returns `grams` in `unit`, rounded half up to `decimals`. */
+export function convertFromGrams(grams: Big, unit: MassUnit, decimals: number): string {
+  return grams.div(GRAMS_PER_UNIT[unit]).round(decimals, Big.roundHalfUp).toFixed(decimals);
+}
+
+export function countDecimals(value: string): number {
+  return value.split('.')[1]?.length ?? 0;
+}

@@ -1,0 +1,81 @@
+import Big from 'big.js';
+
+import type { Load } from './load';
+import { convertFromGrams, convertToGrams, type Mass, type MassUnit } from './mass';
+import type { ScaleReading } from './types';
+
+const STORED_DECIMALS = 3;
+
+export interface WeighingOptions {
+  /** The task's unit. Every figure of the weighing is in this unit. */
+  massUnit: MassUnit;
+  decimals: number;
+  /** Replaces the tare set in Scale Pairing. */
+  containerTare?: string | null;
+}
+
+export interface Measurement {
+  /** Gross minus tare, rounded once to the unit's decimals. */
+  quantity: string;
+  grossWeight: string;
+  tare: string;
+  scaleDeviceId: string;
+  loadId: number;
+}
+
+/** `doubleTare`: the scale reports a net weight while the app also holds a tare. */
+export type WeighingRefusal =
+  | 'disconnected'
+  | 'stale'
+  | 'error'
+  | 'overload'
+  | 'negative'
+  | 'empty'
+  | 'doubleTare'
+  | 'alreadyRecorded';
+
+/** Only a `stable` weighing may be saved. */
+export type Weighing =
+  | { status: 'stable' | 'unstable'; measurement: Measurement }
+  | { status: WeighingRefusal; measurement: null };
+
+export interface ScaleSnapshot {
+  /** Null unless the paired scale is connected. */
+  deviceId: string | null;
+  reading: ScaleReading;
+  tare: Mass | null;
+  load: Load;
+}
+
+function refuseWeighing(status: WeighingRefusal): Weighing {
+  return { status, measurement: null };
+}
+
+export function evaluateWeighing(scale: ScaleSnapshot, options: WeighingOptions): Weighing {
+  const { deviceId, reading, load } = scale;
+  const { massUnit, decimals, containerTare } = options;
+  if (deviceId === null) return refuseWeighing('disconnected');
+  if (!('weight' in reading)) {
+    return refuseWeighing(reading.status === 'underload' ? 'negative' : reading.status);
+  }
+
+  const tare = containerTare ? { value: containerTare, unit: massUnit } : scale.tare;
+  const tareGrams = tare ? convertToGrams(tare) : new Big(0);
+  const grossGrams = convertToGrams(reading.weight);
+  const quantity = convertFromGrams(grossGrams.minus(tareGrams), massUnit, decimals);
+  if (reading.isNet && tareGrams.gt(0)) return refuseWeighing('doubleTare');
+  if (grossGrams.lt(0)) return refuseWeighing('negative');
+  if (new Big(quantity).lte(0)) return refuseWeighing('empty');
+  if (load.isRecorded) return refuseWeighing('alreadyRecorded');
+
+  return {
+    status: reading.status,
+    measurement: {
+      quantity,
+      grossWeight: convertFromGrams(grossGrams, massUnit, STORED_DECIMALS),
+      tare: convertFromGrams(tareGrams, massUnit, STORED_DECIMALS),
+      scaleDeviceId: deviceId,
+      loadId: load.id,
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import type { ScaleSettings } from '../../domain/scale/types';
+import type { KeyValueStorage } from '../storage/types';
+
+export const SCALE_STORAGE_KEY = 'scale';
+
+export async function loadScaleSettings(storage: KeyValueStorage): Promise<ScaleSettings> {
+  const json = await storage.getItem(SCALE_STORAGE_KEY);
+  return json === null ? { device: null, tare: null } : (JSON.parse(json) as ScaleSettings);
+}
+
+export function saveScaleSettings(
+  storage: KeyValueStorage,
+  settings: ScaleSettings,
+): Promise<void> {
+  return storage.setItem(SCALE_STORAGE_KEY, JSON.stringify(settings));
+}

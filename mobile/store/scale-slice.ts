@@ -1,0 +1,120 @@
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { INITIAL_LOAD, trackLoad, type Load } from '../domain/scale/load';
+import type { Mass } from '../domain/scale/mass';
+import type { ScaleDevice, ScaleReading, ScaleSettings, ScaleTarget } from '../domain/scale/types';
+import { evaluateWeighing, type WeighingOptions } from '../domain/scale/weighing';
+import type { BluetoothState } from '../services/bluetooth/types';
+
+/** `retrying`: an attempt failed or the connection was lost. */
+export type ScaleConnection = 'connecting' | 'connected' | 'retrying';
+export type ScaleStatus = 'unavailable' | 'unpaired' | 'connecting' | 'connected';
+
+export interface ScaleState extends ScaleSettings {
+  isRestored: boolean;
+  /** Null until the Bluetooth permission is granted or denied. */
+  bluetoothState: BluetoothState | null;
+  /** The scale being paired. It replaces `device` when the supervisor confirms its live value. */
+  candidate: ScaleTarget | null;
+  connection: ScaleConnection;
+  reading: ScaleReading;
+  load: Load;
+}
+
+const initialState: ScaleState = {
+  device: null,
+  tare: null,
+  isRestored: false,
+  bluetoothState: null,
+  candidate: null,
+  connection: 'connecting',
+  reading: { status: 'stale' },
+  load: INITIAL_LOAD,
+};
+
+function getScaleStatus({
+  bluetoothState,
+  device,
+  candidate,
+  connection,
+}: ScaleState): ScaleStatus {
+  if (bluetoothState !== null && bluetoothState !== 'on') return 'unavailable';
+  if (device === null || candidate !== null) return 'unpaired';
+  if (bluetoothState === null) return 'unavailable';
+  return connection === 'connected' ? 'connected' : 'connecting';
+}
+
+export const scaleSlice = createSlice({
+  name: 'scale',
+  initialState,
+  reducers: {
+    scaleSettingsRestored(state, { payload }: PayloadAction<ScaleSettings>) {
+      Object.assign(state, payload, { isRestored: true });
+    },
+    bluetoothStateChanged(state, { payload }: PayloadAction<BluetoothState | null>) {
+      state.bluetoothState = payload;
+    },
+    scaleCandidateChanged(state, { payload }: PayloadAction<ScaleTarget | null>) {
+      state.candidate = payload;
+    },
+    scalePaired(state, { payload }: PayloadAction<ScaleDevice>) {
+      if (payload.id !== state.device?.id) state.tare = null;
+      state.device = payload;
+      state.candidate = null;
+    },
+    scaleForgotten(state) {
+      state.device = null;
+      state.tare = null;
+    },
+    scaleConnectionChanged(
+      state,
+      { payload }: PayloadAction<{ connection: ScaleConnection; changedAt: string }>,
+    ) {
+      state.connection = payload.connection;
+      if (payload.connection === 'connected' && state.device && !state.candidate) {
+        state.device.lastConnected = payload.changedAt;
+      }
+    },
+    scaleReadingChanged(state, { payload }: PayloadAction<ScaleReading>) {
+      state.reading = payload;
+      state.load = trackLoad(state.load, payload, state.tare);
+    },
+    tareChanged(state, { payload }: PayloadAction<Mass | null>) {
+      state.tare = payload;
+    },
+    /** Takes the `loadId` of the saved measurement. */
+    scaleLoadRecorded(state, { payload }: PayloadAction<number>) {
+      if (state.load.id === payload) state.load.isRecorded = true;
+    },
+  },
+  selectors: {
+    selectScale: (state) => state,
+    selectScaleStatus: getScaleStatus,
+    selectWeighing: createSelector(
+      [
+        (state: ScaleState) => state,
+        (_: ScaleState, options: WeighingOptions) => options.massUnit,
+        (_: ScaleState, options: WeighingOptions) => options.decimals,
+        (_: ScaleState, options: WeighingOptions) => options.containerTare,
+      ],
+      (state, massUnit, decimals, containerTare) => {
+        const deviceId = getScaleStatus(state) === 'connected' ? (state.device?.id ?? null) : null;
+        return evaluateWeighing({ ...state, deviceId }, { massUnit, decimals, containerTare });
+      },
+    ),
+  },
+});
+
+export const {
+  bluetoothStateChanged,
+  scaleCandidateChanged,
+  scaleConnectionChanged,
+  scaleForgotten,
+  scaleLoadRecorded,
+  scalePaired,
+  scaleReadingChanged,
+  scaleSettingsRestored,
+  tareChanged,
+} = scaleSlice.actions;
+
+export const { selectScale, selectScaleStatus, selectWeighing } = scaleSlice.selectors;
