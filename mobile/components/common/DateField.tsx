@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+
+import { FieldValue } from './FieldValue';
+import { FormField } from './FormField';
+import { useFormatters } from './useFormatters';
+import { useServices } from './useServices';
+
+interface DateFieldProps {
+  label: string;
+  mode: 'date' | 'time';
+  value: Date;
+  maximumDate?: Date;
+  onChange: (value: Date) => void;
+  className?: string;
+}
+
+export function DateField({
+  label,
+  mode,
+  value,
+  maximumDate,
+  onChange,
+  className,
+}: DateFieldProps): ReactNode {
+  const { DatePicker } = useServices();
+  const { formatDay, formatTime } = useFormatters();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  return (
+    <FormField label={label} className={className}>
+      <FieldValue
+        label={label}
+        value={mode === 'date' ? formatDay(value.getTime()) : formatTime(value.getTime())}
+        icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+        onPress={() => setIsPickerVisible(true)}
+      />
+      {isPickerVisible && (
+        <DatePicker
+          mode={mode}
+          value={value}
+          maximumDate={maximumDate}
+          onSelect={(selectedValue) => {
+            setIsPickerVisible(false);
+            onChange(selectedValue);
+          }}
+          onDismiss={() => setIsPickerVisible(false)}
+        />
+      )}
+    </FormField>
+  );
+}

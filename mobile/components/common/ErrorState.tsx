@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { IconCircle } from './IconCircle';
+
+export function ErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      image={<IconCircle icon="alert" tone="danger" size={96} />}
+      title={t('loadError.title')}
+      message={t('loadError.message')}
+    >
+      <Button label={t('actions.retry')} variant="secondary" onPress={onRetry} />
+    </EmptyState>
+  );
+}
