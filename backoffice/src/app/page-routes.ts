@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react';
+import type { RouteObject } from 'react-router';
+
+/** Downloads the module on the first visit to `path`, and renders its `exportName`. */
+export function createPageRoute<Name extends string>(
+  path: string,
+  importModule: () => Promise<Record<NoInfer<Name>, ComponentType>>,
+  exportName: Name,
+): RouteObject {
+  return { path, lazy: { Component: async () => (await importModule())[exportName] } };
+}
+
+/** The pages of a signed-in administrator. Paths under /admin/ belong to the API. */
+export const pageRoutes: RouteObject[] = [];
+
+/** Pages that fill the window, without the sidebar. */
+export const printRoutes: RouteObject[] = [];

@@ -1,0 +1,17 @@
+import type common from './translations/en/common.json';
+import type errors from './translations/en/errors.json';
+import type signIn from './translations/en/signIn.json';
+
+/** The English files define the keys that `t` accepts. Add a line for each new namespace. */
+interface Namespaces {
+  common: typeof common;
+  errors: typeof errors;
+  signIn: typeof signIn;
+}
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: Namespaces;
+  }
+}

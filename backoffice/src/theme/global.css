@@ -1,0 +1,79 @@
+/* Mantine's styles are in a cascade layer, so these rules and CSS modules take precedence. */
+
+body {
+  background: var(--color-surface-subtle);
+  font-size: var(--mantine-font-size-sm);
+}
+
+:focus-visible {
+  outline-color: var(--color-primary);
+}
+
+.mantine-Button-root:not([data-size]) {
+  --button-height: 40px;
+  --button-padding-x: 20px;
+}
+
+.mantine-Input-wrapper[data-variant='filled'] {
+  --input-bg: var(--color-surface-muted);
+  --input-bd-focus: var(--color-primary);
+  --input-padding: 16px;
+}
+
+.mantine-Input-wrapper:is([data-size='sm'], :not([data-size])) {
+  --input-height: 40px;
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 4px;
+  font-weight: 600;
+}
+
+.mantine-Modal-title,
+.mantine-Drawer-title {
+  font-size: 18px;
+  font-weight: 700;
+}
+
+.mantine-Tabs-list {
+  gap: 6px;
+}
+
+.mantine-Tabs-tab {
+  padding: 9px 14px;
+  font-size: 13px;
+  font-weight: 600;
+}
+
+.mantine-Tabs-tab:not([data-active]) {
+  background: var(--color-surface-muted);
+  color: var(--color-text-muted);
+
+  &:hover {
+    background: var(--color-border);
+  }
+}
+
+.mantine-Table-table {
+  --table-border-color: var(--color-border);
+  --table-hover-color: var(--color-surface-subtle);
+  font-variant-numeric: tabular-nums;
+}
+
+.mantine-Table-th {
+  color: var(--color-text-muted);
+  font-weight: 500;
+  white-space: nowrap;
+}
+
+.mantine-datatable {
+  --mantine-datatable-border-color: var(--color-border);
+  --mantine-datatable-row-border-color: var(--color-border);
+  --mantine-datatable-highlight-on-hover-color: var(--color-surface-subtle);
+}
+
+@media print {
+  body {
+    background: none;
+  }
+}
