@@ -1,11 +1,13 @@
 import type common from './translations/en/common.json';
 import type errors from './translations/en/errors.json';
+import type live from './translations/en/live.json';
 import type signIn from './translations/en/signIn.json';
 
 /** The English files define the keys that `t` accepts. Add a line for each new namespace. */
 interface Namespaces {
   common: typeof common;
   errors: typeof errors;
+  live: typeof live;
   signIn: typeof signIn;
 }
 
