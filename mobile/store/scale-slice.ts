@@ -2,12 +2,17 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 
 import { INITIAL_LOAD, trackLoad, type Load } from '../domain/scale/load';
 import type { Mass } from '../domain/scale/mass';
-import type { ScaleDevice, ScaleReading, ScaleSettings, ScaleTarget } from '../domain/scale/types';
+import type {
+  ProtocolId,
+  ScaleDevice,
+  ScaleReading,
+  ScaleSettings,
+  ScaleTarget,
+} from '../domain/scale/types';
 import { evaluateWeighing, type WeighingOptions } from '../domain/scale/weighing';
 import type { BluetoothState } from '../services/bluetooth/types';
+import type { ScaleConnectionState } from '../services/scale/scale-controller';
 
-/** `retrying`: an attempt failed or the connection was lost. */
-export type ScaleConnection = 'connecting' | 'connected' | 'retrying';
 export type ScaleStatus = 'unavailable' | 'unpaired' | 'connecting' | 'connected';
 
 export interface ScaleState extends ScaleSettings {
@@ -16,7 +21,7 @@ export interface ScaleState extends ScaleSettings {
   bluetoothState: BluetoothState | null;
   /** The scale being paired. It replaces `device` when the supervisor confirms its live value. */
   candidate: ScaleTarget | null;
-  connection: ScaleConnection;
+  connection: ScaleConnectionState;
   reading: ScaleReading;
   load: Load;
 }
@@ -57,6 +62,9 @@ export const scaleSlice = createSlice({
     scaleCandidateChanged(state, { payload }: PayloadAction<ScaleTarget | null>) {
       state.candidate = payload;
     },
+    scaleProtocolDetected({ candidate }, { payload }: PayloadAction<ProtocolId>) {
+      if (candidate) candidate.protocol ??= payload;
+    },
     scalePaired(state, { payload }: PayloadAction<ScaleDevice>) {
       if (payload.id !== state.device?.id) state.tare = null;
       state.device = payload;
@@ -68,7 +76,7 @@ export const scaleSlice = createSlice({
     },
     scaleConnectionChanged(
       state,
-      { payload }: PayloadAction<{ connection: ScaleConnection; changedAt: string }>,
+      { payload }: PayloadAction<{ connection: ScaleConnectionState; changedAt: string }>,
     ) {
       state.connection = payload.connection;
       if (payload.connection === 'connected' && state.device && !state.candidate) {
@@ -112,6 +120,7 @@ export const {
   scaleForgotten,
   scaleLoadRecorded,
   scalePaired,
+  scaleProtocolDetected,
   scaleReadingChanged,
   scaleSettingsRestored,
   tareChanged,

@@ -15,6 +15,7 @@ export interface BluetoothConnection {
   /** `weightService` is the Bluetooth SIG profile; `serial` is a byte stream from a bridge. */
   transport: 'weightService' | 'serial';
   write(bytes: Uint8Array): Promise<void>;
+  /** Never rejects. */
   disconnect(): Promise<void>;
 }
 
