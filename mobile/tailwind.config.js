@@ -6,7 +6,7 @@ const toPixels = (values) =>
   Object.fromEntries(Object.entries(values).map(([name, value]) => [name, `${value}px`]));
 
 module.exports = {
-  content: [path.join(__dirname, '{app,components}/**/*.{ts,tsx}')],
+  content: [path.join(__dirname, '{app,components,services}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   theme: {
     colors: { ...colors, transparent: 'transparent' },

@@ -94,6 +94,10 @@ export const scaleSlice = createSlice({
     scaleLoadRecorded(state, { payload }: PayloadAction<number>) {
       if (state.load.id === payload) state.load.isRecorded = true;
     },
+    /** Lets a load that is still on the scale be recorded again, after its entry is undone. */
+    scaleLoadReleased(state, { payload }: PayloadAction<number>) {
+      if (state.load.id === payload) state.load.isRecorded = false;
+    },
   },
   selectors: {
     selectScale: (state) => state,
@@ -119,6 +123,7 @@ export const {
   scaleConnectionChanged,
   scaleForgotten,
   scaleLoadRecorded,
+  scaleLoadReleased,
   scalePaired,
   scaleProtocolDetected,
   scaleReadingChanged,
