@@ -1,0 +1,29 @@
+from importlib.metadata import version
+from pathlib import Path
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from yieldband.error_handlers import add_error_handlers
+from yieldband.errors import ErrorResponse
+from yieldband.routers import ROUTERS
+
+MAXIMUM_BODY_BYTES = 2 * 1024 * 1024
+
+
+def create_app(backoffice_directory: Path | None = None) -> FastAPI:
+    """Build the API. It reads no settings and opens no connection until a request arrives."""
+    app = FastAPI(
+        title="Yieldband",
+        version=version("yieldband"),
+        docs=None,
+        max_body_size=MAXIMUM_BODY_BYTES,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    add_error_handlers(app)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    for router in ROUTERS:
+        app.include_router(router)
+    if backoffice_directory is not None:
+        app.frontend("/", directory=backoffice_directory, fallback="index.html")
+    return app

@@ -1,0 +1,52 @@
+"""Every table. Importing this package completes `SQLModel.metadata`."""
+
+from yieldband.models.accounts import (
+    Administrator,
+    AdministratorSession,
+    Company,
+    Device,
+    SignInAttempt,
+    Supervisor,
+)
+from yieldband.models.audit import AuditAction, AuditLog, TagLink
+from yieldband.models.base import CompanyRecord, MasterRecord
+from yieldband.models.master_data import (
+    Contractor,
+    ContractorAssignment,
+    CostCenter,
+    FarmField,
+    Rate,
+    Task,
+    Unit,
+    Worker,
+)
+from yieldband.models.refusals import ReferenceMapping, RefusedEntry
+from yieldband.models.work import WorkSession, YieldEntry, YieldEntryVersion, YieldSummary
+
+__all__ = [
+    "Administrator",
+    "AdministratorSession",
+    "AuditAction",
+    "AuditLog",
+    "Company",
+    "CompanyRecord",
+    "Contractor",
+    "ContractorAssignment",
+    "CostCenter",
+    "Device",
+    "FarmField",
+    "MasterRecord",
+    "Rate",
+    "ReferenceMapping",
+    "RefusedEntry",
+    "SignInAttempt",
+    "Supervisor",
+    "TagLink",
+    "Task",
+    "Unit",
+    "WorkSession",
+    "Worker",
+    "YieldEntry",
+    "YieldEntryVersion",
+    "YieldSummary",
+]

@@ -1,0 +1,161 @@
+"""The wire format of sync. Phones update late, so a request field added later is optional."""
+
+from dataclasses import dataclass
+from typing import Annotated, Any, Literal, TypeVar
+from uuid import UUID
+
+from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
+from typing_extensions import TypedDict
+
+from yieldband.error_handlers import describe_validation_errors
+from yieldband.errors import ErrorCode
+from yieldband.field_types import (
+    Amount,
+    ApiModel,
+    CalendarDate,
+    Code,
+    EntrySource,
+    EntryStatus,
+    IdentificationMethod,
+    Name,
+    Note,
+    Quantity,
+    SessionStatus,
+    TagValue,
+    Timestamp,
+    Weight,
+)
+from yieldband.master_data.public_schemas import (
+    CompanyPublic,
+    ContractorPublic,
+    CostCenterPublic,
+    FieldPublic,
+    RatePublic,
+    SupervisorPublic,
+    TaskPublic,
+    UnitPublic,
+    WorkerPublic,
+)
+
+MAXIMUM_BATCH_SIZE = 200
+
+
+class MasterData(ApiModel):
+    next_since: Timestamp
+    company: CompanyPublic
+    fields: list[FieldPublic]
+    cost_centers: list[CostCenterPublic]
+    contractors: list[ContractorPublic]
+    workers: list[WorkerPublic]
+    units: list[UnitPublic]
+    tasks: list[TaskPublic]
+    rates: list[RatePublic]
+    supervisors: list[SupervisorPublic]
+
+
+class RecordUpload(ApiModel):
+    id: UUID
+
+
+class WorkerUpload(RecordUpload):
+    """A worker added in the field. Their tag follows through `POST /tags/link`."""
+
+    full_name: Name
+    national_id: Code | None = None
+    contractor_id: UUID | None = None
+    supervisor_id: UUID
+    created_at: Timestamp | None = None
+
+
+class SessionUpload(RecordUpload):
+    """The names are those the phone knew; the office sees them if an entry is refused."""
+
+    supervisor_id: UUID
+    field_id: UUID
+    cost_center_id: UUID
+    task_id: UUID
+    contractor_filter: UUID | None = None
+    all_crews: bool = False
+    date: CalendarDate
+    status: SessionStatus
+    created_at: Timestamp
+    closed_at: Timestamp | None = None
+    updated_at: Timestamp
+    supervisor_name: Note | None = None
+    field_name: Note | None = None
+    cost_center_name: Note | None = None
+    task_name: Note | None = None
+    unit_name: Note | None = None
+
+
+class EntryUpload(RecordUpload):
+    """The entry belongs to the device of the token that first uploads it."""
+
+    session_id: UUID
+    worker_id: UUID
+    task_id: UUID
+    unit_id: UUID
+    quantity: Quantity
+    source: EntrySource
+    gross_weight: Weight | None = None
+    tare: Weight | None = None
+    scale_device_id: Note | None = None
+    rate_id: UUID | None = None
+    amount: Amount | None = None
+    captured_at: Timestamp
+    status: EntryStatus
+    void_reason: Note | None = None
+    updated_at: Timestamp
+    group_id: UUID | None = None
+    original_quantity: Quantity | None = None
+    identification_method: IdentificationMethod | None = None
+    tag_value: TagValue | None = None
+    worker_name: Note | None = None
+
+
+@dataclass(frozen=True)
+class InvalidRecord:
+    """Stands in a batch for an item that failed validation."""
+
+    payload: Any
+    message: str
+
+
+def validate_alone(payload: Any, validate: ValidatorFunctionWrapHandler) -> Any:
+    try:
+        return validate(payload)
+    except ValidationError as error:
+        return InvalidRecord(payload, describe_validation_errors(error.errors()))
+
+
+UploadT = TypeVar("UploadT", bound=RecordUpload)
+# An item that fails validation becomes an InvalidRecord instead of refusing the whole request.
+Batch = Annotated[
+    list[Annotated[UploadT, WrapValidator(validate_alone)]], Field(max_length=MAXIMUM_BATCH_SIZE)
+]
+
+
+class UploadRequest(ApiModel):
+    workers: Batch[WorkerUpload] = Field(default_factory=list)
+    sessions: Batch[SessionUpload] = Field(default_factory=list)
+    entries: Batch[EntryUpload] = Field(default_factory=list)
+    checkpoint: UUID | None = None
+
+
+class UploadResult(TypedDict):
+    """`id` is null when the item had no valid id."""
+
+    id: UUID | None
+    status: Literal["ok", "error"]
+    code: ErrorCode | None
+    message: str | None
+
+
+class UploadResponse(ApiModel):
+    """Results are in request order."""
+
+    worker_results: list[UploadResult]
+    session_results: list[UploadResult]
+    entry_results: list[UploadResult]
+    checkpoint: UUID
+    resend_required: bool
