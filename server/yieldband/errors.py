@@ -33,7 +33,8 @@ class ErrorCode(StrEnum):
     INVALID_TAG = auto()
     AMBIGUOUS_TAG = auto()
     RANDOM_TAG = auto()
-    # Uploaded records
+    # Sync
+    SERVER_RESTORED = auto()
     INVALID_RECORD = auto()
     DUPLICATE_ID = auto()
     OWNED_BY_OTHER_DEVICE = auto()
@@ -63,6 +64,7 @@ STATUS_BY_CODE = {
     ErrorCode.RATE_OVERLAP: HTTPStatus.CONFLICT,
     ErrorCode.WORKER_NOT_PROVISIONAL: HTTPStatus.CONFLICT,
     ErrorCode.TAG_IN_USE: HTTPStatus.CONFLICT,
+    ErrorCode.SERVER_RESTORED: HTTPStatus.CONFLICT,
     ErrorCode.TOO_MANY_ATTEMPTS: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
     ErrorCode.SERVER_BUSY: HTTPStatus.SERVICE_UNAVAILABLE,

@@ -1,11 +1,10 @@
 from fastapi import APIRouter
 
 from yieldband.auth.dependencies import CurrentSupervisor
-from yieldband.auth.schemas import DeviceReport, RefreshedToken, SupervisorLogin, SupervisorToken
+from yieldband.auth.schemas import DeviceReport, SupervisorLogin, SupervisorToken
 from yieldband.auth.supervisors import record_contact, record_report, sign_in_supervisor
 from yieldband.auth.tokens import issue_token
 from yieldband.database import DatabaseSession
-from yieldband.sync.checkpoints import advance_checkpoint
 
 router = APIRouter(prefix="/auth", tags=["phone"])
 
@@ -21,18 +20,11 @@ def log_in_supervisor(login: SupervisorLogin, session: DatabaseSession) -> Super
 @router.post("/refresh")
 def refresh_token(
     identity: CurrentSupervisor, session: DatabaseSession, report: DeviceReport | None = None
-) -> RefreshedToken:
+) -> SupervisorToken:
     # Issued before the device row is read again, so a concurrent revocation applies to it too.
     token, expires_at = issue_token(identity.supervisor, identity.device)
     device = record_contact(session, identity.supervisor, identity.device.id)
     if report:
         record_report(device, report)
-    checkpoint, resend_required = advance_checkpoint(device, report.checkpoint if report else None)
     session.commit()
-    return RefreshedToken(
-        token=token,
-        expires_at=expires_at,
-        supervisor=identity.supervisor,
-        checkpoint=checkpoint,
-        resend_required=resend_required,
-    )
+    return SupervisorToken(token=token, expires_at=expires_at, supervisor=identity.supervisor)

@@ -27,18 +27,12 @@ class DeviceReport(ApiModel):
     app_version: Code | None = None
     pending_count: int | None = Field(default=None, ge=0, le=10**9)
     device_time: Timestamp | None = None
-    checkpoint: UUID | None = None
 
 
 class SupervisorToken(ApiModel):
     token: str
     expires_at: Timestamp
     supervisor: SupervisorPublic
-
-
-class RefreshedToken(SupervisorToken):
-    checkpoint: UUID
-    resend_required: bool
 
 
 class AdministratorLogin(ApiModel):

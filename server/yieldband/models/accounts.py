@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Column, Uuid
+from sqlalchemy import ARRAY, BigInteger, Column, Uuid
 from sqlmodel import AutoString, Field, SQLModel
 
 from yieldband.clock import get_current_time
@@ -80,10 +80,8 @@ class Device(SQLModel, table=True):
     reported_at: datetime | None = None
     # Incrementing it revokes the tokens issued to this phone.
     token_version: int = 0
-    # Oldest first; see yieldband.sync.checkpoints.
-    checkpoints: list[UUID] = Field(
-        default_factory=list, sa_column=Column(ARRAY(Uuid), nullable=False)
-    )
+    # See yieldband.sync.checkpoints.
+    checkpoint: int = Field(default=0, sa_type=BigInteger)
 
 
 class SignInAttempt(SQLModel, table=True):

@@ -1,28 +1,53 @@
 """Detects that the database was restored from a backup.
 
-Each upload and refresh stores a new random checkpoint in its own transaction and returns it. The
-phone presents the last one it received. If the server lacks that one, it has lost a transaction
-that it acknowledged. A lost response only leaves the phone with an older checkpoint, which the
-server still has.
+The phone numbers its requests. Each one carries its own number, which the server commits with the
+request's work, and the number of the last request that the phone saw succeed. If the server's
+number is lower than that, it has lost a transaction that it acknowledged. A lost response only
+leaves the server ahead.
 """
 
-from uuid import UUID, uuid4
+from typing import Annotated
 
-from yieldband.models import Device
+from fastapi import Query
+from pydantic import Field
+from sqlalchemy import text
+from sqlmodel import Session
 
-# After this many lost responses in a row, the phone sends everything again, which is harmless.
-MAXIMUM_CHECKPOINT_COUNT = 100
+from yieldband.auth.supervisors import PhoneIdentity
+from yieldband.errors import ApiError, ErrorCode
+from yieldband.field_types import ApiModel
+
+ADVANCE_CHECKPOINT = text("""
+    UPDATE device
+    SET checkpoint = greatest(checkpoint, :next_checkpoint),
+        last_contact_at = now(),
+        last_supervisor_id = :supervisor_id
+    WHERE company_id = :company_id AND id = :device_id AND checkpoint >= :checkpoint
+""")
 
 
-def advance_checkpoint(device: Device, presented: UUID | None) -> tuple[UUID, bool]:
-    """Return the new checkpoint, and whether the phone must send its records again.
+class Checkpoints(ApiModel):
+    checkpoint: int = Field(default=0, ge=0, lt=2**53)
+    next_checkpoint: int = Field(default=0, ge=0, lt=2**53)
 
-    The caller holds the lock on the device's row.
-    """
-    retained = device.checkpoints
-    resend_required = presented is not None and presented not in retained
-    if presented is not None and not resend_required:
-        retained = retained[retained.index(presented) :]
-    checkpoint = uuid4()
-    device.checkpoints = [*retained, checkpoint][-MAXIMUM_CHECKPOINT_COUNT:]
-    return checkpoint, resend_required
+
+CheckpointQuery = Annotated[Checkpoints, Query()]
+
+
+def advance_checkpoint(session: Session, identity: PhoneIdentity, checkpoints: Checkpoints) -> None:
+    """Record the request, and lock the device's row until the transaction ends."""
+    result = session.connection().execute(
+        ADVANCE_CHECKPOINT,
+        {
+            "company_id": identity.company_id,
+            "device_id": identity.device.id,
+            "supervisor_id": identity.supervisor.id,
+            "checkpoint": checkpoints.checkpoint,
+            "next_checkpoint": checkpoints.next_checkpoint,
+        },
+    )
+    if result.rowcount == 0:
+        raise ApiError(
+            ErrorCode.SERVER_RESTORED,
+            f"The server lacks checkpoint {checkpoints.checkpoint}; send every record again",
+        )

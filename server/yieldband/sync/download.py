@@ -44,7 +44,7 @@ def read_changed_rows(
 
 def download_master_data(session: Session, company_id: UUID, since: datetime | None) -> MasterData:
     """Read the changes and `next_since` from one snapshot, in a transaction of its own."""
-    session.rollback()
+    session.commit()
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     company = session.get_one(Company, company_id)
     has_changes = since is None or since < company.master_updated_at
@@ -52,4 +52,5 @@ def download_master_data(session: Session, company_id: UUID, since: datetime | N
         key: read_changed_rows(session, model, company_id, since) if has_changes else []
         for key, model in MODEL_BY_KEY.items()
     }
+    session.commit()
     return MasterData(next_since=company.master_updated_at, company=company, **changes)

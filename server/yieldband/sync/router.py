@@ -3,6 +3,7 @@ from fastapi import APIRouter
 from yieldband.auth.dependencies import CurrentSupervisor
 from yieldband.database import DatabaseSession
 from yieldband.field_types import Timestamp
+from yieldband.sync.checkpoints import CheckpointQuery, advance_checkpoint
 from yieldband.sync.download import download_master_data
 from yieldband.sync.schemas import MasterData, UploadRequest, UploadResponse
 
@@ -11,13 +12,22 @@ router = APIRouter(prefix="/sync", tags=["phone"])
 
 @router.get("/master")
 def get_master_data(
-    identity: CurrentSupervisor, session: DatabaseSession, since: Timestamp | None = None
+    identity: CurrentSupervisor,
+    session: DatabaseSession,
+    checkpoints: CheckpointQuery,
+    since: Timestamp | None = None,
 ) -> MasterData:
-    return download_master_data(session, identity.company_id, since)
+    master_data = download_master_data(session, identity.company_id, since)
+    advance_checkpoint(session, identity, checkpoints)
+    session.commit()
+    return master_data
 
 
 @router.post("/entries")
 def upload_entries(
-    request: UploadRequest, identity: CurrentSupervisor, session: DatabaseSession
+    request: UploadRequest,
+    identity: CurrentSupervisor,
+    session: DatabaseSession,
+    checkpoints: CheckpointQuery,
 ) -> UploadResponse:
     raise NotImplementedError

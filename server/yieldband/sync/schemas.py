@@ -68,7 +68,7 @@ class WorkerUpload(RecordUpload):
 
 
 class SessionUpload(RecordUpload):
-    """The names are those the phone knew; the office sees them if an entry is refused."""
+    """Only `status`, `closedAt`, `contractorFilter` and `allCrews` may change later."""
 
     supervisor_id: UUID
     field_id: UUID
@@ -81,11 +81,17 @@ class SessionUpload(RecordUpload):
     created_at: Timestamp
     closed_at: Timestamp | None = None
     updated_at: Timestamp
-    supervisor_name: Note | None = None
-    field_name: Note | None = None
-    cost_center_name: Note | None = None
-    task_name: Note | None = None
-    unit_name: Note | None = None
+
+
+class KnownNames(ApiModel):
+    """What the phone calls the records that an entry refers to, for the office's refused list."""
+
+    worker: Note | None = None
+    field: Note | None = None
+    cost_center: Note | None = None
+    task: Note | None = None
+    unit: Note | None = None
+    supervisor: Note | None = None
 
 
 class EntryUpload(RecordUpload):
@@ -110,7 +116,7 @@ class EntryUpload(RecordUpload):
     original_quantity: Quantity | None = None
     identification_method: IdentificationMethod | None = None
     tag_value: TagValue | None = None
-    worker_name: Note | None = None
+    known_names: KnownNames | None = None
 
 
 @dataclass(frozen=True)
@@ -139,7 +145,6 @@ class UploadRequest(ApiModel):
     workers: Batch[WorkerUpload] = Field(default_factory=list)
     sessions: Batch[SessionUpload] = Field(default_factory=list)
     entries: Batch[EntryUpload] = Field(default_factory=list)
-    checkpoint: UUID | None = None
 
 
 class UploadResult(TypedDict):
@@ -157,5 +162,3 @@ class UploadResponse(ApiModel):
     worker_results: list[UploadResult]
     session_results: list[UploadResult]
     entry_results: list[UploadResult]
-    checkpoint: UUID
-    resend_required: bool

@@ -249,7 +249,7 @@ def upgrade() -> None:
         sa.Column("device_time", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("reported_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("token_version", sa.Integer(), nullable=False),
-        sa.Column("checkpoints", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("checkpoint", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["company.id"], name=op.f("device_company_id_fkey")
         ),
