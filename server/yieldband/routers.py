@@ -2,6 +2,7 @@
 
 from yieldband import health
 from yieldband.auth import admin_router, phone_router
+from yieldband.reports import router as reports_router
 from yieldband.sync import router as sync_router
 from yieldband.tags import router as tags_router
 
@@ -11,4 +12,5 @@ ROUTERS = [
     sync_router.router,
     tags_router.router,
     admin_router.router,
+    reports_router.router,
 ]

@@ -1,0 +1,47 @@
+"""The words of exported files."""
+
+from yieldband.field_types import Language
+
+LANGUAGES: tuple[Language, ...] = ("en", "es", "pt")
+
+LABELS = {
+    "day": ("Date", "Fecha", "Data"),
+    "worker": ("Worker", "Trabajador", "Trabalhador"),
+    "employee_code": ("Employee code", "Código de empleado", "Matrícula"),
+    "contractor": ("Contractor", "Contratista", "Empreiteiro"),
+    "own_workers": ("Own workers", "Trabajadores propios", "Trabalhadores próprios"),
+    "field": ("Field", "Campo", "Campo"),
+    "costCenter": ("Cost centre", "Centro de costo", "Centro de custo"),
+    "task": ("Task", "Labor", "Tarefa"),
+    "quantity": ("Quantity", "Cantidad", "Quantidade"),
+    "unit": ("Unit", "Unidad", "Unidade"),
+    "price": ("Price", "Precio", "Preço"),
+    "amount": ("Amount", "Monto", "Valor"),
+    "currency": ("Currency", "Moneda", "Moeda"),
+    "status": ("Status", "Estado", "Situação"),
+    "active": ("Counted", "Contado", "Contado"),
+    "unpriced": ("No rate", "Sin tarifa", "Sem tarifa"),
+    "voided": ("Voided", "Anulado", "Anulado"),
+    "voided_quantity": ("Voided quantity", "Cantidad anulada", "Quantidade anulada"),
+    "void_reason": ("Void reason", "Motivo de anulación", "Motivo da anulação"),
+    "source": ("Source", "Origen", "Origem"),
+    "manual": ("Manual", "Manual", "Manual"),
+    "scale": ("Scale", "Balanza", "Balança"),
+    "gross_weight": ("Gross", "Bruto", "Bruto"),
+    "tare": ("Tare", "Tara", "Tara"),
+    "supervisor": ("Supervisor", "Supervisor", "Supervisor"),
+    "captured_at": ("Recorded at", "Hora de registro", "Hora do registro"),
+    "group_id": ("Shared bin", "Contenedor compartido", "Caixa compartilhada"),
+    "entry_id": ("Entry id", "Id del registro", "Id do registro"),
+    "entry_count": ("Entries", "Registros", "Registros"),
+    "unpriced_entry_count": (
+        "Entries with no rate",
+        "Registros sin tarifa",
+        "Registros sem tarifa",
+    ),
+    "yield": ("Yield", "Rendimiento", "Produção"),
+}
+
+
+def get_labels(language: Language) -> dict[str, str]:
+    return {key: texts[LANGUAGES.index(language)] for key, texts in LABELS.items()}

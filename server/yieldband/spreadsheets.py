@@ -1,0 +1,87 @@
+"""CSV downloads for Excel. PostgreSQL formats the rows, which is several times faster."""
+
+import codecs
+from collections.abc import Iterator, Sequence
+from contextlib import closing
+from functools import partial
+from tempfile import TemporaryFile
+from typing import IO, Annotated, Any, Literal
+
+from fastapi import Depends
+from fastapi.responses import StreamingResponse
+from sqlalchemy import ColumnElement, Select, Text, cast, func, literal, select
+from sqlmodel import Session
+
+from yieldband.field_types import ApiModel, Language
+
+CHUNK_BYTES = 1024 * 1024
+
+# Where a cell can start: a spreadsheet set to another delimiter also splits inside the text.
+FORMULA_PATTERN = r'(^|[,;\t\r\n])(?=[\s"]*[-=+@])'
+
+
+class CsvFormat(ApiModel):
+    """Excel expects semicolons between cells wherever the decimal separator is a comma."""
+
+    language: Language = "en"
+    decimal_separator: Literal["point", "comma"] = "point"
+
+    @property
+    def delimiter(self) -> str:
+        return ";" if self.decimal_separator == "comma" else ","
+
+    def format_decimal(self, number: ColumnElement[Any]) -> ColumnElement[Any]:
+        if self.decimal_separator == "point":
+            return number
+        return func.replace(cast(number, Text), ".", ",")
+
+
+def escape_formulas(text: ColumnElement[Any]) -> ColumnElement[str]:
+    """Put an apostrophe before a formula. Every export applies this to all text from users."""
+    return func.regexp_replace(text, FORMULA_PATTERN, r"\1'", "g")
+
+
+def open_export_file() -> Iterator[IO[bytes]]:
+    with TemporaryFile(buffering=CHUNK_BYTES) as file:
+        yield file
+
+
+# Outlives the database session, so a slow or cancelled download holds no connection.
+ExportFile = Annotated[IO[bytes], Depends(open_export_file)]
+
+
+def copy_rows(
+    session: Session, rows: Select[*tuple[Any, ...]], file: IO[bytes], delimiter: str
+) -> None:
+    connection = session.connection()
+    query = rows.compile(connection, compile_kwargs={"render_postcompile": True})
+    statement = f"COPY ({query}) TO STDOUT (FORMAT csv, DELIMITER '{delimiter}')"
+    cursor = connection.connection.cursor()
+    with closing(cursor), cursor.copy(statement, query.params) as copy:
+        file.writelines(copy)
+
+
+def write_csv(
+    session: Session,
+    file: IO[bytes],
+    headings: Sequence[str],
+    rows: Select[*tuple[Any, ...]],
+    csv_format: CsvFormat,
+) -> None:
+    # Without the byte order mark, Excel decodes the file as Windows-1252.
+    file.write(codecs.BOM_UTF8)
+    heading_row = select(*(escape_formulas(literal(heading)) for heading in headings))
+    copy_rows(session, heading_row, file, csv_format.delimiter)
+    copy_rows(session, rows, file, csv_format.delimiter)
+
+
+class CsvResponse(StreamingResponse):
+    media_type = "text/csv"
+
+
+def build_csv_response(file: IO[bytes], file_name: str) -> CsvResponse:
+    file.seek(0)
+    return CsvResponse(
+        iter(partial(file.read, CHUNK_BYTES), b""),
+        headers={"Content-Disposition": f'attachment; filename="{file_name}"'},
+    )
