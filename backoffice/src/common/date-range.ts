@@ -33,3 +33,9 @@ export function parseDateRange(
   const isValid = isDate(dateFrom) && isDate(dateTo) && dateFrom <= dateTo;
   return isValid ? { dateFrom, dateTo } : getLastDays(today, DEFAULT_DAY_COUNT);
 }
+
+/** Returns the dates of a range in ascending order, keeping the last `maximumCount`. */
+export function listDates({ dateFrom, dateTo }: DateRange, maximumCount: number): string[] {
+  const length = Math.min(dayjs(dateTo).diff(dateFrom, 'day') + 1, maximumCount);
+  return Array.from({ length }, (_, index) => addDays(dateTo, index + 1 - length));
+}

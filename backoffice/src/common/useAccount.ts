@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import type { Schemas } from '../api/client';
 
-export type Account = Schemas['AdministratorSession'];
+export type Account = Schemas['AdministratorProfile'];
 
 export const AccountContext = createContext<Account | null>(null);
 
