@@ -1,0 +1,67 @@
+from http import HTTPStatus
+from uuid import UUID
+from typing import Annotated, Any
+
+from fastapi import APIRouter, Query
+
+from yieldband.auth.dependencies import CurrentAdministrator
+from yieldband.clock import get_current_date
+from yieldband.database import DatabaseSession
+from yieldband.master_data.listing import ListQuery, RecordList
+from yieldband.master_data.writing import MasterWrite
+from yieldband.models import Company
+from yieldband.rates import service
+from yieldband.rates.queries import RATES, build_filter_conditions
+from yieldband.rates.schemas import (
+    RateCreate,
+    RateDetail,
+    RateFilters,
+    RateOverlapResponse,
+    RateUpdate,
+)
+
+router = APIRouter(prefix="/admin/rates", tags=["rates"])
+
+OVERLAP_RESPONSES: dict[int | str, dict[str, Any]] = {
+    HTTPStatus.CONFLICT: {"model": RateOverlapResponse}
+}
+
+
+@router.get("")
+def list_rates(
+    parameters: ListQuery,
+    filters: Annotated[RateFilters, Query()],
+    administrator: CurrentAdministrator,
+    session: DatabaseSession,
+) -> RecordList[RateDetail]:
+    company = session.get_one(Company, administrator.company_id)
+    conditions = build_filter_conditions(filters, get_current_date(company.time_zone))
+    return RATES.list_records(session, company.id, parameters, *conditions)
+
+
+@router.get("/{id}")
+def read_rate(
+    id: UUID, administrator: CurrentAdministrator, session: DatabaseSession
+) -> RateDetail:
+    return RATES.get_record(session, administrator.company_id, id)
+
+
+@router.post("", status_code=HTTPStatus.CREATED, responses=OVERLAP_RESPONSES)
+def create_rate(
+    request: RateCreate, administrator: CurrentAdministrator, session: DatabaseSession
+) -> RateDetail:
+    rate = service.create_rate(MasterWrite(session, administrator), request)
+    session.commit()
+    return RATES.get_record(session, rate.company_id, rate.id)
+
+
+@router.patch("/{id}", responses=OVERLAP_RESPONSES)
+def update_rate(
+    id: UUID,
+    request: RateUpdate,
+    administrator: CurrentAdministrator,
+    session: DatabaseSession,
+) -> RateDetail:
+    rate = service.update_rate(MasterWrite(session, administrator), id, request)
+    session.commit()
+    return RATES.get_record(session, rate.company_id, rate.id)
