@@ -2,9 +2,12 @@
 
 from yieldband import health
 from yieldband.auth import admin_router, phone_router
+from yieldband.master_data import router as master_data_router
+from yieldband.rates import router as rates_router
 from yieldband.reports import router as reports_router
 from yieldband.sync import router as sync_router
 from yieldband.tags import router as tags_router
+from yieldband.workers import router as workers_router
 
 ROUTERS = [
     health.router,
@@ -13,4 +16,7 @@ ROUTERS = [
     tags_router.router,
     admin_router.router,
     reports_router.router,
+    master_data_router.router,
+    rates_router.router,
+    workers_router.router,
 ]

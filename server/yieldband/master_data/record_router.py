@@ -2,8 +2,8 @@
 
 from collections.abc import Callable
 from http import HTTPStatus
-from uuid import UUID
 from typing import Any, TypeVar
+from uuid import UUID
 
 from fastapi import APIRouter
 from sqlmodel import Session
@@ -43,9 +43,7 @@ def create_record_router(
         return view.list_records(session, administrator.company_id, parameters)
 
     @router.get("/{id}", response_model=view.schema)
-    def read_record(
-        id: UUID, administrator: CurrentAdministrator, session: DatabaseSession
-    ) -> Any:
+    def read_record(id: UUID, administrator: CurrentAdministrator, session: DatabaseSession) -> Any:
         return view.get_record(session, administrator.company_id, id)
 
     @router.post("", response_model=view.schema, status_code=HTTPStatus.CREATED)
@@ -64,8 +62,6 @@ def create_record_router(
         administrator: CurrentAdministrator,
         session: DatabaseSession,
     ) -> Any:
-        return commit_record(
-            session, MasterWrite(session, administrator).apply(model, id, request)
-        )
+        return commit_record(session, MasterWrite(session, administrator).apply(model, id, request))
 
     return router
