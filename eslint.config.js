@@ -42,8 +42,8 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: globals.node } },
-  // Playwright names its fixture callback `use`.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright names its fixture callback `use`, and requires a destructuring first parameter.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   restrictImports(['mobile/**', 'backoffice/**', 'packages/**'], []),
   restrictImports(
     ['mobile/store/**'],

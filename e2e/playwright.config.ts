@@ -1,7 +1,25 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-export default defineConfig({
+import type { Options } from './support/fixtures';
+
+function createPhoneProject(width: number, height: number, locale: string) {
+  return {
+    name: `phone-${width}-${locale.slice(0, 2)}`,
+    testMatch: 'screenshots/phone-*.spec.ts',
+    use: { phoneViewport: { width, height }, locale, deviceScaleFactor: 2 },
+  };
+}
+
+function createOfficeProject(width: number, height: number, locale: string) {
+  return {
+    name: `office-${width}-${locale.slice(0, 2)}`,
+    testMatch: 'screenshots/office-*.spec.ts',
+    use: { viewport: { width, height }, locale },
+  };
+}
+
+export default defineConfig<Options>({
   globalSetup: './support/global-setup.ts',
   outputDir: 'test-results',
   reporter: 'list',
@@ -19,6 +37,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
-    { name: 'screenshots', testDir: 'screenshots' },
+    createPhoneProject(390, 844, 'en-GB'),
+    createPhoneProject(360, 640, 'es-CL'),
+    createPhoneProject(430, 932, 'pt-BR'),
+    createOfficeProject(1280, 800, 'en-GB'),
+    createOfficeProject(1920, 1080, 'en-GB'),
+    createOfficeProject(1280, 800, 'es-CL'),
+    createOfficeProject(1280, 800, 'pt-BR'),
   ],
 });

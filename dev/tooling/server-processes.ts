@@ -65,12 +65,16 @@ export function startServerProcess(
     cwd: ROOT_DIRECTORY,
     stdout: 'ignore',
     stderr: 'inherit',
-    reject: false,
+  });
+  let isStopping = false;
+  const exit = subprocess.catch((error: unknown) => {
+    if (!isStopping) throw error;
   });
   return {
     async stop(signal = 'SIGTERM') {
+      isStopping = true;
       subprocess.kill(signal);
-      await subprocess;
+      await exit;
     },
   };
 }

@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+
+import type { Logins } from './api-clients';
+import { getEnvironment } from './environment';
+import { translate, type TranslationValues } from './translations';
+
+interface SessionChoices {
+  field?: string;
+  task?: string;
+  costCenter?: string;
+  crew?: string;
+}
+
+/** The phone's preview, with its texts in the browser context's language. */
+export class Phone {
+  constructor(
+    readonly page: Page,
+    readonly language: string,
+  ) {}
+
+  translate(key: string, values?: TranslationValues): string {
+    return translate('mobile', this.language, key, values);
+  }
+
+  async open(): Promise<void> {
+    await this.page.goto(getEnvironment().phoneUrl);
+  }
+
+  async pressButton(key: string, values?: TranslationValues): Promise<void> {
+    const name = this.translate(key, values);
+    await this.page.getByRole('button', { name, exact: true }).click();
+  }
+
+  async fillField(key: string, text: string): Promise<void> {
+    await this.page.getByLabel(this.translate(key), { exact: true }).fill(text);
+  }
+
+  async submitSignIn(logins: Logins): Promise<void> {
+    await this.fillField('sign-in:companyCode', logins.companyCode);
+    await this.fillField('sign-in:username', logins.supervisorUsername);
+    await this.fillField('sign-in:password', logins.password);
+    await this.pressButton('sign-in:submit');
+  }
+
+  /** Opens the app, signs in and waits for the first download. */
+  async signIn(logins: Logins): Promise<void> {
+    await this.open();
+    await this.submitSignIn(logins);
+    await this.page.getByRole('button', { name: this.translate('sessions:start') }).waitFor();
+  }
+
+  /** Chooses the first option whose label contains `text`. */
+  async chooseOption(key: string, text: string): Promise<void> {
+    const picker = this.page.getByRole('combobox', { name: this.translate(key), exact: true });
+    const option = picker.locator('option', { hasText: text }).first();
+    await picker.selectOption(await option.getAttribute('value'));
+  }
+
+  async startSession(choices: SessionChoices = {}): Promise<void> {
+    const { field = 'Block 4', task = 'Cherry picking', costCenter = 'Harvest', crew } = choices;
+    await this.chooseOption('sessions:field', field);
+    await this.chooseOption('sessions:task', task);
+    await this.chooseOption('sessions:costCenter', costCenter);
+    if (crew) await this.chooseOption('sessions:crew', crew);
+    await this.pressButton('sessions:start');
+  }
+}
