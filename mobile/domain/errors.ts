@@ -1,0 +1,32 @@
+export type RuleErrorCode =
+  | 'quantity_invalid'
+  | 'quantity_too_small'
+  | 'quantity_too_large'
+  | 'record_not_found'
+  | 'session_closed'
+  | 'session_not_reopenable'
+  | 'session_of_other_supervisor'
+  | 'entry_voided'
+  | 'void_reason_required'
+  | 'unit_mismatch'
+  | 'worker_inactive'
+  | 'worker_name_required'
+  | 'tag_in_use'
+  | 'tag_linking_not_allowed'
+  | 'sign_in_expired';
+
+/** A write that a business rule refuses. Screens translate `code`. */
+export class RuleError extends Error {
+  constructor(
+    readonly code: RuleErrorCode,
+    message: string,
+  ) {
+    super(message);
+    this.name = 'RuleError';
+  }
+}
+
+export function requireRecord<Row>(row: Row | undefined, type: string, id: string): Row {
+  if (row === undefined) throw new RuleError('record_not_found', `${type} ${id} does not exist`);
+  return row;
+}

@@ -1,0 +1,143 @@
+/** Tables that this phone writes and uploads. `sequence` is the order of creation. */
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type {
+  EntrySource,
+  IdentificationMethod,
+  SyncState,
+  TagKind,
+} from '../../../domain/records';
+import { amount, quantity, uploadColumns } from './columns';
+
+export const workSessions = sqliteTable(
+  'work_sessions',
+  {
+    sequence: integer().primaryKey(),
+    id: text().notNull().unique(),
+    supervisorId: text().notNull(),
+    fieldId: text().notNull(),
+    costCenterId: text().notNull(),
+    taskId: text().notNull(),
+    contractorFilter: text(),
+    allCrews: integer({ mode: 'boolean' }).notNull(),
+    date: text().notNull(),
+    status: text({ enum: ['open', 'closed'] }).notNull(),
+    createdAt: text().notNull(),
+    closedAt: text(),
+    ...uploadColumns,
+  },
+  (table) => [
+    index('work_sessions_date').on(table.date),
+    index('work_sessions_sync_state').on(table.syncState),
+  ],
+);
+
+export const yieldEntries = sqliteTable(
+  'yield_entries',
+  {
+    sequence: integer().primaryKey(),
+    id: text().notNull().unique(),
+    sessionId: text()
+      .notNull()
+      .references(() => workSessions.id),
+    workerId: text().notNull(),
+    taskId: text().notNull(),
+    unitId: text().notNull(),
+    groupId: text(),
+    quantity: quantity().notNull(),
+    originalQuantity: quantity(),
+    source: text().$type<EntrySource>().notNull(),
+    grossWeight: quantity(),
+    tare: quantity(),
+    scaleDeviceId: text(),
+    identificationMethod: text().$type<IdentificationMethod>().notNull(),
+    tagValue: text(),
+    rateId: text(),
+    amount: amount(),
+    currency: text(),
+    capturedAt: text().notNull(),
+    status: text({ enum: ['active', 'voided'] }).notNull(),
+    voidReason: text(),
+    ...uploadColumns,
+  },
+  (table) => [
+    index('yield_entries_session').on(table.sessionId),
+    index('yield_entries_session_worker').on(table.sessionId, table.workerId),
+    index('yield_entries_worker').on(table.workerId),
+    index('yield_entries_sync_state').on(table.syncState),
+    index('yield_entries_synced_at').on(table.syncedAt),
+    index('yield_entries_retain_until').on(table.retainUntil),
+  ],
+);
+
+/** The upload queue of workers added in the field. Each also has a row in `workers`. */
+export const provisionalWorkers = sqliteTable(
+  'provisional_workers',
+  {
+    sequence: integer().primaryKey(),
+    id: text().notNull().unique(),
+    fullName: text().notNull(),
+    nationalId: text(),
+    contractorId: text(),
+    supervisorId: text().notNull(),
+    ...uploadColumns,
+  },
+  (table) => [index('provisional_workers_sync_state').on(table.syncState)],
+);
+
+export const tagLinks = sqliteTable(
+  'tag_links',
+  {
+    sequence: integer().primaryKey(),
+    id: text().notNull().unique(),
+    workerId: text().notNull(),
+    kind: text().$type<TagKind>().notNull(),
+    value: text().notNull(),
+    expectedHolderId: text(),
+    linkedBy: text().notNull(),
+    linkedAt: text().notNull(),
+    /** The holder that the server reported, while `syncError` is `tag_in_use`. */
+    actualHolderId: text(),
+    ...uploadColumns,
+  },
+  (table) => [index('tag_links_sync_state').on(table.syncState)],
+);
+
+/** One row. It is in SQLite so that it commits together with the rows it describes. */
+export const syncProgress = sqliteTable('sync_progress', {
+  id: integer().primaryKey(),
+  /** The checkpoint of the last request that succeeded. */
+  acknowledgedCheckpoint: integer().notNull().default(0),
+  /** The checkpoint of the last request that was sent. */
+  issuedCheckpoint: integer().notNull().default(0),
+  needsFullDownload: integer({ mode: 'boolean' }).notNull().default(true),
+  lastSyncAt: text(),
+});
+
+// Triggers on `yield_entries` maintain the tables below, so no total scans the entries.
+
+export const sessionTotals = sqliteTable('session_totals', {
+  sessionId: text()
+    .primaryKey()
+    .references(() => workSessions.id, { onDelete: 'cascade' }),
+  entryCount: integer().notNull(),
+  quantity: quantity().notNull(),
+});
+
+export const workerTotals = sqliteTable(
+  'worker_totals',
+  {
+    sessionId: text()
+      .notNull()
+      .references(() => workSessions.id, { onDelete: 'cascade' }),
+    workerId: text().notNull(),
+    entryCount: integer().notNull(),
+    quantity: quantity().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.sessionId, table.workerId] })],
+);
+
+export const syncStateCounts = sqliteTable('sync_state_counts', {
+  syncState: text().$type<SyncState>().primaryKey(),
+  entryCount: integer().notNull(),
+});

@@ -1,0 +1,2 @@
+export * from './field-records';
+export * from './master-data';

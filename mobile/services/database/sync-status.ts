@@ -1,0 +1,37 @@
+import { eq, gte, ne } from 'drizzle-orm';
+
+import type { SyncState } from '../../domain/records';
+import type { Queries } from './database';
+import { provisionalWorkers, syncStateCounts, tagLinks, yieldEntries } from './schema';
+
+export interface SyncCounts {
+  /** Entries that are waiting to be uploaded. */
+  pendingCount: number;
+  /** Entries that the server refused. */
+  errorCount: number;
+  pendingTagLinkCount: number;
+  /** Tag links that need the supervisor's decision. */
+  refusedTagLinkCount: number;
+  /** Workers added in the field that the server does not have yet. */
+  pendingWorkerCount: number;
+}
+
+export async function getSyncCounts(db: Queries): Promise<SyncCounts> {
+  const rows = await db.select().from(syncStateCounts);
+  const getEntryCount = (syncState: SyncState) =>
+    rows.find((row) => row.syncState === syncState)?.entryCount ?? 0;
+  return {
+    pendingCount: getEntryCount('pending'),
+    errorCount: getEntryCount('error'),
+    pendingTagLinkCount: await db.$count(tagLinks, eq(tagLinks.syncState, 'pending')),
+    refusedTagLinkCount: await db.$count(tagLinks, eq(tagLinks.syncState, 'error')),
+    pendingWorkerCount: await db.$count(
+      provisionalWorkers,
+      ne(provisionalWorkers.syncState, 'synced'),
+    ),
+  };
+}
+
+export async function countEntriesSyncedSince(db: Queries, timestamp: string): Promise<number> {
+  return db.$count(yieldEntries, gte(yieldEntries.syncedAt, timestamp));
+}

@@ -1,0 +1,59 @@
+import type { EntryDetails, SessionDetails } from '../../domain/records';
+import {
+  getEntry,
+  listEntries,
+  saveEntries,
+  type EntryFilter,
+  type EntryPage,
+  type NewEntry,
+} from '../../services/database/entries';
+import {
+  editEntry,
+  moveEntries,
+  voidEntries,
+  type EntryEdit,
+  type EntryMove,
+} from '../../services/database/entry-corrections';
+import { api, createCaptureWrite, createRead, createWrite } from './base';
+
+export const entriesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getEntry: build.query<EntryDetails, string>({
+      queryFn: createRead(getEntry),
+      providesTags: ['Entry', 'Worker'],
+    }),
+    listEntries: build.infiniteQuery<EntryPage, EntryFilter, number | null>({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (lastPage) => lastPage.nextCursor,
+      },
+      queryFn: createRead((db, { queryArg, pageParam }) => listEntries(db, queryArg, pageParam)),
+      providesTags: ['Entry', 'Worker'],
+    }),
+    saveEntries: build.mutation<EntryDetails[], { sessionId: string; entries: NewEntry[] }>({
+      queryFn: createCaptureWrite(saveEntries),
+      invalidatesTags: ['Entry'],
+    }),
+    editEntry: build.mutation<void, EntryEdit>({
+      queryFn: createWrite(editEntry),
+      invalidatesTags: ['Entry'],
+    }),
+    voidEntries: build.mutation<void, { ids: string[]; reason: string }>({
+      queryFn: createWrite(voidEntries),
+      invalidatesTags: ['Entry'],
+    }),
+    moveEntries: build.mutation<SessionDetails, EntryMove>({
+      queryFn: createWrite(moveEntries),
+      invalidatesTags: ['Entry', 'Session'],
+    }),
+  }),
+});
+
+export const {
+  useGetEntryQuery,
+  useListEntriesInfiniteQuery,
+  useSaveEntriesMutation,
+  useEditEntryMutation,
+  useVoidEntriesMutation,
+  useMoveEntriesMutation,
+} = entriesApi;

@@ -1,0 +1,43 @@
+import type { Tag, WorkerDetails } from '../../domain/records';
+import { addProvisionalWorker, type NewWorker } from '../../services/database/provisional-workers';
+import { getWorkerStanding, type WorkerStanding } from '../../services/database/worker-standing';
+import {
+  findWorkerByTag,
+  getWorker,
+  searchWorkers,
+  type WorkerSearch,
+} from '../../services/database/workers';
+import { api, createCaptureWrite, createRead } from './base';
+
+export const workersApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getWorker: build.query<WorkerDetails, string>({
+      queryFn: createRead(getWorker),
+      providesTags: ['Worker'],
+    }),
+    searchWorkers: build.query<WorkerDetails[], WorkerSearch>({
+      queryFn: createRead(searchWorkers),
+      providesTags: ['Worker'],
+    }),
+    findWorkerByTag: build.query<WorkerDetails | null, Tag>({
+      queryFn: createRead(findWorkerByTag),
+      providesTags: ['Worker'],
+    }),
+    getWorkerStanding: build.query<WorkerStanding, { sessionId: string; workerId: string }>({
+      queryFn: createRead(getWorkerStanding),
+      providesTags: ['MasterData', 'Worker', 'Entry'],
+    }),
+    addWorker: build.mutation<WorkerDetails, NewWorker>({
+      queryFn: createCaptureWrite(addProvisionalWorker),
+      invalidatesTags: ['Worker', 'TagLink'],
+    }),
+  }),
+});
+
+export const {
+  useGetWorkerQuery,
+  useSearchWorkersQuery,
+  useLazyFindWorkerByTagQuery,
+  useLazyGetWorkerStandingQuery,
+  useAddWorkerMutation,
+} = workersApi;
