@@ -1,0 +1,65 @@
+import { Button, Group, Modal, Stack } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { translateError } from '../../api/errors';
+import { Banner } from '../Banner';
+
+interface ConfirmDialogProps {
+  title: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  isPending?: boolean;
+  error?: unknown;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children: ReactNode;
+}
+
+/** A question that is open while it is mounted. Enter in one of its inputs confirms. */
+export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { title, error, onCancel, cancelLabel = t('actions.cancel') } = props;
+  return (
+    <Modal
+      opened
+      title={title}
+      onClose={onCancel}
+      size={480}
+      withCloseButton={false}
+      closeOnClickOutside={false}
+      // Mantine's own handler listens on the window, and would also close a drawer underneath.
+      closeOnEscape={false}
+      onKeyDown={(event) => event.key === 'Escape' && onCancel()}
+      zIndex={250}
+    >
+      <form
+        onSubmit={(event) => {
+          event.preventDefault();
+          event.stopPropagation();
+          props.onConfirm();
+        }}
+      >
+        <Stack>
+          {props.children}
+          {Boolean(error) && <Banner tone="danger">{translateError(error)}</Banner>}
+          <Group justify="flex-end" gap="xs" mt="xs">
+            <Button variant="default" onClick={onCancel}>
+              {cancelLabel}
+            </Button>
+            <Button
+              type="submit"
+              color={props.isDestructive ? 'danger' : undefined}
+              disabled={props.isDisabled}
+              loading={props.isPending}
+            >
+              {props.confirmLabel}
+            </Button>
+          </Group>
+        </Stack>
+      </form>
+    </Modal>
+  );
+}

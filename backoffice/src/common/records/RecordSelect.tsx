@@ -1,0 +1,64 @@
+import { Select, type SelectProps } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { translateError } from '../../api/errors';
+import {
+  useRecord,
+  useRecordList,
+  type ListQuery,
+  type RecordOf,
+  type RecordPath,
+} from './record-api';
+import { MAXIMUM_SEARCH_LENGTH } from './SearchInput';
+
+const OPTION_COUNT = 50;
+const DEBOUNCE_MILLISECONDS = 200;
+
+export interface RecordSelectProps<Path extends RecordPath> extends Omit<SelectProps, 'data'> {
+  path: Path;
+  getLabel: (record: RecordOf<Path>) => string;
+  /** Filters of the list route. The default offers active records only. */
+  filters?: ListQuery;
+}
+
+export const getName = (record: { name: string }): string => record.name;
+
+/** Picks one record by its id. The server searches, so the number of records does not matter. */
+export function RecordSelect<Path extends RecordPath>({
+  path,
+  getLabel,
+  filters = { active: true },
+  ...props
+}: RecordSelectProps<Path>): ReactNode {
+  const { t } = useTranslation();
+  const [typedText, setTypedText] = useState('');
+  const [search] = useDebouncedValue(typedText, DEBOUNCE_MILLISECONDS);
+  const matches = useRecordList(path, { ...filters, search, limit: OPTION_COUNT });
+  const records = matches.data?.items ?? [];
+  const isListed = records.some(({ id }) => id === props.value);
+  const { data: selected } = useRecord(path, props.value);
+  const options = selected && !isListed ? [...records, selected] : records;
+
+  function getEmptyMessage(): string {
+    if (matches.error) return translateError(matches.error);
+    return t(matches.isFetching ? 'states.loading' : 'filters.noMatch');
+  }
+
+  return (
+    <Select
+      searchable
+      allowDeselect={false}
+      maxLength={MAXIMUM_SEARCH_LENGTH}
+      data={options.map((record) => ({ value: record.id, label: getLabel(record) }))}
+      filter={({ options: allOptions }) => allOptions.slice(0, records.length)}
+      // onSearchChange also fires when Mantine writes the selected label into the input.
+      onInput={(event) => setTypedText(event.currentTarget.value)}
+      onDropdownClose={() => setTypedText('')}
+      nothingFoundMessage={getEmptyMessage()}
+      clearButtonProps={{ 'aria-label': t('clear', { ns: 'records' }) }}
+      {...props}
+    />
+  );
+}
