@@ -1,6 +1,15 @@
 import type { ParseKeys } from 'i18next';
 import type { IconType } from 'react-icons';
-import { IoBarChartOutline } from 'react-icons/io5';
+import {
+  IoBarChartOutline,
+  IoBriefcaseOutline,
+  IoBusinessOutline,
+  IoCheckboxOutline,
+  IoCubeOutline,
+  IoLeafOutline,
+  IoPeopleOutline,
+  IoPricetagsOutline,
+} from 'react-icons/io5';
 
 export interface NavigationLink {
   path: string;
@@ -19,11 +28,20 @@ export const navigationSections: NavigationSection[] = [
   },
   {
     titleKey: 'navigation.people',
-    links: [],
+    links: [
+      { path: '/workers', labelKey: 'navigation.workers', icon: IoPeopleOutline },
+      { path: '/contractors', labelKey: 'navigation.contractors', icon: IoBriefcaseOutline },
+    ],
   },
   {
     titleKey: 'navigation.setup',
-    links: [],
+    links: [
+      { path: '/fields', labelKey: 'navigation.fields', icon: IoLeafOutline },
+      { path: '/cost-centers', labelKey: 'navigation.costCenters', icon: IoBusinessOutline },
+      { path: '/tasks', labelKey: 'navigation.tasks', icon: IoCheckboxOutline },
+      { path: '/units', labelKey: 'navigation.units', icon: IoCubeOutline },
+      { path: '/rates', labelKey: 'navigation.rates', icon: IoPricetagsOutline },
+    ],
   },
   {
     titleKey: 'navigation.company',

@@ -11,7 +11,21 @@ export function createPageRoute<Name extends string>(
 }
 
 /** The pages of a signed-in administrator. Paths under /admin/ belong to the API. */
-export const pageRoutes: RouteObject[] = [];
+export const pageRoutes: RouteObject[] = [
+  createPageRoute('fields/:recordId?', () => import('../master-data/FieldsPage'), 'FieldsPage'),
+  createPageRoute(
+    'cost-centers/:recordId?',
+    () => import('../master-data/CostCentersPage'),
+    'CostCentersPage',
+  ),
+  createPageRoute(
+    'contractors/:recordId?',
+    () => import('../master-data/ContractorsPage'),
+    'ContractorsPage',
+  ),
+  createPageRoute('units/:recordId?', () => import('../master-data/UnitsPage'), 'UnitsPage'),
+  createPageRoute('tasks/:recordId?', () => import('../master-data/TasksPage'), 'TasksPage'),
+];
 
 /** Pages that fill the window, without the sidebar. */
 export const printRoutes: RouteObject[] = [];

@@ -9,7 +9,11 @@ import { RecordForm } from '../common/records/RecordForm';
 import { RecordsPage } from '../common/records/RecordsPage';
 import { useRecordForm } from '../common/records/useRecordForm';
 
-function ContractorForm({ path, record, onClose }: RecordFormProps<'/admin/contractors'>): ReactNode {
+function ContractorForm({
+  path,
+  record,
+  onClose,
+}: RecordFormProps<'/admin/contractors'>): ReactNode {
   const { t } = useTranslation('masterData');
   const editor = useRecordForm({
     path,

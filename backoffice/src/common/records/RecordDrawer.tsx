@@ -43,7 +43,9 @@ export function RecordDrawer<Path extends RecordPath>({
       {isNew ? (
         <Form path={path} onClose={close} />
       ) : (
-        <QueryState query={query}>{(record) => <Form path={path} record={record} onClose={close} />}</QueryState>
+        <QueryState query={query}>
+          {(record) => <Form path={path} record={record} onClose={close} />}
+        </QueryState>
       )}
     </FormDrawer>
   );

@@ -12,8 +12,8 @@ export interface RecordTableProps<Item> {
   list: ListState;
   /** The first column links to the record. A sortable column's accessor is the route's `sort`. */
   columns: [DataTableColumn<Item>, ...DataTableColumn<Item>[]];
-  /** A row opens `${pagePath}/${id}`. */
-  pagePath: string;
+  /** A row opens `${pagePath}/${id}`. Without it, rows are not links. */
+  pagePath?: string;
   renderActions?: (record: Item) => ReactNode;
   selection?: DataTableSelectionProps<Item>;
 }
@@ -62,10 +62,10 @@ export function RecordTable<Item extends { id: string }>(
       <DataTable
         {...selection}
         records={data.items}
-        columns={[linkColumn, ...otherColumns, actionsColumn]}
+        columns={[pagePath ? linkColumn : firstColumn, ...otherColumns, actionsColumn]}
         highlightOnHover
         verticalSpacing={8}
-        onRowClick={openRecord}
+        onRowClick={pagePath ? openRecord : undefined}
         sortStatus={list.sortStatus}
         onSortStatusChange={({ columnAccessor, direction }) =>
           list.update({ sort: String(columnAccessor), direction })

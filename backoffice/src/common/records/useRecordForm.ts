@@ -13,7 +13,10 @@ interface RecordFormOptions<Path extends RecordPath, Values> {
   /** Names the form's values as the request names its fields, so that errors find their input. */
   getValues: (record: RecordOf<Path> | undefined) => Values;
   /** Replaces the plain POST or PATCH of the values. Resolves to undefined if the user cancels. */
-  save?: (values: Values, record: RecordOf<Path> | undefined) => Promise<RecordOf<Path> | undefined>;
+  save?: (
+    values: Values,
+    record: RecordOf<Path> | undefined,
+  ) => Promise<RecordOf<Path> | undefined>;
   onSaved: (record: RecordOf<Path>) => void;
 }
 
