@@ -67,3 +67,9 @@ def phone_client(factory):
     """Signed in as `factory.supervisor`."""
     with factory.create_phone_client() as client:
         yield client
+
+
+@pytest.fixture
+def work_session(factory):
+    """Upload JSON for a session on the default field and task. It is not stored yet."""
+    return factory.build_session()

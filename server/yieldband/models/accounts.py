@@ -80,6 +80,7 @@ class Device(SQLModel, table=True):
     reported_at: datetime | None = None
     # Incrementing it revokes the tokens issued to this phone.
     token_version: int = 0
+    signed_out_at: datetime | None = None
     # See yieldband.sync.checkpoints.
     checkpoint: int = Field(default=0, sa_type=BigInteger)
 

@@ -4,7 +4,7 @@ import datetime as dt
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlmodel import AutoString, Field, SQLModel
 
 from yieldband.field_types import EntrySource, EntryStatus, IdentificationMethod, SessionStatus
@@ -55,6 +55,7 @@ class YieldEntry(EntryContent, table=True):
     __tablename__ = "yield_entry"
     __table_args__ = (
         Index(None, "session_id", "worker_id"),
+        Index(None, "group_id", postgresql_where=text("group_id IS NOT NULL")),
         build_choice_constraint("status", EntryStatus),
         build_choice_constraint("source", EntrySource),
     )
@@ -109,8 +110,9 @@ class YieldSummary(SQLModel, table=True):
     task_id: UUID
     unit_id: UUID
     contractor_id: UUID | None
-    # Both are null, and `amount` is 0, when no rate applies.
+    # These three are null, and `amount` is 0, when no rate applies.
     rate_id: UUID | None
+    price_per_unit: Decimal | None = Field(max_digits=12, decimal_places=4)
     currency: str | None
     entry_count: int
     unpriced_entry_count: int

@@ -6,6 +6,7 @@ from yieldband.field_types import Timestamp
 from yieldband.sync.checkpoints import CheckpointQuery, advance_checkpoint
 from yieldband.sync.download import download_master_data
 from yieldband.sync.schemas import MasterData, UploadRequest, UploadResponse
+from yieldband.sync.upload import store_upload
 
 router = APIRouter(prefix="/sync", tags=["phone"])
 
@@ -30,4 +31,6 @@ def upload_entries(
     session: DatabaseSession,
     checkpoints: CheckpointQuery,
 ) -> UploadResponse:
-    raise NotImplementedError
+    response = store_upload(session, identity, request, checkpoints)
+    session.commit()
+    return response

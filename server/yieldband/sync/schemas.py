@@ -131,7 +131,9 @@ def validate_alone(payload: Any, validate: ValidatorFunctionWrapHandler) -> Any:
     try:
         return validate(payload)
     except ValidationError as error:
-        return InvalidRecord(payload, describe_validation_errors(error.errors()))
+        # A message can quote the offending character, and PostgreSQL cannot store NUL.
+        message = describe_validation_errors(error.errors()).replace("\x00", "\\0")
+        return InvalidRecord(payload, message)
 
 
 UploadT = TypeVar("UploadT", bound=RecordUpload)

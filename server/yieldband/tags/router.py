@@ -3,9 +3,11 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from yieldband.auth.dependencies import CurrentSupervisor
+from yieldband.companies.locking import limit_lock_wait, lock_company
 from yieldband.database import DatabaseSession
 from yieldband.errors import TagInUseResponse
-from yieldband.sync.checkpoints import CheckpointQuery
+from yieldband.sync.checkpoints import CheckpointQuery, advance_checkpoint
+from yieldband.tags.phone_links import store_phone_link
 from yieldband.tags.schemas import TagLinkPublic, TagLinkRequest
 
 router = APIRouter(prefix="/tags", tags=["phone"])
@@ -18,4 +20,9 @@ def link_tag_from_phone(
     session: DatabaseSession,
     checkpoints: CheckpointQuery,
 ) -> TagLinkPublic:
-    raise NotImplementedError
+    limit_lock_wait(session)
+    lock_company(session, identity.company_id)
+    advance_checkpoint(session, identity, checkpoints)
+    link = store_phone_link(session, identity, request)
+    session.commit()
+    return TagLinkPublic.model_validate(link)

@@ -46,6 +46,7 @@ def upgrade() -> None:
         sa.Column("unit_id", sa.Uuid(), nullable=False),
         sa.Column("contractor_id", sa.Uuid(), nullable=True),
         sa.Column("rate_id", sa.Uuid(), nullable=True),
+        sa.Column("price_per_unit", sa.Numeric(precision=12, scale=4), nullable=True),
         sa.Column("currency", sqlmodel.AutoString(), nullable=True),
         sa.Column("entry_count", sa.Integer(), nullable=False),
         sa.Column("unpriced_entry_count", sa.Integer(), nullable=False),
@@ -249,6 +250,7 @@ def upgrade() -> None:
         sa.Column("device_time", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("reported_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("token_version", sa.Integer(), nullable=False),
+        sa.Column("signed_out_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("checkpoint", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["company.id"], name=op.f("device_company_id_fkey")
@@ -502,6 +504,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("yield_entry_pkey")),
     )
     op.create_index(
+        op.f("yield_entry_group_id_idx"),
+        "yield_entry",
+        ["group_id"],
+        unique=False,
+        postgresql_where=sa.text("group_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("yield_entry_session_id_worker_id_idx"),
         "yield_entry",
         ["session_id", "worker_id"],
@@ -536,6 +545,11 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("yield_entry_version")
     op.drop_index(op.f("yield_entry_session_id_worker_id_idx"), table_name="yield_entry")
+    op.drop_index(
+        op.f("yield_entry_group_id_idx"),
+        table_name="yield_entry",
+        postgresql_where=sa.text("group_id IS NOT NULL"),
+    )
     op.drop_table("yield_entry")
     op.drop_index(op.f("work_session_company_id_date_idx"), table_name="work_session")
     op.drop_table("work_session")

@@ -1,0 +1,131 @@
+"""The one statement that stores a batch of entries, their history and their totals."""
+
+from sqlalchemy import text
+
+from yieldband.pricing.prices import PRICE_ROWS
+
+UPLOADED_COLUMN_TYPES = {
+    "id": "uuid",
+    "session_id": "uuid",
+    "worker_id": "uuid",
+    "task_id": "uuid",
+    "unit_id": "uuid",
+    "quantity": "numeric",
+    "source": "text",
+    "gross_weight": "numeric",
+    "tare": "numeric",
+    "scale_device_id": "text",
+    "rate_id": "uuid",
+    "amount": "numeric",
+    "captured_at": "timestamptz",
+    "status": "text",
+    "void_reason": "text",
+    "updated_at": "timestamptz",
+    "group_id": "uuid",
+    "original_quantity": "numeric",
+    "identification_method": "text",
+    "tag_value": "text",
+}
+UPLOADED_DEFINITIONS = ", ".join(" ".join(column) for column in UPLOADED_COLUMN_TYPES.items())
+WRITTEN_COLUMNS = [
+    *UPLOADED_COLUMN_TYPES,
+    *("contractor_id", "payable_rate_id", "payable_amount", "currency", "received_at"),
+]
+ASSIGNMENTS = ", ".join(f"{name} = excluded.{name}" for name in WRITTEN_COLUMNS if name != "id")
+VERSION_COLUMNS = """
+    session_id, worker_id, task_id, quantity, status, void_reason,
+    rate_id, amount, received_at, updated_at
+"""
+
+# Completes an INSERT INTO yield_summary AS summary.
+ADD_TO_SUMMARY = """
+    ON CONFLICT (session_id, worker_id) DO UPDATE SET
+        entry_count = summary.entry_count + excluded.entry_count,
+        unpriced_entry_count = summary.unpriced_entry_count + excluded.unpriced_entry_count,
+        voided_entry_count = summary.voided_entry_count + excluded.voided_entry_count,
+        quantity = summary.quantity + excluded.quantity,
+        amount = summary.amount + excluded.amount
+"""
+SUMMARY_COLUMNS = """
+    session_id, worker_id, company_id, work_date, field_id, cost_center_id, task_id, unit_id,
+    contractor_id, rate_id, price_per_unit, currency,
+    entry_count, unpriced_entry_count, voided_entry_count, quantity, amount
+"""
+
+# Every part reads the snapshot from before the statement, so `previous` holds the old versions.
+# The lock on the device's row keeps them from changing meanwhile. LIMIT keeps each lookup on the
+# primary key, even with a plan that was cached while the table was small.
+UPSERT_ENTRIES = text(f"""
+    WITH uploaded AS (
+        SELECT * FROM json_to_recordset(CAST(:entries AS json)) AS entry({UPLOADED_DEFINITIONS})
+    ),
+    price AS ({PRICE_ROWS}),
+    previous AS (
+        SELECT entry.* FROM uploaded, LATERAL (
+            SELECT * FROM yield_entry WHERE id = uploaded.id LIMIT 1
+        ) AS entry
+        WHERE entry.company_id = :company_id AND entry.device_id = :device_id
+    ),
+    written AS (
+        INSERT INTO yield_entry AS entry ({", ".join(WRITTEN_COLUMNS)}, company_id, device_id)
+        SELECT uploaded.*, price.contractor_id, price.rate_id,
+            round(uploaded.quantity * price.price_per_unit, 2), price.currency, now(),
+            :company_id, :device_id
+        FROM uploaded JOIN price USING (session_id, worker_id)
+        ON CONFLICT (id) DO UPDATE SET {ASSIGNMENTS}
+        WHERE entry.company_id = excluded.company_id
+            AND entry.device_id = excluded.device_id
+            AND entry.updated_at < excluded.updated_at
+        RETURNING id, session_id, worker_id, unit_id, status, quantity, payable_amount
+    ),
+    replaced AS (
+        SELECT * FROM previous WHERE id IN (SELECT id FROM written)
+    ),
+    history AS (
+        INSERT INTO yield_entry_version (entry_id, {VERSION_COLUMNS})
+        SELECT id, {VERSION_COLUMNS} FROM replaced
+    ),
+    difference AS (
+        SELECT session_id, worker_id, unit_id,
+            sum(sign * is_active::int) AS entry_count,
+            sum(sign * (is_active AND payable_amount IS NULL)::int) AS unpriced_entry_count,
+            sum(sign * (NOT is_active)::int) AS voided_entry_count,
+            sum(sign * is_active::int * quantity) AS quantity,
+            sum(sign * is_active::int * coalesce(payable_amount, 0)) AS amount
+        FROM (
+            SELECT 1, session_id, worker_id, unit_id, status = 'active', quantity, payable_amount
+            FROM written
+            UNION ALL
+            SELECT -1, session_id, worker_id, unit_id, status = 'active', quantity, payable_amount
+            FROM replaced
+        ) AS change(sign, session_id, worker_id, unit_id, is_active, quantity, payable_amount)
+        GROUP BY session_id, worker_id, unit_id
+    ),
+    total AS (
+        INSERT INTO yield_summary AS summary ({SUMMARY_COLUMNS})
+        SELECT session_id, worker_id, company_id, date, field_id, cost_center_id, task_id, unit_id,
+            contractor_id, rate_id, price_per_unit, currency,
+            entry_count, unpriced_entry_count, voided_entry_count, quantity, amount
+        FROM difference
+        LEFT JOIN price USING (session_id, worker_id),
+        LATERAL (SELECT * FROM work_session WHERE id = session_id LIMIT 1) AS work_session
+        ORDER BY session_id, worker_id
+        {ADD_TO_SUMMARY}
+        RETURNING session_id, entry_count + voided_entry_count = 0 AS is_empty
+    ),
+    accepted AS (
+        SELECT id FROM written UNION ALL SELECT id FROM previous
+    ),
+    no_longer_refused AS (
+        DELETE FROM refused_entry
+        WHERE company_id = :company_id AND id IN (SELECT id FROM accepted)
+    )
+    SELECT
+        ARRAY(SELECT id FROM uploaded EXCEPT SELECT id FROM accepted) AS foreign_entry_ids,
+        ARRAY(SELECT session_id FROM total WHERE is_empty) AS emptied_session_ids
+""")
+
+DELETE_EMPTY_SUMMARY_ROWS = text("""
+    DELETE FROM yield_summary
+    WHERE session_id = ANY(:session_ids) AND entry_count + voided_entry_count = 0
+""")
