@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time
 from zoneinfo import ZoneInfo
 
 
@@ -10,3 +10,7 @@ def get_current_time() -> datetime:
 
 def get_current_date(time_zone: str) -> date:
     return datetime.now(ZoneInfo(time_zone)).date()
+
+
+def get_start_of_day(day: date, time_zone: str) -> datetime:
+    return datetime.combine(day, time.min, ZoneInfo(time_zone)).astimezone(UTC)

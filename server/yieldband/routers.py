@@ -1,7 +1,11 @@
 """Every router of the API."""
 
 from yieldband import health
+from yieldband.access import administrator_router, supervisor_router
+from yieldband.audit_log import router as audit_log_router
 from yieldband.auth import admin_router, phone_router
+from yieldband.companies import router as companies_router
+from yieldband.live import router as live_router
 from yieldband.master_data import router as master_data_router
 from yieldband.rates import router as rates_router
 from yieldband.reports import router as reports_router
@@ -19,4 +23,9 @@ ROUTERS = [
     master_data_router.router,
     rates_router.router,
     workers_router.router,
+    supervisor_router.router,
+    administrator_router.router,
+    companies_router.router,
+    audit_log_router.router,
+    live_router.router,
 ]

@@ -5,6 +5,7 @@ from yieldband.auth.schemas import DeviceReport, SupervisorLogin, SupervisorToke
 from yieldband.auth.supervisors import record_contact, record_report, sign_in_supervisor
 from yieldband.auth.tokens import issue_token
 from yieldband.database import DatabaseSession
+from yieldband.live.publisher import publish_change
 
 router = APIRouter(prefix="/auth", tags=["phone"])
 
@@ -14,6 +15,7 @@ def log_in_supervisor(login: SupervisorLogin, session: DatabaseSession) -> Super
     identity = sign_in_supervisor(session, login)
     token, expires_at = issue_token(identity.supervisor, identity.device)
     session.commit()
+    publish_change(identity.company_id)
     return SupervisorToken(token=token, expires_at=expires_at, supervisor=identity.supervisor)
 
 
@@ -27,4 +29,5 @@ def refresh_token(
     if report:
         record_report(device, report)
     session.commit()
+    publish_change(identity.company_id)
     return SupervisorToken(token=token, expires_at=expires_at, supervisor=identity.supervisor)
