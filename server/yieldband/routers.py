@@ -1,10 +1,11 @@
 """Every router of the API."""
 
 from yieldband import health
-from yieldband.access import administrator_router, supervisor_router
+from yieldband.access import administrator_router, device_router, supervisor_router
 from yieldband.audit_log import router as audit_log_router
 from yieldband.auth import admin_router, phone_router
 from yieldband.companies import router as companies_router
+from yieldband.dashboard import router as dashboard_router
 from yieldband.live import router as live_router
 from yieldband.master_data import router as master_data_router
 from yieldband.rates import router as rates_router
@@ -25,6 +26,8 @@ ROUTERS = [
     workers_router.router,
     supervisor_router.router,
     administrator_router.router,
+    device_router.router,
+    dashboard_router.router,
     companies_router.router,
     audit_log_router.router,
     live_router.router,

@@ -3,6 +3,7 @@ from fastapi import APIRouter
 from yieldband.auth.dependencies import CurrentSupervisor
 from yieldband.database import DatabaseSession
 from yieldband.field_types import Timestamp
+from yieldband.live.publisher import publish_change
 from yieldband.sync.checkpoints import CheckpointQuery, advance_checkpoint
 from yieldband.sync.download import download_master_data
 from yieldband.sync.schemas import MasterData, UploadRequest, UploadResponse
@@ -33,4 +34,5 @@ def upload_entries(
 ) -> UploadResponse:
     response = store_upload(session, identity, request, checkpoints)
     session.commit()
+    publish_change(identity.company_id)
     return response
