@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Logins } from './api-clients';
+import { ControlPanel } from './control-panel';
 import { getEnvironment } from './environment';
 import { translate, type TranslationValues } from './translations';
 
@@ -13,17 +14,21 @@ interface SessionChoices {
 
 /** The phone's preview, with its texts in the browser context's language. */
 export class Phone {
+  readonly controls: ControlPanel;
+
   constructor(
     readonly page: Page,
     readonly language: string,
-  ) {}
+  ) {
+    this.controls = new ControlPanel(page);
+  }
 
   translate(key: string, values?: TranslationValues): string {
     return translate('mobile', this.language, key, values);
   }
 
   async open(): Promise<void> {
-    await this.page.goto(getEnvironment().phoneUrl);
+    await this.page.goto(`${getEnvironment().phoneUrl}/?hideControls`);
   }
 
   async pressButton(key: string, values?: TranslationValues): Promise<void> {

@@ -11,13 +11,15 @@ import type {
 } from '../domain/scale/types';
 import { evaluateWeighing, type WeighingOptions } from '../domain/scale/weighing';
 import type { BluetoothState } from '../services/bluetooth/types';
+import type { PermissionStatus } from '../services/permissions/types';
 import type { ScaleConnectionState } from '../services/scale/scale-controller';
 
 export type ScaleStatus = 'unavailable' | 'unpaired' | 'connecting' | 'connected';
 
 export interface ScaleState extends ScaleSettings {
   isRestored: boolean;
-  /** Null until the Bluetooth permission is granted or denied. */
+  permission: PermissionStatus | null;
+  /** Null until `permission` is granted and the adapter reports. */
   bluetoothState: BluetoothState | null;
   /** The scale being paired. It replaces `device` when the supervisor confirms its live value. */
   candidate: ScaleTarget | null;
@@ -30,6 +32,7 @@ const initialState: ScaleState = {
   device: null,
   tare: null,
   isRestored: false,
+  permission: null,
   bluetoothState: null,
   candidate: null,
   connection: 'connecting',
@@ -37,15 +40,11 @@ const initialState: ScaleState = {
   load: INITIAL_LOAD,
 };
 
-function getScaleStatus({
-  bluetoothState,
-  device,
-  candidate,
-  connection,
-}: ScaleState): ScaleStatus {
-  if (bluetoothState !== null && bluetoothState !== 'on') return 'unavailable';
+function getScaleStatus(state: ScaleState): ScaleStatus {
+  const { permission, bluetoothState, device, candidate, connection } = state;
+  if (permission === 'denied' || (bluetoothState ?? 'on') !== 'on') return 'unavailable';
   if (device === null || candidate !== null) return 'unpaired';
-  if (bluetoothState === null) return 'unavailable';
+  if (permission === 'requestable') return 'unavailable';
   return connection === 'connected' ? 'connected' : 'connecting';
 }
 
@@ -56,7 +55,11 @@ export const scaleSlice = createSlice({
     scaleSettingsRestored(state, { payload }: PayloadAction<ScaleSettings>) {
       Object.assign(state, payload, { isRestored: true });
     },
-    bluetoothStateChanged(state, { payload }: PayloadAction<BluetoothState | null>) {
+    bluetoothPermissionChanged(state, { payload }: PayloadAction<PermissionStatus>) {
+      state.permission = payload;
+      if (payload !== 'granted') state.bluetoothState = null;
+    },
+    bluetoothStateChanged(state, { payload }: PayloadAction<BluetoothState>) {
       state.bluetoothState = payload;
     },
     scaleCandidateChanged(state, { payload }: PayloadAction<ScaleTarget | null>) {
@@ -72,6 +75,7 @@ export const scaleSlice = createSlice({
     },
     scaleForgotten(state) {
       state.device = null;
+      state.candidate = null;
       state.tare = null;
     },
     scaleConnectionChanged(
@@ -101,6 +105,7 @@ export const scaleSlice = createSlice({
   },
   selectors: {
     selectScale: (state) => state,
+    selectScaleTarget: (state): ScaleTarget | null => state.candidate ?? state.device,
     selectScaleStatus: getScaleStatus,
     selectWeighing: createSelector(
       [
@@ -118,6 +123,7 @@ export const scaleSlice = createSlice({
 });
 
 export const {
+  bluetoothPermissionChanged,
   bluetoothStateChanged,
   scaleCandidateChanged,
   scaleConnectionChanged,
@@ -131,4 +137,5 @@ export const {
   tareChanged,
 } = scaleSlice.actions;
 
-export const { selectScale, selectScaleStatus, selectWeighing } = scaleSlice.selectors;
+export const { selectScale, selectScaleStatus, selectScaleTarget, selectWeighing } =
+  scaleSlice.selectors;

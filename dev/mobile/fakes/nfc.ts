@@ -4,6 +4,7 @@ import { createEmitter } from './emitter';
 
 export interface FakeNfc extends NfcReader {
   setAvailability(availability: NfcAvailability): void;
+  isReading(): boolean;
   /** Has no effect unless the app is reading, as on a phone. */
   tapWristband(uid: string): void;
   /** Dismisses the iOS reading sheet. */
@@ -27,9 +28,12 @@ export function createFakeNfc(mode: NfcReader['mode'] = 'continuous'): FakeNfc {
       };
     },
     readUid: () =>
-      new Promise((resolve) => {
+      new Promise<string | null>((resolve) => {
         resolveReading = resolve;
+      }).finally(() => {
+        resolveReading = undefined;
       }),
+    isReading: () => listeners.length > 0 || resolveReading !== undefined,
     setAvailability(value) {
       availability = value;
       availabilityChanges.emit();

@@ -38,7 +38,7 @@ export function CardScanner({ onScan }: { onScan: (value: string) => void }): Re
       {isFocused && (
         <QrScanner
           isTorchOn={isTorchOn}
-          onDetect={(value) => isNewCard(value, system.getTime()) && onScan(value)}
+          onDetect={(value) => isNewCard(value, system.getTime()) && onScan(value.trim())}
         />
       )}
       <View className="flex-1 justify-center pt-3">

@@ -33,3 +33,8 @@ export function trackLoad(load: Load, reading: ScaleReading, tare: Mass | null):
   if (reading.status !== 'stable' || current.isRecorded) return current;
   return { ...current, weight: reading.weight };
 }
+
+/** Returns the weight of `reading` if it is stable and above zero. */
+export function getStableLoad(reading: ScaleReading): Mass | null {
+  return reading.status === 'stable' && new Big(reading.weight.value).gt(0) ? reading.weight : null;
+}

@@ -1,7 +1,8 @@
 import Big from 'big.js';
 
-export const massUnits = ['kg', 'g', 'lb', 'oz'] as const;
-export type MassUnit = (typeof massUnits)[number];
+import type { MassUnit } from '../records';
+
+export const massUnits: MassUnit[] = ['kg', 'g', 'lb', 'oz'];
 
 export interface Mass {
   /** A decimal string. */

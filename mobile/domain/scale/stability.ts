@@ -1,4 +1,4 @@
-import type { MassUnit } from './mass';
+import type { MassUnit } from '../records';
 import type { ScaleFrame, ScaleReading, WeightFrame } from './types';
 
 export const STABILITY_WINDOW_MS = 2000;

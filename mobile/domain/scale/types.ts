@@ -1,4 +1,5 @@
-import type { Mass, MassUnit } from './mass';
+import type { MassUnit } from '../records';
+import type { Mass } from './mass';
 
 export type ProtocolId =
   | 'weightService'

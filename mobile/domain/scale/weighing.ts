@@ -1,7 +1,8 @@
 import Big from 'big.js';
 
+import type { MassUnit } from '../records';
 import type { Load } from './load';
-import { convertFromGrams, convertToGrams, type Mass, type MassUnit } from './mass';
+import { convertFromGrams, convertToGrams, type Mass } from './mass';
 import type { ScaleReading } from './types';
 
 const STORED_DECIMALS = 3;

@@ -47,9 +47,8 @@ function getIosBluetoothPermission(
   return { isGranted: async () => (await wasRequested()) && isAuthorized(), request: isAuthorized };
 }
 
-function toCameraStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
-  if (granted) return 'granted';
-  return canAskAgain ? 'requestable' : 'denied';
+function toCameraStatus({ status }: PermissionResponse): PermissionStatus {
+  return status === 'undetermined' ? 'requestable' : status;
 }
 
 export function createPermissions(
@@ -76,8 +75,8 @@ export function createPermissions(
     },
     async request(name) {
       if (name === 'camera') return toCameraStatus(await Camera.requestCameraPermissionsAsync());
-      await bluetoothPermission.request();
       await storage.setItem(BLUETOOTH_REQUESTED_KEY, 'true');
+      await bluetoothPermission.request();
       return getBluetoothStatus();
     },
   };

@@ -1,7 +1,7 @@
 /** `bluetooth` includes location on the Android versions that need it to scan. */
 export type PermissionName = 'camera' | 'bluetooth';
 
-/** A `requestable` permission can show the system prompt; a `denied` one needs Settings. */
+/** `requestable`: the system prompt has not been shown. `denied`: the app leads to Settings. */
 export type PermissionStatus = 'granted' | 'requestable' | 'denied';
 
 export interface Permissions {

@@ -1,0 +1,62 @@
+import type { PermissionStatus } from '@yieldband/mobile/services/permissions/types';
+import { asyncStorage } from '@yieldband/mobile/services/storage/async-storage';
+
+import type { Fakes } from '../fakes';
+
+const STORAGE_KEY = 'controlPanel';
+
+export interface DeviceSettings {
+  isNetworkOff: boolean;
+  isNfcOff: boolean;
+  isBluetoothOff: boolean;
+  cameraPermission: PermissionStatus;
+  bluetoothPermission: PermissionStatus;
+  scaleLoad: string;
+  isScaleUnstable: boolean;
+  isScaleOverloaded: boolean;
+  isScaleSilent: boolean;
+  isScaleDisconnected: boolean;
+}
+
+const DEFAULT_SETTINGS: DeviceSettings = {
+  isNetworkOff: false,
+  isNfcOff: false,
+  isBluetoothOff: false,
+  cameraPermission: 'granted',
+  bluetoothPermission: 'granted',
+  scaleLoad: '0.00',
+  isScaleUnstable: false,
+  isScaleOverloaded: false,
+  isScaleSilent: false,
+  isScaleDisconnected: false,
+};
+
+export async function loadDeviceSettings(): Promise<DeviceSettings> {
+  return { ...DEFAULT_SETTINGS, ...JSON.parse((await asyncStorage.getItem(STORAGE_KEY)) ?? '{}') };
+}
+
+export function saveDeviceSettings(settings: DeviceSettings): Promise<void> {
+  return asyncStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
+}
+
+/** Applies only the settings present in `changes`, so the other fakes emit no event. */
+export function applyDeviceSettings(fakes: Fakes, changes: Partial<DeviceSettings>): void {
+  const { network, nfc, bluetooth, permissions, scale, system } = fakes;
+  const { isNetworkOff, isNfcOff, isBluetoothOff, cameraPermission, bluetoothPermission } = changes;
+  if (isNetworkOff !== undefined) network.setConnected(!isNetworkOff);
+  if (isNfcOff !== undefined) nfc.setAvailability(isNfcOff ? 'disabled' : 'available');
+  if (isBluetoothOff !== undefined) bluetooth.setState(isBluetoothOff ? 'off' : 'on');
+
+  if (cameraPermission) permissions.statuses.camera = cameraPermission;
+  if (bluetoothPermission) permissions.statuses.bluetooth = bluetoothPermission;
+  // On a phone, a permission changes in Settings and the app then returns to the foreground.
+  if (cameraPermission || bluetoothPermission) system.enterForeground();
+
+  const { scaleLoad, isScaleUnstable, isScaleOverloaded, isScaleSilent, isScaleDisconnected } =
+    changes;
+  if (scaleLoad !== undefined) scale.load = scaleLoad;
+  if (isScaleUnstable !== undefined) scale.isStable = !isScaleUnstable;
+  if (isScaleOverloaded !== undefined) scale.isOverloaded = isScaleOverloaded;
+  if (isScaleSilent !== undefined) scale.isStreaming = !isScaleSilent;
+  if (isScaleDisconnected !== undefined) scale.setPoweredOn(!isScaleDisconnected);
+}

@@ -1,0 +1,31 @@
+import type { Page } from '@playwright/test';
+
+import type { DeviceSettings } from '../../dev/mobile/control-panel/device-settings';
+import type { Fakes } from '../../dev/mobile/fakes';
+
+declare const controlPanel: {
+  fakes: Fakes;
+  changeSettings(changes: Partial<DeviceSettings>): void;
+};
+
+/** The dev entry's control panel. It works while the panel is hidden or under a modal. */
+export class ControlPanel {
+  constructor(private readonly page: Page) {}
+
+  /** Waits until a screen reads wristbands, then taps one. */
+  async tapWristband(uid: string): Promise<void> {
+    await this.page.waitForFunction(() => controlPanel.fakes.nfc.isReading());
+    await this.page.evaluate((value) => controlPanel.fakes.nfc.tapWristband(value), uid);
+  }
+
+  /** Waits until the camera is open, then shows it a card. */
+  async showCard(value: string): Promise<void> {
+    await this.page.getByTestId('camera-preview').waitFor();
+    await this.page.evaluate((card) => controlPanel.fakes.camera.showCard(card), value);
+  }
+
+  /** The settings survive a reload. */
+  async changeSettings(changes: Partial<DeviceSettings>): Promise<void> {
+    await this.page.evaluate((settings) => controlPanel.changeSettings(settings), changes);
+  }
+}

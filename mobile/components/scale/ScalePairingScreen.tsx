@@ -1,0 +1,100 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '../../app/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  bluetoothPermissionChanged,
+  scaleCandidateChanged,
+  selectScaleTarget,
+} from '../../store/scale-slice';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { IconButton } from '../common/IconButton';
+import { IconCircle } from '../common/IconCircle';
+import { Screen } from '../common/Screen';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { Skeleton } from '../common/Skeleton';
+import { useServices } from '../common/useServices';
+import { PermissionExplainer } from '../permissions/PermissionExplainer';
+import { CandidateScale } from './CandidateScale';
+import { NearbyScales } from './NearbyScales';
+import { PairedScale } from './PairedScale';
+import { ScaleSettingsSheet } from './ScaleSettingsSheet';
+
+function BluetoothUnavailable(): ReactNode {
+  const { t } = useTranslation('scale');
+  const { permissions } = useServices();
+  const dispatch = useAppDispatch();
+  const permission = useAppSelector((state) => state.scale.permission);
+  const bluetoothState = useAppSelector((state) => state.scale.bluetoothState);
+
+  async function requestPermission(): Promise<void> {
+    dispatch(bluetoothPermissionChanged(await permissions.request('bluetooth')));
+  }
+
+  if (
+    permission === 'requestable' ||
+    permission === 'denied' ||
+    bluetoothState === 'unauthorized'
+  ) {
+    const status = permission === 'requestable' ? permission : 'denied';
+    return <PermissionExplainer name="bluetooth" status={status} onRequest={requestPermission} />;
+  }
+  if (bluetoothState === null || bluetoothState === 'on') return <Skeleton rowCount={3} />;
+  return (
+    <EmptyState
+      image={<IconCircle icon="bluetooth" tone="warning" size={96} />}
+      title={t(`bluetooth.${bluetoothState}.title`)}
+      message={t(`bluetooth.${bluetoothState}.message`)}
+    />
+  );
+}
+
+export function ScalePairingScreen({ navigation }: ScreenProps<'ScalePairing'>): ReactNode {
+  const { t } = useTranslation(['scale', 'common']);
+  const dispatch = useAppDispatch();
+  const isBluetoothOn = useAppSelector((state) => state.scale.bluetoothState === 'on');
+  const device = useAppSelector((state) => state.scale.device);
+  const candidate = useAppSelector((state) => state.scale.candidate);
+  const target = useAppSelector(selectScaleTarget);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = () => setIsSheetOpen(true);
+
+  useEffect(() => () => void dispatch(scaleCandidateChanged(null)), [dispatch]);
+
+  if (!isBluetoothOn) {
+    return (
+      <Screen header={<ScreenHeader title={t('title')} />}>
+        <BluetoothUnavailable />
+      </Screen>
+    );
+  }
+
+  const header = candidate ? (
+    <ScreenHeader title={t('title')} onBack={() => dispatch(scaleCandidateChanged(null))} />
+  ) : (
+    <ScreenHeader
+      title={t('title')}
+      action={
+        device && (
+          <IconButton icon="options-outline" label={t('settings.title')} onPress={openSheet} />
+        )
+      }
+    />
+  );
+  const footer = !candidate && (
+    <Button label={t('common:actions.done')} variant="secondary" onPress={navigation.goBack} />
+  );
+
+  return (
+    <Screen header={header} footer={footer} isScrollable className="gap-3">
+      {candidate && <CandidateScale candidate={candidate} onChangeFormat={openSheet} />}
+      {!candidate && device && <PairedScale device={device} />}
+      {!candidate && <NearbyScales />}
+      {isSheetOpen && target && (
+        <ScaleSettingsSheet target={target} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Screen>
+  );
+}
