@@ -17,7 +17,7 @@ from yieldband.field_types import ApiModel, Language
 CHUNK_BYTES = 1024 * 1024
 
 # Where a cell can start: a spreadsheet set to another delimiter also splits inside the text.
-FORMULA_PATTERN = r'(^|[,;\t\r\n])(?=[\s"]*[-=+@])'
+FORMULA_PATTERN = r'(?<=^|[,;\t\r\n])(?=[\s"]*[-=+@])'
 
 
 class CsvFormat(ApiModel):
@@ -38,7 +38,7 @@ class CsvFormat(ApiModel):
 
 def escape_formulas(text: ColumnElement[Any]) -> ColumnElement[str]:
     """Put an apostrophe before a formula. Every export applies this to all text from users."""
-    return func.regexp_replace(text, FORMULA_PATTERN, r"\1'", "g")
+    return func.regexp_replace(text, FORMULA_PATTERN, "'", "g")
 
 
 def open_export_file() -> Iterator[IO[bytes]]:

@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Row, Select, Text, cast, func, select
 from sqlmodel import Session
 
+from yieldband.master_data.listing import TEXT_COLLATION
 from yieldband.reports.filters import Grouping, YieldFilters, build_summary_condition
 from yieldband.reports.schemas import ReportUnit, YieldReport
 from yieldband.reports.tables import contractor, cost_center, field, summary, task, unit, worker
@@ -53,7 +54,7 @@ def select_subtotals(
         return subtotals.add_columns(cast(sums.c.key, Text).label("name"))
 
     name = NAME_COLUMNS[grouping]
-    subtotals = subtotals.add_columns(name.label("name")).outerjoin_from(
+    subtotals = subtotals.add_columns(name.collate(TEXT_COLLATION).label("name")).outerjoin_from(
         sums, name.table, name.table.c.id == sums.c.key
     )
     if grouping == "worker":
