@@ -83,11 +83,6 @@
   flex-direction: column;
   gap: 16px;
   padding: 26px 32px 32px;
-
-  &[aria-busy='true'] {
-    opacity: 0.6;
-    transition: opacity 150ms 150ms;
-  }
 }
 
 .skipLink {

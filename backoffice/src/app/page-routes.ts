@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { RouteObject } from 'react-router';
+import { replace, type RouteObject } from 'react-router';
 
 /** Downloads the module on the first visit to `path`, and renders its `exportName`. */
 export function createPageRoute<Name extends string>(
@@ -12,6 +12,8 @@ export function createPageRoute<Name extends string>(
 
 /** The pages of a signed-in administrator. Paths under /admin/ belong to the API. */
 export const pageRoutes: RouteObject[] = [
+  { index: true, loader: () => replace('/yield') },
+  createPageRoute('yield', () => import('../reports/YieldReportPage'), 'YieldReportPage'),
   createPageRoute('fields/:recordId?', () => import('../master-data/FieldsPage'), 'FieldsPage'),
   createPageRoute(
     'cost-centers/:recordId?',

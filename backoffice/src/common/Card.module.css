@@ -38,4 +38,5 @@
 /* A long caption is truncated instead of widening its card. */
 .statCaption {
   contain: inline-size;
+  min-height: 1lh;
 }

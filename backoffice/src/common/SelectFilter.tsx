@@ -1,5 +1,6 @@
 import { Combobox, Group, ScrollArea, useCombobox } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import { useUncontrolled } from '@mantine/hooks';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCheckmark } from 'react-icons/io5';
 
@@ -17,20 +18,32 @@ interface SelectFilterProps {
   onChange: (value: string | undefined) => void;
   /** The text of the choice that clears the filter. Defaults to "All". */
   defaultLabel?: string;
+  /** For options that the server searches: they are shown as given, and may lack `value`. */
+  onSearchChange?: (search: string) => void;
+  valueLabel?: string;
 }
 
 const MINIMUM_SEARCHABLE_OPTION_COUNT = 8;
 const MAXIMUM_VISIBLE_OPTION_COUNT = 100;
+const MAXIMUM_SEARCH_LENGTH = 200;
 
 function normalize(text: string): string {
   return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }
 
+function filterOptions(options: FilterOption[], search: string): FilterOption[] {
+  const normalizedSearch = normalize(search.trim());
+  return options
+    .filter(({ label }) => normalize(label).includes(normalizedSearch))
+    .slice(0, MAXIMUM_VISIBLE_OPTION_COUNT);
+}
+
 export function SelectFilter(props: SelectFilterProps): ReactNode {
   const { t } = useTranslation();
-  const { label, value = '', onChange, defaultLabel = t('filters.all') } = props;
-  const [search, setSearch] = useState('');
-  const isSearchable = props.options.length >= MINIMUM_SEARCHABLE_OPTION_COUNT;
+  const { label, value = '', onChange, onSearchChange, defaultLabel = t('filters.all') } = props;
+  const [search, setSearch] = useUncontrolled({ defaultValue: '', onChange: onSearchChange });
+  const isSearchable =
+    onSearchChange !== undefined || props.options.length >= MINIMUM_SEARCHABLE_OPTION_COUNT;
   const combobox = useCombobox({
     onDropdownOpen: () => isSearchable && combobox.focusSearchInput(),
     onDropdownClose: (source) => {
@@ -40,13 +53,11 @@ export function SelectFilter(props: SelectFilterProps): ReactNode {
     },
   });
 
-  const options = [{ value: '', label: defaultLabel }, ...props.options];
-  const normalizedSearch = normalize(search.trim());
-  const visibleOptions = combobox.dropdownOpened
-    ? options
-        .filter((option) => normalize(option.label).includes(normalizedSearch))
-        .slice(0, MAXIMUM_VISIBLE_OPTION_COUNT)
-    : [];
+  const defaultOption = { value: '', label: defaultLabel };
+  const selected = [defaultOption, ...props.options].find((option) => option.value === value);
+  const matches = onSearchChange ? props.options : filterOptions(props.options, search);
+  const options = search ? matches : [defaultOption, ...matches];
+  const visibleOptions = combobox.dropdownOpened ? options : [];
 
   function submitOption(optionValue: string): void {
     onChange(optionValue || undefined);
@@ -58,7 +69,7 @@ export function SelectFilter(props: SelectFilterProps): ReactNode {
       <Combobox.Target targetType="button" withAriaAttributes={false}>
         <FilterPill
           label={label}
-          valueLabel={options.find((option) => option.value === value)?.label ?? '…'}
+          valueLabel={selected?.label ?? props.valueLabel ?? '…'}
           isActive={value !== ''}
           aria-haspopup="listbox"
           aria-expanded={combobox.dropdownOpened}
@@ -74,6 +85,7 @@ export function SelectFilter(props: SelectFilterProps): ReactNode {
             aria-label={t('filters.search')}
             variant="unstyled"
             radius={0}
+            maxLength={MAXIMUM_SEARCH_LENGTH}
           />
         )}
         <ScrollArea.Autosize mah={300} type="auto">

@@ -5,13 +5,17 @@ export type ParameterChanges = Record<string, string | null | undefined>;
 
 type UpdateParameters = (changes: ParameterChanges, options?: { replace?: boolean }) => void;
 
-export function applyChanges(current: URLSearchParams, changes: ParameterChanges): URLSearchParams {
+function applyChanges(current: URLSearchParams, changes: ParameterChanges): URLSearchParams {
   const parameters = new URLSearchParams(current);
   for (const [name, value] of Object.entries(changes)) {
     if (value) parameters.set(name, value);
     else parameters.delete(name);
   }
   return parameters;
+}
+
+export function buildPath(pathname: string, parameters: ParameterChanges): string {
+  return `${pathname}?${applyChanges(new URLSearchParams(), parameters)}`;
 }
 
 /** Returns the URL's query parameters, and a function that changes some and keeps the others. */

@@ -9,6 +9,12 @@ body {
   outline-color: var(--color-primary);
 }
 
+/* The delay keeps a quick reload from flickering. */
+[aria-busy='true'] {
+  opacity: 0.6;
+  transition: opacity 150ms 200ms;
+}
+
 .mantine-Button-root:not([data-size]) {
   --button-height: 40px;
   --button-padding-x: 20px;
@@ -33,6 +39,10 @@ body {
 .mantine-Drawer-title {
   font-size: 18px;
   font-weight: 700;
+}
+
+.mantine-SegmentedControl-root {
+  background: var(--color-surface-muted);
 }
 
 .mantine-Tabs-list {
@@ -70,6 +80,11 @@ body {
   --mantine-datatable-border-color: var(--color-border);
   --mantine-datatable-row-border-color: var(--color-border);
   --mantine-datatable-highlight-on-hover-color: var(--color-surface-subtle);
+}
+
+.mantine-datatable-pagination {
+  padding: 12px 10px 4px;
+  color: var(--color-text-muted);
 }
 
 @media print {

@@ -1,0 +1,80 @@
+import { Button, Group, Text } from '@mantine/core';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoCheckmarkDoneOutline } from 'react-icons/io5';
+
+import { api } from '../api/client';
+import { EmptyState } from '../common/EmptyState';
+import { QueryState } from '../common/QueryState';
+import { useUrlParameters } from '../common/useUrlParameters';
+import { EntryTable } from './EntryTable';
+import type { EntryKind, ReportFilters } from './filters';
+
+const PAGE_SIZE = 25;
+
+interface EntryListProps {
+  filters: ReportFilters;
+  kind: EntryKind;
+  totalCount: number;
+}
+
+/** Holds the cursors of its pages, so it needs a new `key` when `filters` or `kind` change. */
+export function EntryList({ filters, kind, totalCount }: EntryListProps): ReactNode {
+  const { t } = useTranslation(['reports', 'common']);
+  const [, updateParameters] = useUrlParameters();
+  const [cursors, setCursors] = useState<string[]>([]);
+  const query = api.useQuery(
+    'get',
+    '/admin/reports/yield/entries',
+    { params: { query: { ...filters, kind, limit: PAGE_SIZE, cursor: cursors.at(-1) } } },
+    { placeholderData: keepPreviousData },
+  );
+  const offset = cursors.length * PAGE_SIZE;
+
+  if (query.data?.items.length === 0 && offset === 0) {
+    return (
+      <EmptyState
+        icon={IoCheckmarkDoneOutline}
+        title={t(`noEntries.${kind}`)}
+        description={t('noEntries.description')}
+      />
+    );
+  }
+  return (
+    <QueryState query={query}>
+      {({ items, nextCursor }) => (
+        <>
+          <EntryTable entries={items} onOpenEntry={(entryId) => updateParameters({ entryId })} />
+          <Group gap="xs" px={10} pt="sm" pb={4}>
+            <Text size="sm" c="dimmed" flex={1}>
+              {t('common:table.range', {
+                from: offset + 1,
+                to: offset + items.length,
+                totalRecords: totalCount,
+              })}
+            </Text>
+            <Button
+              variant="default"
+              size="xs"
+              disabled={offset === 0}
+              onClick={() => setCursors(cursors.slice(0, -1))}
+            >
+              {t('pages.newer')}
+            </Button>
+            <Button
+              variant="default"
+              size="xs"
+              disabled={!nextCursor}
+              onClick={() =>
+                nextCursor && !query.isPlaceholderData && setCursors([...cursors, nextCursor])
+              }
+            >
+              {t('pages.older')}
+            </Button>
+          </Group>
+        </>
+      )}
+    </QueryState>
+  );
+}

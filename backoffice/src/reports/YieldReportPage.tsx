@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoBasketOutline, IoFunnelOutline } from 'react-icons/io5';
+
+import { EmptyState } from '../common/EmptyState';
+import { PageHeader } from '../common/PageHeader';
+import { useUrlDateRange } from '../common/useUrlDateRange';
+import { useUrlParameters } from '../common/useUrlParameters';
+import { LiveBadge } from '../live/LiveBadge';
+import { BreakdownCard } from './BreakdownCard';
+import { EntryDrawer } from './EntryDrawer';
+import { ExportMenu } from './ExportMenu';
+import { FilterBar } from './FilterBar';
+import { ENTRY_KINDS, hasRecordFilters, pickRecordFilters, VIEWS } from './filters';
+import { YieldOverview } from './YieldOverview';
+
+export function YieldReportPage(): ReactNode {
+  const { t } = useTranslation(['reports', 'common']);
+  const [parameters, updateParameters] = useUrlParameters();
+  const [dateRange] = useUrlDateRange();
+  const filters = { ...dateRange, ...pickRecordFilters(parameters) };
+  const view = VIEWS.find((value) => value === parameters.view) ?? 'worker';
+  const kind = ENTRY_KINDS.find((value) => value === parameters.kind) ?? 'all';
+
+  const emptyState = hasRecordFilters(filters) ? (
+    <EmptyState
+      icon={IoFunnelOutline}
+      title={t('noMatch.title')}
+      description={t('noMatch.description')}
+    />
+  ) : (
+    <EmptyState
+      icon={IoBasketOutline}
+      title={t('empty.title')}
+      description={t('empty.description')}
+    />
+  );
+
+  return (
+    <>
+      <PageHeader title={t('common:navigation.yieldReport')}>
+        <LiveBadge />
+        <ExportMenu filters={filters} kind={kind} grouping={view === 'entries' ? 'worker' : view} />
+      </PageHeader>
+      <FilterBar filters={filters} onChange={updateParameters} />
+      <YieldOverview
+        filters={filters}
+        emptyState={emptyState}
+        onSelectDay={(date) => updateParameters({ dateFrom: date, dateTo: date })}
+      >
+        {({ totals }) => (
+          <BreakdownCard filters={filters} totals={totals} view={view} kind={kind} />
+        )}
+      </YieldOverview>
+      <EntryDrawer />
+    </>
+  );
+}
