@@ -63,10 +63,10 @@ export class Phone {
 
   async startSession(choices: SessionChoices = {}): Promise<void> {
     const { field = 'Block 4', task = 'Cherry picking', costCenter = 'Harvest', crew } = choices;
-    await this.chooseOption('sessions:field', field);
-    await this.chooseOption('sessions:task', task);
-    await this.chooseOption('sessions:costCenter', costCenter);
-    if (crew) await this.chooseOption('sessions:crew', crew);
+    await this.chooseOption('sessions:labels.fieldId', field);
+    await this.chooseOption('sessions:labels.taskId', task);
+    await this.chooseOption('sessions:labels.costCenterId', costCenter);
+    if (crew) await this.chooseOption('sessions:labels.crew', crew);
     await this.pressButton('sessions:start');
   }
 }

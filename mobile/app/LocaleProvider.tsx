@@ -3,11 +3,12 @@ import { I18nextProvider } from 'react-i18next';
 
 import { createFormatters, FormattersContext } from '../components/common/useFormatters';
 import { useServices } from '../components/common/useServices';
-import { createI18n, selectLanguage, selectLocale } from '../i18n/i18n';
+import { useLanguage } from '../components/settings/useLanguage';
+import { createI18n, selectLocale } from '../i18n/i18n';
 
 export function LocaleProvider({ children }: { children: ReactNode }): ReactNode {
   const { system } = useServices();
-  const language = selectLanguage(system.getPreferredLanguages());
+  const language = useLanguage();
   const i18n = useMemo(() => createI18n(language), [language]);
   const formatters = useMemo(() => {
     const locale = selectLocale(language, system.getPreferredLanguages());

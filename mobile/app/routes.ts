@@ -2,6 +2,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type RouteParameters = {
   SignIn: undefined;
+  RenewSignIn: undefined;
   SessionSetup: undefined;
   Capture: { sessionId: string };
   SessionEntries: { sessionId: string };

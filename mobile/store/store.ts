@@ -6,11 +6,12 @@ import { createSyncScheduler } from '../services/sync/scheduler';
 import { api } from './api/base';
 import { authSlice } from './auth-slice';
 import { scaleSlice } from './scale-slice';
+import { settingsSlice } from './settings-slice';
 import { syncSlice } from './sync-slice';
 import { performSync } from './sync-thunks';
 import type { StoreServices, ThunkExtra } from './thunk';
 
-const rootReducer = combineSlices(api, authSlice, syncSlice, scaleSlice);
+const rootReducer = combineSlices(api, authSlice, syncSlice, scaleSlice, settingsSlice);
 
 function configureAppStore(extraArgument: ThunkExtra) {
   return configureStore({

@@ -25,6 +25,8 @@ export interface Formatters {
   formatDate(value: DateInput): string;
   /** "Today", "Yesterday" or "Sun 17 Jan" */
   formatDay(value: DateInput): string;
+  /** "Today, 10:42" */
+  formatDayAndTime(value: DateInput): string;
 }
 
 export function createFormatters(locale: string, t: TFunction, getTime: () => number): Formatters {
@@ -33,6 +35,13 @@ export function createFormatters(locale: string, t: TFunction, getTime: () => nu
     return (value: DateInput) => format.format(moment(value).toDate());
   };
   const formatWeekday = createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
+  const formatTime = createDateFormatter({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+  const formatDay = (value: DateInput) => {
+    const now = moment(getTime());
+    if (now.isSame(value, 'day')) return t('today');
+    if (now.subtract(1, 'day').isSame(value, 'day')) return t('yesterday');
+    return formatWeekday(value);
+  };
 
   return {
     decimalSeparator: getDecimalSeparator(locale),
@@ -41,14 +50,10 @@ export function createFormatters(locale: string, t: TFunction, getTime: () => nu
     formatQuantityWithUnit: (quantity, unit) =>
       `${formatQuantity(quantity, unit.decimals, locale)} ${unit.name}`,
     formatMoney: (value, currency) => formatMoney(value, currency, locale),
-    formatTime: createDateFormatter({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }),
+    formatTime,
     formatDate: createDateFormatter({ day: 'numeric', month: 'short' }),
-    formatDay: (value) => {
-      const now = moment(getTime());
-      if (now.isSame(value, 'day')) return t('today');
-      if (now.subtract(1, 'day').isSame(value, 'day')) return t('yesterday');
-      return formatWeekday(value);
-    },
+    formatDay,
+    formatDayAndTime: (value) => `${formatDay(value)}, ${formatTime(value)}`,
   };
 }
 

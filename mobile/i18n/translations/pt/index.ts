@@ -6,3 +6,4 @@ export { default as sessions } from './sessions.json';
 export { default as settings } from './settings.json';
 export { default as signIn } from './sign-in.json';
 export { default as tags } from './tags.json';
+export { default as sync } from './sync.json';

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from './toast';
+
+/** Returns the `code` of a rejected mutation or thunk. */
+function getErrorCode(error: unknown): string {
+  return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
+}
+
+/** Returns a function that runs `save` and shows a toast if it rejects. */
+export function useSave(): (save: () => Promise<void>) => Promise<void> {
+  const { t } = useTranslation();
+  return async (save) => {
+    try {
+      await save();
+    } catch (error) {
+      const messages: Record<string, string> = t('saveError.rules', { returnObjects: true });
+      const message = messages[getErrorCode(error)] ?? t('saveError.message');
+      showToast({ tone: 'danger', title: t('saveError.title'), message });
+    }
+  };
+}

@@ -1,0 +1,102 @@
+import moment from 'moment';
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getLocalDate } from '../../domain/dates';
+import type { MasterData } from '../../services/database/master-data';
+import { DateField } from '../common/DateField';
+import { PickerField, type PickerOption } from '../common/PickerField';
+import { useServices } from '../common/useServices';
+import { ALL_CREWS, OWN_WORKERS, type SessionFormValues } from './session-form';
+
+interface SessionFieldsProps {
+  control: Control<SessionFormValues>;
+  masterData: MasterData;
+  hasCrew?: boolean;
+}
+
+function toOption({ id, name }: { id: string; name: string }): PickerOption {
+  return { value: id, label: name };
+}
+
+export function SessionFields({
+  control,
+  masterData,
+  hasCrew = true,
+}: SessionFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const taskOptions = masterData.tasks.map((task) => ({
+    ...toOption(task),
+    badge: task.unit.name,
+  }));
+  const crewOptions = [
+    { value: OWN_WORKERS, label: t('ownWorkers') },
+    ...masterData.contractors.map(toOption),
+    { value: ALL_CREWS, label: t('allCrews') },
+  ];
+  return (
+    <View className="gap-2.5">
+      <ChoiceField control={control} name="fieldId" options={masterData.fields.map(toOption)} />
+      <ChoiceField control={control} name="taskId" options={taskOptions} />
+      <ChoiceField
+        control={control}
+        name="costCenterId"
+        options={masterData.costCenters.map(toOption)}
+      />
+      <View className="flex-row gap-2">
+        {hasCrew && (
+          <ChoiceField control={control} name="crew" options={crewOptions} className="flex-[5]" />
+        )}
+        <WorkDateField control={control} />
+      </View>
+    </View>
+  );
+}
+
+interface ChoiceFieldProps {
+  control: Control<SessionFormValues>;
+  name: Exclude<keyof SessionFormValues, 'date'>;
+  options: PickerOption[];
+  className?: string;
+}
+
+function ChoiceField({ control, name, options, className }: ChoiceFieldProps): ReactNode {
+  const { t } = useTranslation('sessions');
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: (value) => options.some((option) => option.value === value) },
+  });
+  return (
+    <PickerField
+      label={t(`labels.${name}`)}
+      options={options}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.invalid ? t(`required.${name}`) : undefined}
+      className={className}
+    />
+  );
+}
+
+function WorkDateField({ control }: Pick<SessionFieldsProps, 'control'>): ReactNode {
+  const { t } = useTranslation('sessions');
+  const { system } = useServices();
+  const { field } = useController({ control, name: 'date' });
+  const now = system.getTime();
+  return (
+    <DateField
+      label={t('labels.date')}
+      mode="date"
+      value={moment(field.value ?? now).toDate()}
+      maximumDate={new Date(now)}
+      onChange={(value) => {
+        const date = getLocalDate(value.getTime());
+        field.onChange(date === getLocalDate(now) ? null : date);
+      }}
+      className="flex-[4]"
+    />
+  );
+}

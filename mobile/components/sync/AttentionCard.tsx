@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { IconCircle } from '../common/IconCircle';
+import { ListRow } from '../common/ListRow';
+
+interface AttentionCardProps {
+  title: string;
+  message: string;
+  onPress: () => void;
+}
+
+export function AttentionCard({ title, message, onPress }: AttentionCardProps): ReactNode {
+  return (
+    <Card className="px-4 py-1" onPress={onPress}>
+      <ListRow
+        hasDivider={false}
+        leading={<IconCircle icon="alert" tone="danger" />}
+        title={title}
+        subtitle={message}
+        trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '../../app/routes';
+import {
+  useCountEntriesSyncedTodayQuery,
+  useGetSyncCountsQuery,
+  useListRefusedEntriesQuery,
+} from '../../store/api/sync';
+import { useListRefusedTagLinksQuery } from '../../store/api/tag-links';
+import { useAppSelector } from '../../store/hooks';
+import { DetailList } from '../common/DetailList';
+import { Notice } from '../common/Notice';
+import { QueryContent } from '../common/QueryContent';
+import { Screen } from '../common/Screen';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { SectionTitle } from '../common/SectionTitle';
+import { useFormatters } from '../common/useFormatters';
+import { AttentionCard } from './AttentionCard';
+import { RefusedTagLinkCard } from './RefusedTagLinkCard';
+import { SyncHeadline } from './SyncHeadline';
+import { SyncNowButton } from './SyncNowButton';
+import { useRefusalMessage } from './useRefusalMessage';
+
+export function SyncCenterScreen({ navigation }: ScreenProps<'SyncCenter'>): ReactNode {
+  const { t } = useTranslation('sync');
+  const { formatDayAndTime } = useFormatters();
+  const getRefusalMessage = useRefusalMessage();
+  const { isConnected, errorCode } = useAppSelector((state) => state.sync);
+  const countsQuery = useGetSyncCountsQuery();
+  const { data: refusedLinks = [] } = useListRefusedTagLinksQuery();
+  const { data: refusedEntries = [] } = useListRefusedEntriesQuery();
+  // Being offline is the normal state in a field, not an error.
+  const isErrorVisible = errorCode !== null && (isConnected || errorCode !== 'unreachable');
+
+  return (
+    <Screen
+      isScrollable
+      className="gap-3"
+      header={<ScreenHeader title={t('title')} />}
+      footer={<SyncNowButton />}
+    >
+      <QueryContent query={countsQuery}>{() => <SyncHeadline />}</QueryContent>
+      {isErrorVisible && (
+        <Notice
+          tone="danger"
+          title={t(`errors.${errorCode}.title`)}
+          message={t(`errors.${errorCode}.message`)}
+        />
+      )}
+      {refusedLinks.length + refusedEntries.length > 0 && <SectionTitle title={t('attention')} />}
+      {refusedLinks.map((link) => (
+        <RefusedTagLinkCard key={link.id} link={link} />
+      ))}
+      {refusedEntries.map(({ id, workerName, capturedAt, syncError }) => (
+        <AttentionCard
+          key={id}
+          title={`${workerName} · ${formatDayAndTime(capturedAt)}`}
+          message={getRefusalMessage(syncError)}
+          onPress={() => navigation.navigate('EditEntry', { entryId: id })}
+        />
+      ))}
+      <SyncDetails />
+    </Screen>
+  );
+}
+
+function SyncDetails(): ReactNode {
+  const { t } = useTranslation(['sync', 'common']);
+  const { formatDay, formatDayAndTime } = useFormatters();
+  const lastSyncAt = useAppSelector((state) => state.sync.lastSyncAt);
+  const { validity, validUntil } = useAppSelector((state) => state.auth);
+  const { data: syncedCount = 0 } = useCountEntriesSyncedTodayQuery();
+  const isValid = validUntil !== null && validity !== 'expired';
+  return (
+    <DetailList
+      details={[
+        {
+          label: t('lastSync'),
+          value: lastSyncAt ? formatDayAndTime(lastSyncAt) : t('notYet'),
+        },
+        { label: t('syncedToday'), value: t('common:entryCount', { count: syncedCount }) },
+        { label: t('validUntil'), value: isValid ? formatDay(validUntil) : t('expired') },
+      ]}
+    />
+  );
+}
