@@ -9,6 +9,7 @@ import { Provider } from 'react-redux';
 import { fontAssets } from '../components/common/fonts';
 import { ToastHost } from '../components/common/toast';
 import { ServicesContext } from '../components/common/useServices';
+import { ScaleConnection } from '../components/scale/ScaleConnection';
 import type { Services } from '../services/services';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { startApp } from '../store/lifecycle';
@@ -52,6 +53,7 @@ function AppContent(): ReactNode {
             <Navigator />
           </ErrorBoundary>
           <ToastHost />
+          <ScaleConnection />
         </LocaleProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
