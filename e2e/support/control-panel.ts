@@ -24,6 +24,14 @@ export class ControlPanel {
     await this.page.evaluate((card) => controlPanel.fakes.camera.showCard(card), value);
   }
 
+  /** Moves the phone's clock while the app is in the background. */
+  async shiftClock(milliseconds: number): Promise<void> {
+    await this.page.evaluate((offset) => {
+      controlPanel.fakes.system.shiftClock(offset);
+      controlPanel.fakes.system.enterForeground();
+    }, milliseconds);
+  }
+
   /** The settings survive a reload. */
   async changeSettings(changes: Partial<DeviceSettings>): Promise<void> {
     await this.page.evaluate((settings) => controlPanel.changeSettings(settings), changes);

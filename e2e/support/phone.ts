@@ -1,9 +1,13 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { Logins } from './api-clients';
 import { ControlPanel } from './control-panel';
 import { getEnvironment } from './environment';
+import { saveScreenshot } from './screenshots';
 import { translate, type TranslationValues } from './translations';
+
+// React Native animates from JavaScript, which Playwright can neither detect nor finish.
+const ANIMATION_MILLISECONDS = 400;
 
 interface SessionChoices {
   field?: string;
@@ -31,9 +35,20 @@ export class Phone {
     await this.page.goto(`${getEnvironment().phoneUrl}/?hideControls`);
   }
 
+  findButton(key: string, values?: TranslationValues): Locator {
+    return this.page.getByRole('button', { name: this.translate(key, values), exact: true });
+  }
+
   async pressButton(key: string, values?: TranslationValues): Promise<void> {
-    const name = this.translate(key, values);
-    await this.page.getByRole('button', { name, exact: true }).click();
+    await this.findButton(key, values).click();
+  }
+
+  /** Saves a screenshot once the text of `key` is visible and no dialog is still animating in. */
+  async saveScreenshot(name: string, key: string, values?: TranslationValues): Promise<void> {
+    const text = this.page.getByText(this.translate(key, values));
+    await text.filter({ visible: true }).last().waitFor();
+    await this.page.waitForTimeout(ANIMATION_MILLISECONDS);
+    await saveScreenshot(this.page, name);
   }
 
   async fillField(key: string, text: string): Promise<void> {

@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import { resolveFromRoot } from '../../dev/tooling/paths';
-import { test } from './fixtures';
 
 /** Writes `screenshots/<project>/<name>.png`. The project sets the size and the language. */
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
