@@ -16,6 +16,7 @@ export interface RunningProcess {
 export function createServerEnvironment(databaseUrl: string): ServerEnvironment {
   return {
     DATABASE_URL: databaseUrl,
+    LOG_LEVEL: 'WARNING',
     REDIS_URL,
     SECRET_KEY: 'development-only-secret-key-that-is-not-for-production',
   };

@@ -6,6 +6,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from yieldband.error_handlers import add_error_handlers
 from yieldband.errors import ErrorResponse
+from yieldband.middleware import add_response_headers, log_requests
 from yieldband.routers import ROUTERS
 
 MAXIMUM_BODY_BYTES = 2 * 1024 * 1024
@@ -22,6 +23,8 @@ def create_app(backoffice_directory: Path | None = None) -> FastAPI:
     )
     add_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(add_response_headers)
+    app.add_middleware(log_requests)
     for router in ROUTERS:
         app.include_router(router)
     if backoffice_directory is not None:

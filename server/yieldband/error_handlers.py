@@ -79,9 +79,15 @@ async def handle_operational_error(_: Request, error: OperationalError) -> Respo
     )
 
 
+async def handle_unexpected_error(_: Request, __: Exception) -> Response:
+    """Starlette raises the exception again afterwards, and the ASGI server logs it."""
+    return build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "Internal server error"))
+
+
 def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(IntegrityError)(handle_integrity_error)
     app.exception_handler(OperationalError)(handle_operational_error)
+    app.exception_handler(Exception)(handle_unexpected_error)

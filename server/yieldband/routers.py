@@ -8,7 +8,9 @@ from yieldband.companies import router as companies_router
 from yieldband.dashboard import router as dashboard_router
 from yieldband.live import router as live_router
 from yieldband.master_data import router as master_data_router
+from yieldband.provisional_workers import router as provisional_workers_router
 from yieldband.rates import router as rates_router
+from yieldband.refused_entries import router as refused_entries_router
 from yieldband.reports import router as reports_router
 from yieldband.sync import router as sync_router
 from yieldband.tags import router as tags_router
@@ -31,4 +33,6 @@ ROUTERS = [
     companies_router.router,
     audit_log_router.router,
     live_router.router,
+    provisional_workers_router.router,
+    refused_entries_router.router,
 ]

@@ -3,7 +3,6 @@
 import secrets
 from datetime import timedelta
 from hashlib import sha256
-from urllib.parse import urlsplit
 from uuid import UUID
 
 from fastapi.requests import HTTPConnection
@@ -34,7 +33,7 @@ def check_origin(connection: HTTPConnection) -> None:
     origin = headers.get("origin")
     if origin is None or headers.get("sec-fetch-site") == "same-origin":
         return
-    if urlsplit(origin).netloc != headers.get("host"):
+    if origin.partition("://")[2] != headers.get("host"):
         raise ApiError(ErrorCode.CROSS_ORIGIN_REQUEST, "The Origin header does not match Host")
 
 
