@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import { RuleError } from '../../domain/errors';
 import { priceQuantity } from '../../domain/pricing';
@@ -103,9 +103,9 @@ async function findOrCreateTargetSession(
         eq(workSessions.costCenterId, target.costCenterId),
         eq(workSessions.taskId, target.taskId),
         eq(workSessions.date, target.date),
-        ne(workSessions.id, source.id),
       ),
     )
+    .orderBy(desc(workSessions.sequence))
     .limit(1);
   if (existingSession) return getSession(db, existingSession.id);
   const creator = { ...context, supervisorId: source.supervisorId };

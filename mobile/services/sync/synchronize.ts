@@ -33,7 +33,7 @@ export async function synchronize(
   } catch (error) {
     if (!isServerRestored(error)) throw error;
     await prepareRecovery(context);
-    await exchangeData(context, options);
+    await exchangeData(context, { retryRefused: true });
   }
   const response = await client.refreshToken({
     appVersion: system.appVersion,

@@ -1,18 +1,7 @@
 import { DAY_MILLISECONDS } from '../../domain/dates';
 import { signOut } from '../../store/auth-thunks';
 import { setUpPhone } from '../support/headless-phone';
-
-const getUploads = (server) => server.requests.filter(({ url }) => url === '/sync/entries');
-const getEntries = (server) => Object.values(server.state.entries);
-
-/** Runs `callback` once, after the server has handled an upload and before the phone hears of it. */
-function interceptNextUpload(server, callback) {
-  server.interceptResponse = async (request, response) => {
-    if (request.url !== '/sync/entries') return response;
-    server.interceptResponse = null;
-    return callback(response);
-  };
-}
+import { getEntries, getUploads, interceptNextResponse } from '../support/server-inspection';
 
 test('a sync stores the entry on the server and marks it synced', async () => {
   const { phone, server } = await setUpPhone();
@@ -51,7 +40,7 @@ test('a closed session is uploaded without any new entry', async () => {
 test('an edit made during an upload is not lost', async () => {
   const { phone, server } = await setUpPhone();
   const { id } = await phone.record({ quantity: '12' });
-  interceptNextUpload(server, async (response) => {
+  interceptNextResponse(server, '/sync/entries', async (response) => {
     await phone.call('editEntry', { id, quantity: '15' });
     return response;
   });
@@ -66,7 +55,7 @@ test('an edit made during an upload is not lost', async () => {
 test('200 entries whose response was lost stay pending and are stored once', async () => {
   const { phone, server } = await setUpPhone();
   await phone.recordMany(200);
-  interceptNextUpload(server, () => null);
+  interceptNextResponse(server, '/sync/entries', () => null);
 
   await phone.sync();
   expect(await phone.call('getSyncCounts')).toMatchObject({ pendingCount: 200 });
@@ -182,7 +171,7 @@ test('30 pending entries survive a change of supervisor and keep their author', 
 
 test('a sync that finishes after a sign-out does not sign the supervisor in again', async () => {
   const { phone, server } = await setUpPhone();
-  interceptNextUpload(server, async (response) => {
+  interceptNextResponse(server, '/sync/entries', async (response) => {
     await phone.store.dispatch(signOut());
     return response;
   });

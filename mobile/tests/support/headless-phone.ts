@@ -27,16 +27,23 @@ afterEach(() => {
   for (const directory of directories.splice(0)) rmSync(directory, { recursive: true });
 });
 
+export function createTemporaryDirectory() {
+  const directory = mkdtempSync(path.join(tmpdir(), 'yieldband-phone-'));
+  directories.push(directory);
+  return directory;
+}
+
 /** The store on real SQLite, without screens. It syncs only when told to. */
 export class HeadlessPhone {
-  directory = mkdtempSync(path.join(tmpdir(), 'yieldband-phone-'));
+  directory = createTemporaryDirectory();
+  /** Runs before each statement, which it can delay or fail. */
+  beforeStatement;
   /** Every statement that was executed, with the rows that it returned. */
   statements = [];
   /** The most recently opened SQLite connection. */
   connection;
 
   constructor(farm) {
-    directories.push(this.directory);
     this.farm = farm;
     this.services = {
       http: farm.server.createHttp(),
@@ -54,6 +61,7 @@ export class HeadlessPhone {
     const connection = await createLibsqlDriver(this.directory).open(fileName);
     this.connection = connection;
     const execute = async (sql, parameters) => {
+      await this.beforeStatement?.(sql);
       const rows = await connection.execute(sql, parameters);
       this.statements.push({ sql, parameters, rows });
       return rows;
