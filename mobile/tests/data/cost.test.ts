@@ -11,6 +11,8 @@ async function listLargeTableScans(phone, action) {
   await action();
   const scans = [];
   for (const { sql, parameters } of phone.statements) {
+    // SQLite lists a scan for this, but ends it before the first row.
+    if (sql.includes('where false')) continue;
     const plan = await phone.connection.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters);
     if (plan.some((step) => LARGE_TABLE_SCAN.test(step.at(-1)))) scans.push(sql);
   }

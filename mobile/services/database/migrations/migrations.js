@@ -1,6 +1,6 @@
 import journal from './meta/_journal.json';
-import m0000 from './0000_tables.sql';
-import m0001 from './0001_totals.sql';
+import m0000 from './0000_create_tables.sql';
+import m0001 from './0001_maintain_totals.sql';
 
   export default {
     journal,

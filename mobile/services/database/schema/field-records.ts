@@ -29,6 +29,7 @@ export const workSessions = sqliteTable(
   (table) => [
     index('work_sessions_date').on(table.date),
     index('work_sessions_sync_state').on(table.syncState),
+    index('work_sessions_retain_until').on(table.retainUntil),
   ],
 );
 
@@ -100,7 +101,10 @@ export const tagLinks = sqliteTable(
     actualHolderId: text(),
     ...uploadColumns,
   },
-  (table) => [index('tag_links_sync_state').on(table.syncState)],
+  (table) => [
+    index('tag_links_sync_state').on(table.syncState),
+    index('tag_links_retain_until').on(table.retainUntil),
+  ],
 );
 
 /** One row. It is in SQLite so that it commits together with the rows it describes. */

@@ -53,6 +53,7 @@ CREATE TABLE `tag_links` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `tag_links_id_unique` ON `tag_links` (`id`);--> statement-breakpoint
 CREATE INDEX `tag_links_sync_state` ON `tag_links` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `tag_links_retain_until` ON `tag_links` (`retain_until`);--> statement-breakpoint
 CREATE TABLE `work_sessions` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -76,6 +77,7 @@ CREATE TABLE `work_sessions` (
 CREATE UNIQUE INDEX `work_sessions_id_unique` ON `work_sessions` (`id`);--> statement-breakpoint
 CREATE INDEX `work_sessions_date` ON `work_sessions` (`date`);--> statement-breakpoint
 CREATE INDEX `work_sessions_sync_state` ON `work_sessions` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `work_sessions_retain_until` ON `work_sessions` (`retain_until`);--> statement-breakpoint
 CREATE TABLE `worker_totals` (
 	`session_id` text NOT NULL,
 	`worker_id` text NOT NULL,
