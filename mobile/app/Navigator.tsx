@@ -4,6 +4,7 @@ import { colors } from '@yieldband/shared/tokens';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { CaptureScreen } from '../components/capture/CaptureScreen';
 import { EditEntryScreen } from '../components/entries/EditEntryScreen';
 import { MoveEntriesScreen } from '../components/entries/MoveEntriesScreen';
 import { SessionEntriesScreen } from '../components/entries/SessionEntriesScreen';
@@ -38,6 +39,7 @@ export function Navigator(): ReactNode {
           // The key discards the open screens when another supervisor signs in over this one.
           <Stack.Group navigationKey={supervisorId}>
             <Stack.Screen name="SessionSetup" component={SessionSetupScreen} />
+            <Stack.Screen name="Capture" component={CaptureScreen} />
             <Stack.Screen name="SessionEntries" component={SessionEntriesScreen} />
             <Stack.Screen name="EditEntry" component={EditEntryScreen} />
             <Stack.Screen name="MoveEntries" component={MoveEntriesScreen} />

@@ -1,17 +1,21 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
+import { captureReducer } from '../domain/capture/reducer';
 import { createSignInStorage } from '../services/auth/sign-in-storage';
 import { createDatabaseRegistry } from '../services/database/database';
 import { createSyncScheduler } from '../services/sync/scheduler';
 import { api } from './api/base';
 import { authSlice } from './auth-slice';
+import { createCaptureMiddleware } from './capture/effects';
 import { scaleSlice } from './scale-slice';
 import { settingsSlice } from './settings-slice';
 import { syncSlice } from './sync-slice';
 import { performSync } from './sync-thunks';
 import type { StoreServices, ThunkExtra } from './thunk';
 
-const rootReducer = combineSlices(api, authSlice, syncSlice, scaleSlice, settingsSlice);
+const rootReducer = combineSlices(api, authSlice, syncSlice, scaleSlice, settingsSlice, {
+  capture: captureReducer,
+});
 
 function configureAppStore(extraArgument: ThunkExtra) {
   return configureStore({
@@ -22,7 +26,7 @@ function configureAppStore(extraArgument: ThunkExtra) {
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(api.middleware, createCaptureMiddleware(extraArgument)),
   });
 }
 

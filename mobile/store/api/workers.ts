@@ -38,6 +38,6 @@ export const {
   useGetWorkerQuery,
   useSearchWorkersQuery,
   useLazyFindWorkerByTagQuery,
-  useLazyGetWorkerStandingQuery,
+  useGetWorkerStandingQuery,
   useAddWorkerMutation,
 } = workersApi;

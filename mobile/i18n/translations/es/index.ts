@@ -1,3 +1,4 @@
+export { default as capture } from './capture.json';
 export { default as common } from './common.json';
 export { default as entries } from './entries.json';
 export { default as permissions } from './permissions.json';

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SessionDetails } from '../../domain/records';
+import { useAppSelector } from '../../store/hooks';
+import { IconButton } from '../common/IconButton';
+import { useFormatters } from '../common/useFormatters';
+import { CameraStage } from './CameraStage';
+import { Column } from './Column';
+import { IdentificationButtons } from './IdentificationButtons';
+import { Prompt } from './Prompt';
+import { RefusalCard } from './RefusalCard';
+import { SavedCard } from './SavedCard';
+import { ToolBar } from './ToolBar';
+import { useCaptureEvents, useCaptureState } from './useCapture';
+import type { Identification } from './useIdentification';
+import { useIsCompact } from './useIsCompact';
+import { WeighStage } from './WeighStage';
+
+interface WaitingPanelProps {
+  session: SessionDetails;
+  identification: Identification;
+  onChangeMode: () => void;
+  onChangeWork: () => void;
+}
+
+/** Stays mounted through an automatic delivery, so that the camera keeps running. */
+export function WaitingPanel({ session, identification, ...tools }: WaitingPanelProps): ReactNode {
+  const { t } = useTranslation('capture');
+  const { formatQuantityWithUnit } = useFormatters();
+  const { newWorkerStarted } = useCaptureEvents();
+  const { mode, fixedQuantity } = useCaptureState('settings');
+  const refusal = useCaptureState('refusal');
+  const lastSaved = useCaptureState('lastSaved');
+  const canAddWorker = useAppSelector((state) => state.auth.supervisor?.canLinkTags);
+  const isCompact = useIsCompact();
+  const isCameraShown = identification.cameraStatus !== 'closed';
+
+  const fixedHint = t('prompt.fixedHint', {
+    quantity: formatQuantityWithUnit(fixedQuantity, session.unit),
+  });
+  const addWorkerButton = canAddWorker && refusal?.reason === 'unknownTag' && (
+    <IconButton
+      icon="person-add-outline"
+      size="large"
+      label={t('newWorker.withTag')}
+      onPress={() => newWorkerStarted(refusal.tag)}
+    />
+  );
+
+  return (
+    <Column>
+      {mode === 'weigh' && <WeighStage session={session} isInline={isCameraShown} />}
+      {isCameraShown && <CameraStage identification={identification} />}
+      {!isCameraShown && mode !== 'weigh' && (
+        <Prompt
+          wristband={identification.wristband}
+          purpose={mode === 'fixed' ? fixedHint : undefined}
+        />
+      )}
+      {refusal && <RefusalCard refusal={refusal} action={addWorkerButton || undefined} />}
+      {!refusal && lastSaved && <SavedCard session={session} saved={lastSaved} />}
+      {!(isCompact && isCameraShown) && (
+        <ToolBar {...tools} onAddWorker={canAddWorker ? () => newWorkerStarted(null) : undefined} />
+      )}
+      <IdentificationButtons identification={identification} />
+    </Column>
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+
+import { identifyTag } from '../../store/capture/thunks';
+import { useAppDispatch } from '../../store/hooks';
+import { useWristbandReader } from '../tags/useWristbandReader';
+import { useCaptureState } from './useCapture';
+
+const CAMERA_IDLE_TIMEOUT_MS = 120_000;
+
+type CameraStatus = 'closed' | 'open' | 'paused';
+
+/** The three ways to identify a worker, shared by every panel that asks for one. */
+export interface Identification {
+  wristband: ReturnType<typeof useWristbandReader>;
+  cameraStatus: CameraStatus;
+  setCameraStatus(status: CameraStatus): void;
+  identifyCard(value: string): void;
+  isSearchOpen: boolean;
+  setIsSearchOpen(isOpen: boolean): void;
+}
+
+export function useIdentification(): Identification {
+  const dispatch = useAppDispatch();
+  const wristband = useWristbandReader((value) => dispatch(identifyTag({ kind: 'nfc', value })));
+  const [cameraStatus, setCameraStatus] = useState<CameraStatus>('closed');
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const cue = useCaptureState('cue');
+
+  // Every identification and every save produces a cue, which restarts the timer.
+  useEffect(() => {
+    if (cameraStatus !== 'open') return;
+    const timer = setTimeout(() => setCameraStatus('paused'), CAMERA_IDLE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [cameraStatus, cue]);
+
+  return {
+    wristband,
+    cameraStatus,
+    setCameraStatus,
+    identifyCard: (value) => dispatch(identifyTag({ kind: 'qr', value })),
+    isSearchOpen,
+    setIsSearchOpen,
+  };
+}

@@ -1,0 +1,136 @@
+import { and, desc, eq, inArray } from 'drizzle-orm';
+
+import {
+  findDuplicateQuestion,
+  findRangeQuestion,
+  getDeliveryQuantityText,
+  type PreviousEntry,
+} from '../../domain/capture/rules';
+import { splitQuantity } from '../../domain/capture/shares';
+import type { Delivery, Question } from '../../domain/capture/types';
+import { sumDecimals, type DayEntry } from '../../domain/capture/worker-day';
+import { requireRecord } from '../../domain/errors';
+import { requireQuantity } from '../../domain/quantity';
+import type { SessionDetails } from '../../domain/records';
+import type { Queries, WriteContext } from './database';
+import { saveEntries, type NewEntry } from './entries';
+import { tasks, units, workers, workSessions, yieldEntries } from './schema';
+import { getWorkerStanding } from './worker-standing';
+
+export interface DeliveryRequest {
+  session: SessionDetails;
+  delivery: Delivery;
+}
+
+export type DeliveryResult = { entryIds: string[] } | { question: Question };
+
+/** A saved delivery as it is stored now. */
+export interface Receipt {
+  entryIds: string[];
+  workerNames: string[];
+  quantity: string;
+  /** The first worker's total for the session's date. */
+  dayQuantity: string;
+  hasRate: boolean;
+  isVoided: boolean;
+}
+
+async function listPreviousEntries(
+  db: Queries,
+  { session, delivery }: DeliveryRequest,
+): Promise<PreviousEntry[]> {
+  const previousEntries: PreviousEntry[] = [];
+  for (const { id, fullName } of delivery.workers) {
+    const { lastCapturedAt } = await getWorkerStanding(db, { sessionId: session.id, workerId: id });
+    if (lastCapturedAt) previousEntries.push({ workerName: fullName, capturedAt: lastCapturedAt });
+  }
+  return previousEntries;
+}
+
+/** Every share of a weighed bin carries the gross weight and tare of the whole bin. */
+function createEntries(delivery: Delivery, quantity: string, groupId: string | null): NewEntry[] {
+  const { workers: team, measurement } = delivery;
+  const shares = splitQuantity(quantity, team.length);
+  return team.map(({ id, tag }, index) => ({
+    workerId: id,
+    groupId,
+    quantity: shares[index] ?? '0',
+    source: measurement ? 'scale' : 'manual',
+    grossWeight: measurement?.grossWeight,
+    tare: measurement?.tare,
+    scaleDeviceId: measurement?.scaleDeviceId,
+    identificationMethod: tag?.kind ?? 'list',
+    tagValue: tag?.value,
+  }));
+}
+
+/** Saves one entry per worker, or saves nothing and returns the first unanswered question. */
+export async function recordDelivery(
+  db: Queries,
+  request: DeliveryRequest,
+  context: WriteContext,
+): Promise<DeliveryResult> {
+  const { session, delivery } = request;
+  const quantity = requireQuantity(getDeliveryQuantityText(delivery), session.unit.decimals);
+  const question = [
+    findRangeQuestion(quantity, session.task),
+    findDuplicateQuestion(await listPreviousEntries(db, request), session.task, context.now),
+  ].find((candidate) => candidate && !delivery.acceptedQuestions.includes(candidate.kind));
+  if (question) return { question };
+
+  const groupId = delivery.workers.length > 1 ? context.createUuid() : null;
+  const entries = createEntries(delivery, quantity, groupId);
+  const savedEntries = await saveEntries(db, { sessionId: session.id, entries }, context);
+  return { entryIds: savedEntries.map(({ id }) => id) };
+}
+
+export async function getReceipt(db: Queries, entryIds: string[]): Promise<Receipt> {
+  const rows = await db
+    .select({ entry: yieldEntries, workerName: workers.fullName })
+    .from(yieldEntries)
+    .innerJoin(workers, eq(workers.id, yieldEntries.workerId))
+    .where(inArray(yieldEntries.id, entryIds))
+    .orderBy(yieldEntries.sequence);
+  const { entry: firstEntry } = requireRecord(rows[0], 'YieldEntry', entryIds.join());
+  const { dayQuantity } = await getWorkerStanding(db, firstEntry);
+  return {
+    entryIds,
+    workerNames: rows.map(({ workerName }) => workerName),
+    quantity: sumDecimals(rows.map(({ entry }) => entry.quantity)),
+    dayQuantity,
+    hasRate: rows.every(({ entry }) => entry.rateId !== null),
+    isVoided: rows.every(({ entry }) => entry.status === 'voided'),
+  };
+}
+
+/** Returns the worker's active entries in the sessions of `date`, most recently saved first. */
+export async function listWorkerDay(
+  db: Queries,
+  { workerId, date }: { workerId: string; date: string },
+): Promise<DayEntry[]> {
+  const sessionIds = db
+    .select({ id: workSessions.id })
+    .from(workSessions)
+    .where(eq(workSessions.date, date));
+  return db
+    .select({
+      id: yieldEntries.id,
+      quantity: yieldEntries.quantity,
+      amount: yieldEntries.amount,
+      currency: yieldEntries.currency,
+      capturedAt: yieldEntries.capturedAt,
+      taskName: tasks.name,
+      unit: { id: units.id, name: units.name, decimals: units.decimals },
+    })
+    .from(yieldEntries)
+    .innerJoin(tasks, eq(tasks.id, yieldEntries.taskId))
+    .innerJoin(units, eq(units.id, yieldEntries.unitId))
+    .where(
+      and(
+        inArray(yieldEntries.sessionId, sessionIds),
+        eq(yieldEntries.workerId, workerId),
+        eq(yieldEntries.status, 'active'),
+      ),
+    )
+    .orderBy(desc(yieldEntries.sequence));
+}

@@ -1,0 +1,106 @@
+/** The effects that the capture reducer's state asks for. They do not wait for a render. */
+
+import {
+  createListenerMiddleware,
+  isAnyOf,
+  type ListenerEffectAPI,
+  type Middleware,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import { captureEvents } from '../../domain/capture/reducer';
+import { isAwaitingWeight } from '../../domain/capture/rules';
+import { storeCaptureSettings } from '../../services/capture/settings-storage';
+import { captureApi } from '../api/capture';
+import { observeClock } from '../auth-thunks';
+import { scaleLoadRecorded, selectScaleStatus } from '../scale-slice';
+import type { ThunkExtra } from '../thunk';
+import { selectSessionWeighing, type CaptureRootState } from './selectors';
+
+const WEIGHING_TIMEOUT_MS = 5000;
+
+type Dispatch = ThunkDispatch<CaptureRootState, ThunkExtra, UnknownAction>;
+type EffectApi = ListenerEffectAPI<CaptureRootState, Dispatch, ThunkExtra>;
+
+function isWeighing(state: CaptureRootState): boolean {
+  return isAwaitingWeight(state.capture.delivery);
+}
+
+async function saveDelivery(_: UnknownAction, { dispatch, getState }: EffectApi): Promise<void> {
+  const { session, delivery } = getState().capture;
+  if (!session || !delivery) return;
+
+  const { data: result } = await dispatch(
+    captureApi.endpoints.recordDelivery.initiate({ session, delivery }, { track: false }),
+  );
+  if (result && 'entryIds' in result && delivery.measurement) {
+    dispatch(scaleLoadRecorded(delivery.measurement.loadId));
+  }
+  const hasScreenBeenLeft = getState().capture.delivery !== delivery;
+  if (hasScreenBeenLeft) return;
+
+  if (!result) {
+    dispatch(captureEvents.saveFailed());
+    // The cause may be a sign-in that expired since the clock was last observed.
+    await dispatch(observeClock());
+  } else if ('question' in result) {
+    dispatch(captureEvents.questionRaised(result.question));
+  } else {
+    dispatch(captureEvents.entrySaved(result.entryIds));
+  }
+}
+
+function readScale(_: UnknownAction, { dispatch, getState }: EffectApi): void {
+  const weighing = selectSessionWeighing(getState());
+  if (weighing?.status === 'stable') {
+    dispatch(captureEvents.weightStabilized(weighing.measurement));
+  } else if (weighing?.status === 'alreadyRecorded' && getState().capture.delivery?.isAutomatic) {
+    dispatch(captureEvents.recordedLoadDetected());
+  }
+}
+
+async function limitWeighing(_: UnknownAction, { dispatch, condition }: EffectApi): Promise<void> {
+  const hasEnded = await condition((__, state) => !isWeighing(state), WEIGHING_TIMEOUT_MS);
+  if (!hasEnded) dispatch(captureEvents.weighingTimedOut());
+}
+
+async function storeSettings(_: UnknownAction, { getState, extra }: EffectApi): Promise<void> {
+  const { session, settings } = getState().capture;
+  if (session)
+    await storeCaptureSettings(extra.services.storage, { sessionId: session.id, settings });
+}
+
+export function createCaptureMiddleware(extra: ThunkExtra): Middleware {
+  const { middleware, startListening } = createListenerMiddleware<
+    CaptureRootState,
+    Dispatch,
+    ThunkExtra
+  >({ extra });
+
+  startListening({
+    predicate: (_, { capture }, previous) =>
+      capture.delivery?.isSaving === true && capture.delivery !== previous.capture.delivery,
+    effect: saveDelivery,
+  });
+  // Registered before `readScale`, so that it sees a weighing that ends at once.
+  startListening({
+    predicate: (action, state, previous) =>
+      isWeighing(state) && (!isWeighing(previous) || captureEvents.inputChosen.match(action)),
+    effect: (action, effectApi) => {
+      effectApi.cancelActiveListeners();
+      return limitWeighing(action, effectApi);
+    },
+  });
+  startListening({ predicate: (_, state) => isWeighing(state), effect: readScale });
+  startListening({
+    predicate: (_, state, previous) =>
+      selectScaleStatus(previous) === 'connected' && selectScaleStatus(state) !== 'connected',
+    effect: (_, { dispatch }) => void dispatch(captureEvents.scaleDisconnected()),
+  });
+  startListening({
+    matcher: isAnyOf(captureEvents.settingsChanged, captureEvents.sessionOpened),
+    effect: storeSettings,
+  });
+  return middleware as Middleware;
+}
