@@ -1,13 +1,14 @@
 """Phones as the office sees them."""
 
 from datetime import timedelta
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement
 from sqlmodel import Session, case, col, exists, func
 
 from yieldband.access.schemas import DeviceDetail
 from yieldband.auth.tokens import TOKEN_LIFETIME
-from yieldband.clock import get_current_date, get_current_time, get_start_of_day
+from yieldband.clock import get_current_time, get_start_of_day
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.master_data.listing import RecordView, select_columns
 from yieldband.master_data.writing import MasterWrite
@@ -23,7 +24,7 @@ IS_SIGNED_OUT = (col(Device.signed_out_at) >= col(Device.last_contact_at)).is_(T
 
 def build_status(company: Company) -> ColumnElement[str]:
     now = get_current_time()
-    today = get_current_date(company.time_zone)
+    today = now.astimezone(ZoneInfo(company.time_zone)).date()
     last_contact_at = col(Device.last_contact_at)
     has_open_session = exists().where(
         col(WorkSession.company_id) == company.id,
