@@ -14,6 +14,7 @@ import { SessionSetupScreen } from '../components/session-setup/SessionSetupScre
 import { SettingsScreen } from '../components/settings/SettingsScreen';
 import { SignInScreen } from '../components/sign-in/SignInScreen';
 import { SyncCenterScreen } from '../components/sync/SyncCenterScreen';
+import { TagLinkScreen } from '../components/tag-link/TagLinkScreen';
 import { useAppSelector } from '../store/hooks';
 import type { RouteParameters } from './routes';
 
@@ -46,6 +47,7 @@ export function Navigator(): ReactNode {
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="SyncCenter" component={SyncCenterScreen} />
             <Stack.Screen name="ScalePairing" component={ScalePairingScreen} />
+            <Stack.Screen name="TagLink" component={TagLinkScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="RenewSignIn" component={SignInScreen} />
           </Stack.Group>

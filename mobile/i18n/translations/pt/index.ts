@@ -6,5 +6,6 @@ export { default as scale } from './scale.json';
 export { default as sessions } from './sessions.json';
 export { default as settings } from './settings.json';
 export { default as signIn } from './sign-in.json';
-export { default as tags } from './tags.json';
 export { default as sync } from './sync.json';
+export { default as tagLink } from './tag-link.json';
+export { default as tags } from './tags.json';

@@ -1,0 +1,98 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Tag, WorkerDetails } from '../../domain/records';
+import { getLinkRefusal, getNextWorker } from '../../domain/tags';
+import { useLinkTagMutation } from '../../store/api/tag-links';
+import { useLazyFindWorkerByTagQuery } from '../../store/api/workers';
+import { showToast, type ToastContent } from '../common/toast';
+import { useFeedback } from '../common/useFeedback';
+
+export interface TagConflict {
+  tag: Tag;
+  holder: WorkerDetails;
+}
+
+export interface TagLinking {
+  worker: WorkerDetails | null;
+  /** Set while the supervisor is asked whether to move a tag. */
+  conflict: TagConflict | null;
+  selectWorker(worker: WorkerDetails | null): void;
+  /** Undefined when nobody else is waiting. */
+  skipWorker: (() => void) | undefined;
+  readTag(tag: Tag): void;
+  moveTag(): void;
+  keepTag(): void;
+}
+
+/** Links each tag to the selected worker, then selects the next of `untaggedWorkers`. */
+export function useTagLinking(untaggedWorkers: WorkerDetails[]): TagLinking {
+  const { t } = useTranslation(['tagLink', 'common']);
+  const playFeedback = useFeedback();
+  const [findHolder] = useLazyFindWorkerByTagQuery();
+  const [linkTag] = useLinkTagMutation();
+  const [worker, selectWorker] = useState<WorkerDetails | null>(null);
+  const [conflict, setConflict] = useState<TagConflict | null>(null);
+  const isBusy = useRef(false);
+  const nextWorker = worker && getNextWorker(untaggedWorkers, worker);
+
+  function showRefusal(content: Omit<ToastContent, 'tone'>): void {
+    playFeedback('refused');
+    showToast({ tone: 'danger', ...content });
+  }
+
+  async function runExclusively(operation: () => Promise<void>): Promise<void> {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    await operation().catch(({ code }: { code?: string }) =>
+      showRefusal({
+        title: t('common:saveError.title'),
+        message:
+          code === 'sign_in_expired' || code === 'tag_linking_not_allowed'
+            ? t(`errors.${code}`)
+            : t('common:saveError.message'),
+      }),
+    );
+    isBusy.current = false;
+  }
+
+  async function saveLink(
+    owner: WorkerDetails,
+    tag: Tag,
+    holder: WorkerDetails | null,
+  ): Promise<void> {
+    await linkTag({ ...tag, workerId: owner.id, expectedHolderId: holder?.id ?? null }).unwrap();
+    playFeedback('saved');
+    showToast({ tone: 'success', title: t(`${tag.kind}.linked`, { name: owner.fullName }) });
+    selectWorker(nextWorker);
+  }
+
+  async function checkAndLink(tag: Tag): Promise<void> {
+    if (!worker) return showRefusal({ title: t('chooseWorkerFirst') });
+    const refusal = getLinkRefusal(tag);
+    if (refusal)
+      return showRefusal({ title: t(`${refusal}.title`), message: t(`${refusal}.message`) });
+
+    const holder = await findHolder(tag).unwrap();
+    if (holder === null || holder.id === worker.id) return saveLink(worker, tag, holder);
+    playFeedback('confirmation');
+    setConflict({ tag, holder });
+  }
+
+  return {
+    worker,
+    conflict,
+    selectWorker,
+    skipWorker: nextWorker ? () => selectWorker(nextWorker) : undefined,
+    readTag(tag) {
+      if (conflict) playFeedback('refused');
+      else void runExclusively(() => checkAndLink(tag));
+    },
+    moveTag() {
+      setConflict(null);
+      if (worker && conflict)
+        void runExclusively(() => saveLink(worker, conflict.tag, conflict.holder));
+    },
+    keepTag: () => setConflict(null),
+  };
+}
