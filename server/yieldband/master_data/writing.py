@@ -1,6 +1,7 @@
 """Writing master records: the company lock, the stale-edit check and the audit record."""
 
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
 from datetime import datetime
 from typing import Any, TypeVar
 from uuid import UUID
@@ -73,7 +74,8 @@ class MasterWrite:
         changed = {field: value for field, value in values.items() if value != before[field]}
         if not changed:
             return
-        for field in sorted(IMMUTABLE_FIELDS & changed.keys()):
+        if immutable_fields := IMMUTABLE_FIELDS & changed.keys():
+            field = min(immutable_fields)
             raise build_field_error(field, "immutable", f"{to_camel(field)} cannot be changed")
         self.check_references(changed)
         record.sqlmodel_update({**changed, "updated_at": self.timestamp})
@@ -84,6 +86,15 @@ class MasterWrite:
         record = self.get_current(model, record_id, request.updated_at)
         self.update(record, request.get_values())
         return record
+
+    @contextmanager
+    def audit(self, record: AuditedRecord) -> Iterator[None]:
+        """Log the changes that a service, such as tag linking, makes to `record` in the block."""
+        before = record.model_dump()
+        yield
+        changes = describe_changes(self.session, before, record.model_dump(exclude={"updated_at"}))
+        if changes:
+            self.log(record, "updated", changes)
 
     def log(
         self, record: AuditedRecord, action: AuditAction, changes: dict[str, dict[str, JsonValue]]
