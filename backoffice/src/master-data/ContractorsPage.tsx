@@ -1,9 +1,9 @@
-import { Menu, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoBriefcaseOutline, IoPeopleOutline, IoPrintOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
 
+import { MenuLink } from '../common/records/MenuLink';
 import type { RecordFormProps } from '../common/records/RecordDrawer';
 import { RecordForm } from '../common/records/RecordForm';
 import { RecordsPage } from '../common/records/RecordsPage';
@@ -48,20 +48,12 @@ export function ContractorsPage(): ReactNode {
       Form={ContractorForm}
       renderMenuItems={({ id }) => (
         <>
-          <Menu.Item
-            component={Link}
-            to={`/workers?contractorId=${id}`}
-            leftSection={<IoPeopleOutline size={16} aria-hidden />}
-          >
+          <MenuLink to={`/workers?contractorId=${id}`} icon={IoPeopleOutline}>
             {t('contractors.showWorkers')}
-          </Menu.Item>
-          <Menu.Item
-            component={Link}
-            to={`/cards?contractorId=${id}`}
-            leftSection={<IoPrintOutline size={16} aria-hidden />}
-          >
+          </MenuLink>
+          <MenuLink to={`/cards?contractorId=${id}`} icon={IoPrintOutline}>
             {t('contractors.printCards')}
-          </Menu.Item>
+          </MenuLink>
         </>
       )}
     />

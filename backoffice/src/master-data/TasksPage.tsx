@@ -1,10 +1,9 @@
-import { Menu } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCheckboxOutline, IoPricetagsOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
 
 import type { Schemas } from '../api/client';
+import { MenuLink } from '../common/records/MenuLink';
 import { RecordsPage } from '../common/records/RecordsPage';
 import { useFormat } from '../common/useFormat';
 import { TaskForm } from './TaskForm';
@@ -42,13 +41,9 @@ export function TasksPage(): ReactNode {
       ]}
       Form={TaskForm}
       renderMenuItems={({ id }) => (
-        <Menu.Item
-          component={Link}
-          to={`/rates?taskId=${id}`}
-          leftSection={<IoPricetagsOutline size={16} aria-hidden />}
-        >
+        <MenuLink to={`/rates?taskId=${id}`} icon={IoPricetagsOutline}>
           {t('tasks.showRates')}
-        </Menu.Item>
+        </MenuLink>
       )}
     />
   );

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { translateError } from '../../api/errors';
 import { Banner } from '../Banner';
+import { createEscapeHandler } from './escape-key';
+import { useFocusRestoration } from './useFocusRestoration';
 
 interface ConfirmDialogProps {
   title: string;
@@ -21,6 +23,7 @@ interface ConfirmDialogProps {
 /** A question that is open while it is mounted. Enter in one of its inputs confirms. */
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
+  useFocusRestoration();
   const { title, error, onCancel, cancelLabel = t('actions.cancel') } = props;
   return (
     <Modal
@@ -30,9 +33,8 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
       size={480}
       withCloseButton={false}
       closeOnClickOutside={false}
-      // Mantine's own handler listens on the window, and would also close a drawer underneath.
       closeOnEscape={false}
-      onKeyDown={(event) => event.key === 'Escape' && onCancel()}
+      onKeyDown={createEscapeHandler(onCancel)}
       zIndex={250}
     >
       <form

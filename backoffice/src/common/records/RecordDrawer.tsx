@@ -1,11 +1,11 @@
-import { useFocusReturn } from '@mantine/hooks';
 import type { ComponentType, ReactNode } from 'react';
-import { useLocation, useMatch, useNavigate } from 'react-router';
+import { useMatch } from 'react-router';
 
 import { QueryState } from '../QueryState';
 import { NEW_RECORD_ID } from './AddButton';
 import { FormDrawer } from './FormDrawer';
 import { getPagePath, useRecord, type RecordOf, type RecordPath } from './record-api';
+import { useCloseForm } from './useCloseForm';
 
 export interface RecordFormProps<Path extends RecordPath> {
   path: Path;
@@ -18,6 +18,8 @@ interface RecordDrawerProps<Path extends RecordPath> {
   path: Path;
   texts: { add: string; edit: string };
   Form: ComponentType<RecordFormProps<Path>>;
+  /** A last segment that the URL must have, for a record's second form. */
+  pathSuffix?: string;
 }
 
 /** Shows `Form` over the list while the URL is `<page path>/new` or `<page path>/<id>`. */
@@ -25,17 +27,13 @@ export function RecordDrawer<Path extends RecordPath>({
   path,
   texts,
   Form,
+  pathSuffix = '',
 }: RecordDrawerProps<Path>): ReactNode {
   const pagePath = getPagePath(path);
-  const recordId = useMatch(`${pagePath}/:recordId`)?.params.recordId;
+  const recordId = useMatch(`${pagePath}/:recordId${pathSuffix}`)?.params.recordId;
   const isNew = recordId === NEW_RECORD_ID;
   const query = useRecord(path, isNew ? undefined : recordId);
-  const navigate = useNavigate();
-  const { search } = useLocation();
-  useFocusReturn({ opened: recordId !== undefined });
-
-  const close = (): void =>
-    void navigate({ pathname: pagePath, search }, { preventScrollReset: true });
+  const close = useCloseForm(pagePath);
 
   if (recordId === undefined) return null;
   return (

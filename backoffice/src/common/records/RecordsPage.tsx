@@ -1,14 +1,14 @@
-import { Menu } from '@mantine/core';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconType } from 'react-icons';
 import { IoCreateOutline } from 'react-icons/io5';
-import { Link, useLocation } from 'react-router';
+import { useLocation } from 'react-router';
 
 import { EmptyState } from '../EmptyState';
 import { PageHeader } from '../PageHeader';
 import { AddButton } from './AddButton';
 import { ListFilters } from './ListFilters';
+import { MenuLink } from './MenuLink';
 import { getPagePath, useRecordList, type RecordOf, type RecordPath } from './record-api';
 import { RecordDrawer, type RecordFormProps } from './RecordDrawer';
 import { RecordListCard } from './RecordListCard';
@@ -54,14 +54,9 @@ export function RecordsPage<Path extends RecordPath>(props: RecordsPageProps<Pat
     const name = String(record[nameKey]);
     return (
       <RowMenu name={name}>
-        <Menu.Item
-          component={Link}
-          to={{ pathname: `${pagePath}/${record.id}`, search }}
-          preventScrollReset
-          leftSection={<IoCreateOutline size={16} aria-hidden />}
-        >
+        <MenuLink to={{ pathname: `${pagePath}/${record.id}`, search }} icon={IoCreateOutline}>
           {t('edit')}
-        </Menu.Item>
+        </MenuLink>
         {renderMenuItems?.(record)}
         <ActivationMenuItem active={record.active} onClick={() => toggleActive(record, name)} />
       </RowMenu>

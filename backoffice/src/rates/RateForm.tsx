@@ -1,0 +1,132 @@
+import { Anchor, Group, Select, TextInput } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+
+import type { Schemas } from '../api/client';
+import { ApiError } from '../api/errors';
+import { Banner } from '../common/Banner';
+import { trimDecimal } from '../common/records/decimal-text';
+import { DecimalInput } from '../common/records/DecimalInput';
+import { useRecord } from '../common/records/record-api';
+import type { RecordFormProps } from '../common/records/RecordDrawer';
+import { RecordForm } from '../common/records/RecordForm';
+import { getName, RecordSelect } from '../common/records/RecordSelect';
+import { useRecordForm } from '../common/records/useRecordForm';
+import { useAccount } from '../common/useAccount';
+import { useFormat } from '../common/useFormat';
+import { useUrlParameters } from '../common/useUrlParameters';
+import { useRateSave } from './useRateSave';
+import { useRateText, type Rate } from './useRateText';
+
+const CURRENCIES = Intl.supportedValuesOf('currency');
+
+function getOverlappingRate(error: unknown): Rate | undefined {
+  if (!(error instanceof ApiError) || error.code !== 'rate_overlap') return undefined;
+  return (error.body as Schemas['RateOverlapResponse']).otherRate;
+}
+
+function OverlapBanner({ rate }: { rate: Rate }): ReactNode {
+  const { t } = useTranslation('rates');
+  const { getPrice, getDates } = useRateText();
+  return (
+    <Banner tone="danger">
+      {t('overlap.description', { price: getPrice(rate), dates: getDates(rate) })}{' '}
+      <Anchor component={Link} to={`/rates/${rate.id}/price`} c="inherit" underline="always">
+        {t('overlap.action')}
+      </Anchor>
+    </Banner>
+  );
+}
+
+/** A new rate starts from the URL's `taskId`, `contractorId`, `fieldId`, `date` and `validTo`. */
+function useValueGetter() {
+  const [parameters] = useUrlParameters();
+  const { currency } = useAccount().company;
+  const today = useFormat().getToday();
+  return (rate: Rate | undefined) => {
+    const { taskId = null, contractorId = null, fieldId = null, validTo } = rate ?? parameters;
+    return {
+      taskId,
+      contractorId,
+      fieldId,
+      pricePerUnit: trimDecimal(rate?.pricePerUnit),
+      currency: rate?.currency ?? currency,
+      validFrom: rate?.validFrom ?? parameters.date ?? today,
+      validTo: validTo ?? '',
+    };
+  };
+}
+
+export function RateForm({ path, record, onClose }: RecordFormProps<'/admin/rates'>): ReactNode {
+  const { t } = useTranslation('rates');
+  const [dialog, saveRate] = useRateSave();
+  const editor = useRecordForm({
+    path,
+    record,
+    getValues: useValueGetter(),
+    save: (values, saved) => saveRate({ ...values, validTo: values.validTo || null }, saved),
+    onSaved: onClose,
+  });
+  const { getInputProps, getInitialValues, values } = editor.form;
+  const { data: task } = useRecord('/admin/tasks', values.taskId);
+  const overlappingRate = getOverlappingRate(editor.error);
+  const hasInitialTask = getInitialValues().taskId !== null;
+
+  return (
+    <RecordForm
+      editor={editor}
+      onCancel={onClose}
+      failure={overlappingRate && <OverlapBanner rate={overlappingRate} />}
+    >
+      {record && <Banner tone="info">{t('editHint')}</Banner>}
+      <RecordSelect
+        path="/admin/tasks"
+        getLabel={getName}
+        label={t('task')}
+        disabled={record !== undefined}
+        data-autofocus={!hasInitialTask || undefined}
+        {...getInputProps('taskId')}
+      />
+      <Group align="flex-start" gap="sm">
+        <DecimalInput
+          flex={1}
+          label={t('price')}
+          suffix={task && `/ ${task.unitName}`}
+          data-autofocus={hasInitialTask || undefined}
+          {...getInputProps('pricePerUnit')}
+        />
+        <Select
+          w={120}
+          label={t('currency')}
+          data={CURRENCIES}
+          searchable
+          allowDeselect={false}
+          {...getInputProps('currency')}
+        />
+      </Group>
+      <RecordSelect
+        path="/admin/contractors"
+        getLabel={getName}
+        label={t('contractor')}
+        description={t('contractorHint')}
+        placeholder={t('allWorkers')}
+        clearable
+        {...getInputProps('contractorId')}
+      />
+      <RecordSelect
+        path="/admin/fields"
+        getLabel={getName}
+        label={t('field')}
+        placeholder={t('allFields')}
+        clearable
+        {...getInputProps('fieldId')}
+      />
+      <Group grow align="flex-start" gap="sm">
+        <TextInput type="date" label={t('validFrom')} {...getInputProps('validFrom')} />
+        <TextInput type="date" label={t('validTo')} {...getInputProps('validTo')} />
+      </Group>
+      {dialog}
+    </RecordForm>
+  );
+}

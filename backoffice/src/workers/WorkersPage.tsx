@@ -1,0 +1,74 @@
+import { Button } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoPrintOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
+
+import { getCardsPath } from '../cards/card-selection';
+import { PageHeader } from '../common/PageHeader';
+import { AddButton } from '../common/records/AddButton';
+import { ListFilters } from '../common/records/ListFilters';
+import { RecordDrawer } from '../common/records/RecordDrawer';
+import { useFilterOptions } from '../common/records/useFilterOptions';
+import { useListState } from '../common/records/useListState';
+import { SelectFilter } from '../common/SelectFilter';
+import type { Worker } from './useWorkerSave';
+import { OWN_WORKERS, WorkerForm } from './WorkerForm';
+import { WorkerTable } from './WorkerTable';
+
+const MISSING_TAGS = ['nfc', 'qr', 'both'] as const;
+
+export function WorkersPage(): ReactNode {
+  const { t } = useTranslation(['workers', 'common']);
+  const list = useListState('fullName', ['contractorId', 'missingTag']);
+  const { contractorId, missingTag } = list.parameters;
+  const contractorOptions = useFilterOptions('/admin/contractors');
+  const [selectedWorkers, setSelectedWorkers] = useState<Worker[]>([]);
+  const count = selectedWorkers.length;
+  const workerIds = selectedWorkers.map(({ id }) => id);
+
+  return (
+    <>
+      <PageHeader title={t('title')} description={t('description')}>
+        {count > 0 && (
+          <Button variant="subtle" onClick={() => setSelectedWorkers([])}>
+            {t('clearSelection')}
+          </Button>
+        )}
+        <Button
+          component={Link}
+          to={getCardsPath(count > 0 ? { workerIds } : { contractorId })}
+          variant={count > 0 ? 'filled' : 'default'}
+          leftSection={<IoPrintOutline size={18} aria-hidden />}
+        >
+          {count > 0 ? t('printSelected', { count }) : t('printCards')}
+        </Button>
+        <AddButton pagePath="/workers">{t('add')}</AddButton>
+      </PageHeader>
+      <ListFilters list={list} searchLabel={t('search')}>
+        <SelectFilter
+          label={t('contractor')}
+          options={[{ value: OWN_WORKERS, label: t('common:ownWorkers') }, ...contractorOptions]}
+          value={contractorId}
+          onChange={(value) => list.update({ contractorId: value })}
+        />
+        <SelectFilter
+          label={t('tags.title')}
+          options={MISSING_TAGS.map((value) => ({ value, label: t(`tags.missing.${value}`) }))}
+          value={missingTag}
+          onChange={(value) => list.update({ missingTag: value })}
+        />
+      </ListFilters>
+      <WorkerTable
+        list={list}
+        selectedWorkers={selectedWorkers}
+        onSelectionChange={setSelectedWorkers}
+      />
+      <RecordDrawer
+        path="/admin/workers"
+        texts={{ add: t('add'), edit: t('edit') }}
+        Form={WorkerForm}
+      />
+    </>
+  );
+}
