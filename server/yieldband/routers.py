@@ -14,6 +14,7 @@ from yieldband.refused_entries import router as refused_entries_router
 from yieldband.reports import router as reports_router
 from yieldband.sync import router as sync_router
 from yieldband.tags import router as tags_router
+from yieldband.workers import cards_router
 from yieldband.workers import router as workers_router
 
 ROUTERS = [
@@ -26,6 +27,7 @@ ROUTERS = [
     master_data_router.router,
     rates_router.router,
     workers_router.router,
+    cards_router.router,
     supervisor_router.router,
     administrator_router.router,
     device_router.router,

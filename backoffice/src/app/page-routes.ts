@@ -27,7 +27,16 @@ export const pageRoutes: RouteObject[] = [
   ),
   createPageRoute('units/:recordId?', () => import('../master-data/UnitsPage'), 'UnitsPage'),
   createPageRoute('tasks/:recordId?', () => import('../master-data/TasksPage'), 'TasksPage'),
+  createPageRoute('rates/:recordId?/price?', () => import('../rates/RatesPage'), 'RatesPage'),
+  createPageRoute('workers/new?', () => import('../workers/WorkersPage'), 'WorkersPage'),
+  createPageRoute(
+    'workers/:workerId/:action?',
+    () => import('../workers/WorkerPage'),
+    'WorkerPage',
+  ),
 ];
 
 /** Pages that fill the window, without the sidebar. */
-export const printRoutes: RouteObject[] = [];
+export const printRoutes: RouteObject[] = [
+  createPageRoute('cards', () => import('../cards/CardsPage'), 'CardsPage'),
+];

@@ -78,7 +78,11 @@ export function CardsPage(): ReactNode {
   return (
     <main>
       <div className={classes.toolbar}>
-        <PageHeader title={t('title')} description={workers.length > 0 && summary} backPath="/workers">
+        <PageHeader
+          title={t('title')}
+          description={workers.length > 0 && summary}
+          backPath="/workers"
+        >
           <SegmentedPills
             label={t('paper')}
             options={[

@@ -26,7 +26,8 @@ function PriceChangeInputs({ rate, onClose }: { rate: Rate; onClose: () => void 
     path: '/admin/rates',
     record: rate,
     getValues: () => ({ pricePerUnit: null, validFrom: getDefaultDate(rate, today) }),
-    async save(values, { id, updatedAt } = rate) {
+    async save(values, saved) {
+      const { id, updatedAt } = saved ?? rate;
       const body = { ...values, pricePerUnit: values.pricePerUnit ?? '', updatedAt };
       const request = { params: { path: { id } }, body };
       if (!(await confirm(fetchClient.POST('/admin/rates/{id}/price-change/preview', request))))

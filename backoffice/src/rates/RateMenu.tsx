@@ -18,7 +18,8 @@ export function RateMenu({ rate }: { rate: Rate }): ReactNode {
   const activation = useMutation({
     mutationFn: () => saveRate({ active: !rate.active }, rate),
     onSuccess: (saved) =>
-      saved && notifySuccess(t(`records:${saved.active ? 'reactivated' : 'deactivated'}`, { name })),
+      saved &&
+      notifySuccess(t(`records:${saved.active ? 'reactivated' : 'deactivated'}`, { name })),
     onError: notifyError,
   });
 

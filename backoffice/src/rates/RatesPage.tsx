@@ -63,7 +63,11 @@ export function RatesPage(): ReactNode {
           <RateChecker />
         </FormDrawer>
       ) : (
-        <RecordDrawer path="/admin/rates" texts={{ add: t('add'), edit: t('edit') }} Form={RateForm} />
+        <RecordDrawer
+          path="/admin/rates"
+          texts={{ add: t('add'), edit: t('edit') }}
+          Form={RateForm}
+        />
       )}
       <RecordDrawer
         path="/admin/rates"

@@ -29,7 +29,11 @@ function useValueGetter() {
   });
 }
 
-export function WorkerForm({ path, record, onClose }: RecordFormProps<'/admin/workers'>): ReactNode {
+export function WorkerForm({
+  path,
+  record,
+  onClose,
+}: RecordFormProps<'/admin/workers'>): ReactNode {
   const { t } = useTranslation(['workers', 'records', 'common']);
   const [moveDialog, saveWorker] = useWorkerSave();
   const [repricingDialog, confirmRepricing] = useRepricingDialog();
@@ -72,7 +76,11 @@ export function WorkerForm({ path, record, onClose }: RecordFormProps<'/admin/wo
         />
       )}
       <Group grow align="flex-start" gap="sm">
-        <TextInput label={t('nationalId')} placeholder={placeholder} {...getInputProps('nationalId')} />
+        <TextInput
+          label={t('nationalId')}
+          placeholder={placeholder}
+          {...getInputProps('nationalId')}
+        />
         <TextInput
           label={t('employeeCode')}
           placeholder={placeholder}

@@ -1,16 +1,18 @@
-import { Button, DataList, SimpleGrid } from '@mantine/core';
+import { Button, SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCreateOutline } from 'react-icons/io5';
 import { Link, Navigate, useLocation, useParams } from 'react-router';
 
 import { Card } from '../common/Card';
+import { DetailList } from '../common/DetailList';
 import { PageHeader } from '../common/PageHeader';
 import { QueryState } from '../common/QueryState';
 import { FormDrawer } from '../common/records/FormDrawer';
 import { useRecord } from '../common/records/record-api';
 import { useActivation } from '../common/records/useActivation';
 import { useCloseForm } from '../common/records/useCloseForm';
+import { WorkerYieldPanel } from '../reports/WorkerYieldPanel';
 import { QrCodeCard, WristbandCard } from './TagCards';
 import type { Worker } from './useWorkerSave';
 import { WorkerForm } from './WorkerForm';
@@ -19,7 +21,7 @@ import { WorkerStatus } from './WorkerStatus';
 
 function DetailsCard({ worker }: { worker: Worker }): ReactNode {
   const { t } = useTranslation(['workers', 'records', 'common']);
-  const rows: [string, ReactNode][] = [
+  const items: [string, ReactNode][] = [
     [t('contractor'), worker.contractorName ?? t('common:ownWorkers')],
     [t('nationalId'), worker.nationalId],
     [t('employeeCode'), worker.employeeCode],
@@ -27,14 +29,7 @@ function DetailsCard({ worker }: { worker: Worker }): ReactNode {
   ];
   return (
     <Card title={t('details')}>
-      <DataList labelWidth={130} gap={10}>
-        {rows.map(([label, value]) => (
-          <DataList.Item key={label}>
-            <DataList.ItemLabel>{label}</DataList.ItemLabel>
-            <DataList.ItemValue>{value ?? '–'}</DataList.ItemValue>
-          </DataList.Item>
-        ))}
-      </DataList>
+      <DetailList items={items} />
     </Card>
   );
 }
@@ -67,6 +62,7 @@ function WorkerDetails({ worker }: { worker: Worker }): ReactNode {
         <WristbandCard worker={worker} />
         <QrCodeCard worker={worker} />
       </SimpleGrid>
+      <WorkerYieldPanel workerId={worker.id} />
       <WorkerHistory worker={worker} />
       {isEditing && (
         <FormDrawer title={t('edit')} onClose={closeForm}>

@@ -92,7 +92,11 @@ export function WorkerTable(props: WorkerTableProps): ReactNode {
         },
         { accessor: 'nationalId', title: t('nationalId'), sortable: true, noWrap: true },
         { accessor: 'employeeCode', title: t('employeeCode'), sortable: true },
-        { accessor: 'tags', title: t('tags.title'), render: (worker) => <WorkerTags worker={worker} /> },
+        {
+          accessor: 'tags',
+          title: t('tags.title'),
+          render: (worker) => <WorkerTags worker={worker} />,
+        },
         {
           accessor: 'active',
           title: t('records:status.label'),

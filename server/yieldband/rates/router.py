@@ -17,11 +17,11 @@ from yieldband.rates.queries import RATES, build_filter_conditions, find_applica
 from yieldband.rates.schemas import (
     PriceChange,
     RateCheck,
-    RatePreview,
     RateCreate,
     RateDetail,
     RateFilters,
     RateOverlapResponse,
+    RatePreview,
     RateUpdate,
 )
 
@@ -62,38 +62,48 @@ def read_rate(
 
 
 @router.post("", status_code=HTTPStatus.CREATED, responses=OVERLAP_RESPONSES)
-def create_rate(request: RateCreate, administrator: CurrentAdministrator, session: DatabaseSession) -> RateDetail:
+def create_rate(
+    request: RateCreate, administrator: CurrentAdministrator, session: DatabaseSession
+) -> RateDetail:
     change = service.create_rate(MasterWrite(session, administrator), request)
     return service.commit_change(session, change)
 
 
 @router.post("/preview", responses=OVERLAP_RESPONSES)
-def preview_new_rate(request: RateCreate, administrator: CurrentAdministrator, session: DatabaseSession) -> RatePreview:
+def preview_new_rate(
+    request: RateCreate, administrator: CurrentAdministrator, session: DatabaseSession
+) -> RatePreview:
     change = service.create_rate(MasterWrite(session, administrator), request)
     return service.preview_change(session, change)
 
 
 @router.patch("/{id}", responses=OVERLAP_RESPONSES)
-def update_rate(id: UUID, request: RateUpdate, administrator: CurrentAdministrator, session: DatabaseSession) -> RateDetail:
+def update_rate(
+    id: UUID, request: RateUpdate, administrator: CurrentAdministrator, session: DatabaseSession
+) -> RateDetail:
     change = service.update_rate(MasterWrite(session, administrator), id, request)
     return service.commit_change(session, change)
 
 
 @router.post("/{id}/preview", responses=OVERLAP_RESPONSES)
-def preview_rate_update(id: UUID, request: RateUpdate, administrator: CurrentAdministrator, session: DatabaseSession) -> RatePreview:
+def preview_rate_update(
+    id: UUID, request: RateUpdate, administrator: CurrentAdministrator, session: DatabaseSession
+) -> RatePreview:
     change = service.update_rate(MasterWrite(session, administrator), id, request)
     return service.preview_change(session, change)
 
 
 @router.post("/{id}/price-change")
-def change_price(id: UUID, request: PriceChange, administrator: CurrentAdministrator, session: DatabaseSession) -> RateDetail:
+def change_price(
+    id: UUID, request: PriceChange, administrator: CurrentAdministrator, session: DatabaseSession
+) -> RateDetail:
     change = service.change_price(MasterWrite(session, administrator), id, request)
     return service.commit_change(session, change)
 
 
 @router.post("/{id}/price-change/preview")
-def preview_price_change(id: UUID, request: PriceChange, administrator: CurrentAdministrator, session: DatabaseSession) -> RatePreview:
+def preview_price_change(
+    id: UUID, request: PriceChange, administrator: CurrentAdministrator, session: DatabaseSession
+) -> RatePreview:
     change = service.change_price(MasterWrite(session, administrator), id, request)
     return service.preview_change(session, change)
-
-

@@ -20,7 +20,7 @@ MAXIMUM_TAG_EVENT_COUNT = 200
 
 def load_contractor_periods(session: Session, worker: Worker) -> list[ContractorPeriod]:
     statement = (
-        select(ContractorAssignment.valid_from, Contractor.name)
+        select(col(ContractorAssignment.valid_from), Contractor.name)
         .outerjoin(Contractor)
         .where(ContractorAssignment.worker_id == worker.id)
         .order_by(col(ContractorAssignment.valid_from).desc())
@@ -44,7 +44,9 @@ def load_tag_events(session: Session, worker: Worker) -> list[TagEvent]:
         .outerjoin(previous_worker, col(previous_worker.id) == TagLink.previous_worker_id)
         .outerjoin(Supervisor, col(Supervisor.id) == TagLink.linked_by)
         .outerjoin(Administrator, col(Administrator.id) == TagLink.administrator_id)
-        .where(or_(col(TagLink.worker_id) == worker.id, col(TagLink.previous_worker_id) == worker.id))
+        .where(
+            or_(col(TagLink.worker_id) == worker.id, col(TagLink.previous_worker_id) == worker.id)
+        )
         # A replacement made offline has the time of the retirement that it caused.
         .order_by(col(TagLink.linked_at).desc(), col(TagLink.worker_id).nulls_last())
         .limit(MAXIMUM_TAG_EVENT_COUNT)

@@ -5,17 +5,23 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from yieldband.auth.dependencies import CurrentAdministrator
+from yieldband.companies.records import get_company_record
 from yieldband.database import DatabaseSession
 from yieldband.errors import TagInUseResponse
 from yieldband.master_data.listing import ListQuery, RecordList
 from yieldband.master_data.writing import MasterWrite
-from yieldband.companies.records import get_company_record
 from yieldband.models import Worker
 from yieldband.pricing.repricing import RepricingResult
 from yieldband.workers import service
 from yieldband.workers.history import load_history
 from yieldband.workers.queries import WORKERS, build_filter_conditions
-from yieldband.workers.schemas import WorkerCreate, WorkerDetail, WorkerFilters, WorkerHistory, WorkerUpdate
+from yieldband.workers.schemas import (
+    WorkerCreate,
+    WorkerDetail,
+    WorkerFilters,
+    WorkerHistory,
+    WorkerUpdate,
+)
 
 router = APIRouter(prefix="/admin/workers", tags=["workers"])
 

@@ -4,6 +4,7 @@ import type { MouseEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation, useNavigate, type To } from 'react-router';
 
+import { useTableLabels } from '../useTableLabels';
 import type { RecordList } from './record-api';
 import classes from './RecordTable.module.css';
 import { PAGE_SIZE, type ListState } from './useListState';
@@ -28,6 +29,7 @@ export function RecordTable<Item extends { id: string }>(
 ): ReactNode {
   const { list, columns, pagePath, renderActions, selection, data, isOutdated } = props;
   const { t } = useTranslation('records');
+  const tableLabels = useTableLabels();
   const navigate = useNavigate();
   const { search } = useLocation();
   const [firstColumn, ...otherColumns] = columns;
@@ -61,6 +63,7 @@ export function RecordTable<Item extends { id: string }>(
     <div className={classes.table} data-outdated={isOutdated || undefined}>
       <DataTable
         {...selection}
+        {...tableLabels}
         records={data.items}
         columns={[pagePath ? linkColumn : firstColumn, ...otherColumns, actionsColumn]}
         highlightOnHover
@@ -70,14 +73,11 @@ export function RecordTable<Item extends { id: string }>(
         onSortStatusChange={({ columnAccessor, direction }) =>
           list.update({ sort: String(columnAccessor), direction })
         }
-        sortLabels={t('list.sort', { returnObjects: true })}
         page={list.page}
         onPageChange={(page) => list.update({ page: String(page) })}
         totalRecords={data.totalCount}
         recordsPerPage={PAGE_SIZE}
         paginationSize="md"
-        paginationText={(range) => t('list.range', range)}
-        getPaginationControlProps={(control) => ({ 'aria-label': t(`list.pages.${control}`) })}
       />
     </div>
   );
