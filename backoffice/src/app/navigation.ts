@@ -6,9 +6,15 @@ import {
   IoBusinessOutline,
   IoCheckboxOutline,
   IoCubeOutline,
+  IoDocumentTextOutline,
+  IoKeyOutline,
   IoLeafOutline,
   IoPeopleOutline,
+  IoPhonePortraitOutline,
   IoPricetagsOutline,
+  IoSettingsOutline,
+  IoShieldCheckmarkOutline,
+  IoSunnyOutline,
 } from 'react-icons/io5';
 
 export interface NavigationLink {
@@ -24,13 +30,17 @@ interface NavigationSection {
 
 export const navigationSections: NavigationSection[] = [
   {
-    links: [{ path: '/yield', labelKey: 'navigation.yieldReport', icon: IoBarChartOutline }],
+    links: [
+      { path: '/today', labelKey: 'navigation.today', icon: IoSunnyOutline },
+      { path: '/yield', labelKey: 'navigation.yieldReport', icon: IoBarChartOutline },
+    ],
   },
   {
     titleKey: 'navigation.people',
     links: [
       { path: '/workers', labelKey: 'navigation.workers', icon: IoPeopleOutline },
       { path: '/contractors', labelKey: 'navigation.contractors', icon: IoBriefcaseOutline },
+      { path: '/supervisors', labelKey: 'navigation.supervisors', icon: IoShieldCheckmarkOutline },
     ],
   },
   {
@@ -45,6 +55,11 @@ export const navigationSections: NavigationSection[] = [
   },
   {
     titleKey: 'navigation.company',
-    links: [],
+    links: [
+      { path: '/phones', labelKey: 'navigation.phones', icon: IoPhonePortraitOutline },
+      { path: '/administrators', labelKey: 'navigation.administrators', icon: IoKeyOutline },
+      { path: '/activity', labelKey: 'navigation.activity', icon: IoDocumentTextOutline },
+      { path: '/settings', labelKey: 'navigation.settings', icon: IoSettingsOutline },
+    ],
   },
 ];

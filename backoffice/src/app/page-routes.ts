@@ -12,7 +12,8 @@ export function createPageRoute<Name extends string>(
 
 /** The pages of a signed-in administrator. Paths under /admin/ belong to the API. */
 export const pageRoutes: RouteObject[] = [
-  { index: true, loader: () => replace('/yield') },
+  { index: true, loader: () => replace('/today') },
+  createPageRoute('today', () => import('../dashboard/DashboardPage'), 'DashboardPage'),
   createPageRoute('yield', () => import('../reports/YieldReportPage'), 'YieldReportPage'),
   createPageRoute('fields/:recordId?', () => import('../master-data/FieldsPage'), 'FieldsPage'),
   createPageRoute(
@@ -34,6 +35,19 @@ export const pageRoutes: RouteObject[] = [
     () => import('../workers/WorkerPage'),
     'WorkerPage',
   ),
+  createPageRoute(
+    'supervisors/:recordId?',
+    () => import('../access/SupervisorsPage'),
+    'SupervisorsPage',
+  ),
+  createPageRoute(
+    'administrators/:recordId?',
+    () => import('../access/AdministratorsPage'),
+    'AdministratorsPage',
+  ),
+  createPageRoute('phones', () => import('../access/DevicesPage'), 'DevicesPage'),
+  createPageRoute('activity', () => import('../audit-log/AuditLogPage'), 'AuditLogPage'),
+  createPageRoute('settings', () => import('../settings/SettingsPage'), 'SettingsPage'),
 ];
 
 /** Pages that fill the window, without the sidebar. */

@@ -1,24 +1,32 @@
+import type access from './translations/en/access.json';
+import type auditLog from './translations/en/auditLog.json';
 import type cards from './translations/en/cards.json';
 import type common from './translations/en/common.json';
+import type dashboard from './translations/en/dashboard.json';
 import type errors from './translations/en/errors.json';
 import type live from './translations/en/live.json';
 import type masterData from './translations/en/masterData.json';
 import type rates from './translations/en/rates.json';
 import type records from './translations/en/records.json';
 import type reports from './translations/en/reports.json';
+import type settings from './translations/en/settings.json';
 import type signIn from './translations/en/signIn.json';
 import type workers from './translations/en/workers.json';
 
 /** The English files define the keys that `t` accepts. Add a line for each new namespace. */
 interface Namespaces {
+  access: typeof access;
+  auditLog: typeof auditLog;
   cards: typeof cards;
   common: typeof common;
+  dashboard: typeof dashboard;
   errors: typeof errors;
   live: typeof live;
   masterData: typeof masterData;
   rates: typeof rates;
   records: typeof records;
   reports: typeof reports;
+  settings: typeof settings;
   signIn: typeof signIn;
   workers: typeof workers;
 }

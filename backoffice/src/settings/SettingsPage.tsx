@@ -1,0 +1,50 @@
+import { SegmentedControl, SimpleGrid, Stack, Text } from '@mantine/core';
+import type { Language } from '@yieldband/shared/formatting';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../common/Card';
+import { PageHeader } from '../common/PageHeader';
+import { chooseLanguage } from '../i18n/i18n';
+import { CompanyForm } from './CompanyForm';
+import { LANGUAGE_OPTIONS } from './options';
+import { PasswordForm } from './PasswordForm';
+
+function LanguageCard(): ReactNode {
+  const { t, i18n } = useTranslation('settings');
+  return (
+    <Card title={t('language.title')}>
+      <SegmentedControl
+        aria-label={t('language.title')}
+        data={LANGUAGE_OPTIONS}
+        value={i18n.language as Language}
+        onChange={chooseLanguage}
+        withItemsBorders={false}
+        fullWidth
+      />
+      <Text size="xs" c="dimmed" mt="xs">
+        {t('language.hint')}
+      </Text>
+    </Card>
+  );
+}
+
+export function SettingsPage(): ReactNode {
+  const { t } = useTranslation('settings');
+  return (
+    <>
+      <PageHeader title={t('title')} description={t('description')} />
+      <SimpleGrid cols={{ md: 2 }} maw={1200} style={{ alignItems: 'start' }}>
+        <Card title={t('company.title')}>
+          <CompanyForm />
+        </Card>
+        <Stack>
+          <LanguageCard />
+          <Card title={t('password.title')}>
+            <PasswordForm />
+          </Card>
+        </Stack>
+      </SimpleGrid>
+    </>
+  );
+}
