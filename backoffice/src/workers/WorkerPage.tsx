@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IoCreateOutline } from 'react-icons/io5';
 import { Link, Navigate, useLocation, useParams } from 'react-router';
 
+import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { DetailList } from '../common/DetailList';
 import { PageHeader } from '../common/PageHeader';
@@ -13,6 +14,7 @@ import { useRecord } from '../common/records/record-api';
 import { useActivation } from '../common/records/useActivation';
 import { useCloseForm } from '../common/records/useCloseForm';
 import { WorkerYieldPanel } from '../reports/WorkerYieldPanel';
+import { ReviewActions } from './ReviewActions';
 import { QrCodeCard, WristbandCard } from './TagCards';
 import type { Worker } from './useWorkerSave';
 import { WorkerForm } from './WorkerForm';
@@ -35,7 +37,7 @@ function DetailsCard({ worker }: { worker: Worker }): ReactNode {
 }
 
 function WorkerDetails({ worker }: { worker: Worker }): ReactNode {
-  const { t } = useTranslation(['workers', 'records']);
+  const { t } = useTranslation(['workers', 'records', 'common']);
   const { search } = useLocation();
   const isEditing = useParams().action === 'edit';
   const pagePath = `/workers/${worker.id}`;
@@ -46,6 +48,9 @@ function WorkerDetails({ worker }: { worker: Worker }): ReactNode {
   return (
     <>
       <PageHeader title={worker.fullName} backPath={`/workers${search}`}>
+        <Button component={Link} to={`/activity?recordId=${worker.id}`} variant="subtle">
+          {t('common:navigation.activity')}
+        </Button>
         <Button variant="default" onClick={() => toggleActive(worker, worker.fullName)}>
           {t(worker.active ? 'records:deactivate' : 'records:reactivate')}
         </Button>
@@ -57,6 +62,11 @@ function WorkerDetails({ worker }: { worker: Worker }): ReactNode {
           {t('records:edit')}
         </Button>
       </PageHeader>
+      {worker.provisional && (
+        <Banner tone="warning" action={<ReviewActions worker={worker} />}>
+          {t('review.addedBy', { name: worker.addedByName })} {t('review.hint')}
+        </Banner>
+      )}
       <SimpleGrid cols={3}>
         <DetailsCard worker={worker} />
         <WristbandCard worker={worker} />

@@ -1,46 +1,18 @@
-import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  IoCreateOutline,
-  IoPeopleOutline,
-  IoPrintOutline,
-  IoQrCodeOutline,
-  IoWatchOutline,
-} from 'react-icons/io5';
+import { IoCreateOutline, IoPeopleOutline, IoPrintOutline } from 'react-icons/io5';
 import { useLocation } from 'react-router';
 
 import { getCardsPath } from '../cards/card-selection';
 import { EmptyState } from '../common/EmptyState';
-import { Person } from '../common/Person';
 import { MenuLink } from '../common/records/MenuLink';
 import { useRecordList } from '../common/records/record-api';
 import { RecordListCard } from '../common/records/RecordListCard';
 import { ActivationMenuItem, RowMenu } from '../common/records/RowMenu';
 import { useActivation } from '../common/records/useActivation';
 import type { ListState } from '../common/records/useListState';
+import { useWorkerColumns } from './useWorkerColumns';
 import type { Worker } from './useWorkerSave';
-import { WorkerStatus } from './WorkerStatus';
-
-function WorkerTags({ worker }: { worker: Worker }): ReactNode {
-  const { t } = useTranslation('workers');
-  return (
-    <Group gap="sm" wrap="nowrap" mih={20}>
-      {worker.nfcUid && <IoWatchOutline size={18} role="img" title={t('tags.nfc.title')} />}
-      {worker.qrCode && (
-        <Group gap={6} wrap="nowrap">
-          <IoQrCodeOutline size={16} role="img" title={t('tags.qr.title')} />
-          {worker.cardCode}
-        </Group>
-      )}
-      {!worker.nfcUid && !worker.qrCode && (
-        <Text inherit c="dimmed">
-          {t('tags.none')}
-        </Text>
-      )}
-    </Group>
-  );
-}
 
 interface WorkerTableProps {
   list: ListState;
@@ -50,9 +22,10 @@ interface WorkerTableProps {
 
 export function WorkerTable(props: WorkerTableProps): ReactNode {
   const { list, selectedWorkers, onSelectionChange } = props;
-  const { t } = useTranslation(['workers', 'records', 'common']);
+  const { t } = useTranslation(['workers', 'records']);
   const { search } = useLocation();
   const query = useRecordList('/admin/workers', list.query);
+  const columns = useWorkerColumns();
   const toggleActive = useActivation('/admin/workers');
 
   const renderActions = (worker: Worker): ReactNode => (
@@ -78,30 +51,12 @@ export function WorkerTable(props: WorkerTableProps): ReactNode {
       query={query}
       pagePath="/workers"
       columns={[
-        {
-          accessor: 'fullName',
-          title: t('name'),
-          sortable: true,
-          render: (worker) => <Person name={worker.fullName} />,
-        },
-        {
-          accessor: 'contractorName',
-          title: t('contractor'),
-          sortable: true,
-          render: (worker) => worker.contractorName ?? t('common:ownWorkers'),
-        },
-        { accessor: 'nationalId', title: t('nationalId'), sortable: true, noWrap: true },
-        { accessor: 'employeeCode', title: t('employeeCode'), sortable: true },
-        {
-          accessor: 'tags',
-          title: t('tags.title'),
-          render: (worker) => <WorkerTags worker={worker} />,
-        },
-        {
-          accessor: 'active',
-          title: t('records:status.label'),
-          render: (worker) => <WorkerStatus worker={worker} />,
-        },
+        columns.name,
+        columns.contractor,
+        columns.nationalId,
+        columns.employeeCode,
+        columns.tags,
+        columns.status,
       ]}
       selection={{
         selectedRecords: selectedWorkers,

@@ -12,6 +12,7 @@ import { RecordDrawer } from '../common/records/RecordDrawer';
 import { useFilterOptions } from '../common/records/useFilterOptions';
 import { useListState } from '../common/records/useListState';
 import { SelectFilter } from '../common/SelectFilter';
+import { ProvisionalWorkersBanner } from './ProvisionalWorkersBanner';
 import type { Worker } from './useWorkerSave';
 import { OWN_WORKERS, WorkerForm } from './WorkerForm';
 import { WorkerTable } from './WorkerTable';
@@ -59,6 +60,7 @@ export function WorkersPage(): ReactNode {
           onChange={(value) => list.update({ missingTag: value })}
         />
       </ListFilters>
+      <ProvisionalWorkersBanner />
       <WorkerTable
         list={list}
         selectedWorkers={selectedWorkers}

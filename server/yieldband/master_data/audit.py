@@ -22,9 +22,10 @@ from yieldband.models import (
 
 AuditedRecord = MasterRecord | Administrator | Company
 
-MODEL_BY_REFERENCE: dict[str, type[Contractor | FarmField | Task | Unit]] = {
+MODEL_BY_REFERENCE: dict[str, type[MasterRecord]] = {
     "contractor_id": Contractor,
     "field_id": FarmField,
+    "merged_into_id": Worker,
     "task_id": Task,
     "unit_id": Unit,
 }
@@ -55,7 +56,7 @@ def describe_value(session: Session, field: str, value: Any) -> JsonValue:
 
 def describe_field(field: str) -> str:
     if field in MODEL_BY_REFERENCE:
-        return field.removesuffix("_id")
+        return to_camel(field.removesuffix("_id"))
     return SECRET_NAME_BY_FIELD.get(field, to_camel(field))
 
 

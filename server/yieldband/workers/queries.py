@@ -2,14 +2,18 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col
 
 from yieldband.master_data.listing import RecordView, select_columns
-from yieldband.models import Contractor, Worker
+from yieldband.models import Contractor, Supervisor, Worker
 from yieldband.workers.schemas import WorkerDetail, WorkerFilters
 
 WORKERS = RecordView(
     WorkerDetail,
-    select_columns(Worker, col(Contractor.name).label("contractor_name")).outerjoin_from(
-        Worker, Contractor
-    ),
+    select_columns(
+        Worker,
+        col(Contractor.name).label("contractor_name"),
+        col(Supervisor.name).label("added_by_name"),
+    )
+    .outerjoin_from(Worker, Contractor)
+    .outerjoin_from(Worker, Supervisor),
     search_fields=("full_name", "national_id", "employee_code", "card_code", "nfc_uid"),
     order_fields=("full_name",),
 )

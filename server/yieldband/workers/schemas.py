@@ -43,7 +43,11 @@ class WorkerUpdate(WorkerCreate, RecordUpdate):
 
 
 class WorkerDetail(WorkerPublic):
+    """`addedByName` and `addedAt` are set for a worker who was added in the field."""
+
     contractor_name: str | None
+    added_by_name: str | None
+    added_at: Timestamp | None
 
 
 class WorkerFilters(ApiModel):

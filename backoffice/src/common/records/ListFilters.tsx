@@ -9,11 +9,13 @@ import type { ListState } from './useListState';
 interface ListFiltersProps {
   list: ListState;
   searchLabel: string;
+  hasStatusFilter?: boolean;
   /** Filters particular to this list. */
   children?: ReactNode;
 }
 
-export function ListFilters({ list, searchLabel, children }: ListFiltersProps): ReactNode {
+export function ListFilters(props: ListFiltersProps): ReactNode {
+  const { list, searchLabel, hasStatusFilter = true, children } = props;
   const { t } = useTranslation(['records', 'common']);
   return (
     <Group gap="xs">
@@ -23,16 +25,18 @@ export function ListFilters({ list, searchLabel, children }: ListFiltersProps): 
         onChange={(search) => list.update({ search }, { replace: true })}
       />
       {children}
-      <SelectFilter
-        label={t('status.label')}
-        defaultLabel={t('status.active')}
-        options={[
-          { value: 'inactive', label: t('status.inactive') },
-          { value: 'all', label: t('common:filters.all') },
-        ]}
-        value={list.parameters.status}
-        onChange={(status) => list.update({ status })}
-      />
+      {hasStatusFilter && (
+        <SelectFilter
+          label={t('status.label')}
+          defaultLabel={t('status.active')}
+          options={[
+            { value: 'inactive', label: t('status.inactive') },
+            { value: 'all', label: t('common:filters.all') },
+          ]}
+          value={list.parameters.status}
+          onChange={(status) => list.update({ status })}
+        />
+      )}
       {list.isFiltered && (
         <Button variant="subtle" onClick={list.clearFilters}>
           {t('common:filters.clear')}

@@ -1,0 +1,56 @@
+import { Text } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { api, type Schemas } from '../api/client';
+import { notifySuccess } from '../common/notifications';
+import { ConfirmDialog } from '../common/records/ConfirmDialog';
+import { getName, RecordSelect } from '../common/records/RecordSelect';
+import { WorkerSelect } from '../workers/WorkerSelect';
+import type { RefusedEntry } from './useRefusalText';
+
+const PATH_BY_KIND = {
+  field: '/admin/fields',
+  costCenter: '/admin/cost-centers',
+  task: '/admin/tasks',
+  unit: '/admin/units',
+  supervisor: '/admin/supervisors',
+} as const;
+
+interface MappingDialogProps {
+  entry: RefusedEntry;
+  kind: Schemas['UnknownReference']['kind'];
+  onClose: () => void;
+}
+
+export function MappingDialog({ entry, kind, onClose }: MappingDialogProps): ReactNode {
+  const { t } = useTranslation('refusedEntries');
+  const [targetId, setTargetId] = useState<string | null>(null);
+  const { mutate, isPending, error } = api.useMutation('post', '/admin/refused-entries/{id}/map', {
+    onSuccess({ storedCount: count }) {
+      notifySuccess(count > 0 ? t('mapping.stored', { count }) : t('mapping.stillRefused'));
+      onClose();
+    },
+  });
+  const { id, knownNames } = entry;
+  const selectProps = { label: t(`kinds.${kind}`), value: targetId, onChange: setTargetId };
+
+  return (
+    <ConfirmDialog
+      title={t('mapping.title', { name: knownNames[kind] || t(`kinds.${kind}`) })}
+      confirmLabel={t('mapping.confirm')}
+      isDisabled={targetId === null}
+      isPending={isPending}
+      error={error}
+      onConfirm={() => targetId && mutate({ params: { path: { id } }, body: { targetId } })}
+      onCancel={onClose}
+    >
+      <Text size="sm">{t('mapping.description')}</Text>
+      {kind === 'worker' ? (
+        <WorkerSelect {...selectProps} />
+      ) : (
+        <RecordSelect path={PATH_BY_KIND[kind]} filters={{}} getLabel={getName} {...selectProps} />
+      )}
+    </ConfirmDialog>
+  );
+}
