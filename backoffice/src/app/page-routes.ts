@@ -31,6 +31,16 @@ export const pageRoutes: RouteObject[] = [
   createPageRoute('rates/:recordId?/price?', () => import('../rates/RatesPage'), 'RatesPage'),
   createPageRoute('workers/new?', () => import('../workers/WorkersPage'), 'WorkersPage'),
   createPageRoute(
+    'workers/review',
+    () => import('../workers/WorkerReviewPage'),
+    'WorkerReviewPage',
+  ),
+  createPageRoute(
+    'refused-entries/:entryId?',
+    () => import('../refused-entries/RefusedEntriesPage'),
+    'RefusedEntriesPage',
+  ),
+  createPageRoute(
     'workers/:workerId/:action?',
     () => import('../workers/WorkerPage'),
     'WorkerPage',

@@ -8,6 +8,7 @@ import type live from './translations/en/live.json';
 import type masterData from './translations/en/masterData.json';
 import type rates from './translations/en/rates.json';
 import type records from './translations/en/records.json';
+import type refusedEntries from './translations/en/refusedEntries.json';
 import type reports from './translations/en/reports.json';
 import type settings from './translations/en/settings.json';
 import type signIn from './translations/en/signIn.json';
@@ -25,6 +26,7 @@ interface Namespaces {
   masterData: typeof masterData;
   rates: typeof rates;
   records: typeof records;
+  refusedEntries: typeof refusedEntries;
   reports: typeof reports;
   settings: typeof settings;
   signIn: typeof signIn;

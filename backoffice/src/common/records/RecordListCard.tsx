@@ -11,7 +11,7 @@ import { RecordTable, type RecordTableProps } from './RecordTable';
 import { PAGE_SIZE } from './useListState';
 
 interface RecordListCardProps<Item> extends RecordTableProps<Item> {
-  query: UseQueryResult<RecordList<Item>>;
+  query: UseQueryResult<RecordList<Item>, unknown>;
   /** Shown when the list is empty although no filter is set. */
   emptyState: ReactNode;
 }
