@@ -28,6 +28,7 @@ def use_temporary_database():
     name = f"yieldband_test_{uuid4().hex}"
     url = build_database_url(name)
     execute_on_server(f"CREATE DATABASE {name}")
+    execute_on_server(f"ALTER DATABASE {name} SET synchronous_commit = off")
     try:
         with pytest.MonkeyPatch.context() as monkeypatch:
             monkeypatch.setenv("DATABASE_URL", url)

@@ -1,0 +1,94 @@
+"""No credential opens another kind's routes, and no company reaches another's records."""
+
+import pytest
+from fastapi.routing import APIWebSocketRoute, iter_route_contexts
+from sqlmodel import SQLModel
+from starlette.websockets import WebSocketDisconnect
+
+from tests.contract.operations import OPERATIONS
+from tests.populated_company import populate_company
+from tests.queries import run_query
+from yieldband.application import create_app
+
+PUBLIC_OPERATIONS = {"GET /health", "POST /auth/login", "POST /admin/login", "POST /admin/logout"}
+PROTECTED_OPERATIONS = [item for item in OPERATIONS if str(item) not in PUBLIC_OPERATIONS]
+WEBSOCKET_PATHS = [
+    context.path
+    for context in iter_route_contexts(create_app().routes)
+    if isinstance(context.route, APIWebSocketRoute)
+]
+FOREIGN_LABEL = "confidential"
+# Values that the phone chooses. They are stored as sent, and never used to read another table.
+OPAQUE_COLUMNS = {"id", "group_id", "rate_id"}
+
+
+def read_company_rows(company):
+    tables = [table for table in SQLModel.metadata.sorted_tables if "company_id" in table.columns]
+    statements = [f"SELECT to_jsonb(company) FROM company WHERE id = '{company.id}'"] + [
+        f"""SELECT to_jsonb(row) FROM "{table.name}" AS row WHERE company_id = '{company.id}'"""
+        for table in tables
+    ]
+    return [row for (row,) in run_query(" UNION ALL ".join(statements) + " ORDER BY 1")]
+
+
+def list_references(rows):
+    return {str(value) for row in rows for name, value in row.items() if name not in OPAQUE_COLUMNS}
+
+
+def build_cross_company_requests(operation, own_ids, foreign_ids):
+    """Yield requests with a foreign id in one location each, and last one with none.
+
+    The optional filters of a query are otherwise left out, since they could hide a foreign row.
+    """
+    locations = operation.list_id_locations()
+    no_filters = {
+        location: None for location in locations if operation.is_optional_filter(location)
+    }
+    for location in locations:
+        kind = operation.guess_kind(location)
+        for foreign_id in [foreign_ids[kind]] if kind in foreign_ids else foreign_ids.values():
+            yield operation.build_request_with_ids(own_ids, no_filters | {location: foreign_id})
+    yield operation.build_request_with_ids(own_ids, no_filters)
+
+
+@pytest.mark.parametrize("operation", PROTECTED_OPERATIONS, ids=str)
+def test_request_without_credentials_gets_401(client, operation):
+    assert client.request(**operation.build_request_with_ids({})).status_code == 401
+
+
+@pytest.mark.parametrize("operation", PROTECTED_OPERATIONS, ids=str)
+def test_credential_of_the_other_kind_gets_401(factory, operation):
+    is_admin_route = operation.path.startswith("/admin")
+    client = factory.phone_client if is_admin_route else factory.create_admin_client()
+
+    assert client.request(**operation.build_request_with_ids({})).status_code == 401
+
+
+@pytest.mark.parametrize("path", WEBSOCKET_PATHS)
+@pytest.mark.parametrize("client_name", ["client", "phone_client"])
+def test_websocket_needs_an_administrator(request, path, client_name):
+    client = request.getfixturevalue(client_name)
+
+    with pytest.raises(WebSocketDisconnect), client.websocket_connect(path) as websocket:
+        websocket.receive_text()
+
+
+@pytest.mark.parametrize("operation", PROTECTED_OPERATIONS, ids=str)
+def test_records_of_another_company_stay_out_of_reach(factory, other_factory, operation):
+    foreign_ids = populate_company(other_factory, FOREIGN_LABEL)
+    own_ids = populate_company(factory, "own")
+    foreign_rows = read_company_rows(other_factory.company)
+    is_admin_route = operation.path.startswith("/admin")
+    client = factory.create_admin_client() if is_admin_route else factory.phone_client
+
+    for request in build_cross_company_requests(operation, own_ids, foreign_ids):
+        response = client.request(**request)
+
+        secrets = [FOREIGN_LABEL, str(other_factory.company.id), *foreign_ids.values()]
+        assert [
+            text for text in secrets if text in response.text and text not in str(request)
+        ] == []
+        assert response.status_code < 500
+
+    assert read_company_rows(other_factory.company) == foreign_rows
+    assert not list_references(read_company_rows(factory.company)) & set(foreign_ids.values())

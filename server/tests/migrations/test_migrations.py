@@ -1,0 +1,60 @@
+from decimal import Decimal
+
+import psycopg
+import pytest
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+from fastapi.testclient import TestClient
+from sqlmodel import SQLModel
+
+from tests.databases import use_temporary_database
+from tests.factories import PASSWORD
+from tests.migrations.write_fixture import FIXTURE_DIRECTORY
+from tests.queries import assert_summary_equals_entries, read_only_row, read_rows
+from yieldband.database import get_engine, migrate_database
+from yieldband.models import Administrator, YieldEntry
+
+
+def find_schema_differences():
+    with get_engine().connect() as connection:
+        return compare_metadata(MigrationContext.configure(connection), SQLModel.metadata)
+
+
+def test_migrations_build_the_schema_of_the_models():
+    assert find_schema_differences() == []
+
+
+class TestUpgradeFromReleasedSchema:
+    @pytest.fixture(
+        scope="class",
+        autouse=True,
+        params=sorted(FIXTURE_DIRECTORY.glob("*.sql")),
+        ids=lambda path: path.stem,
+    )
+    @classmethod
+    def upgraded_database(cls, request):
+        with use_temporary_database() as url:
+            with psycopg.connect(url) as connection:
+                connection.execute(request.param.read_text())
+            migrate_database()
+            yield
+
+    def test_schema_matches_the_models(self):
+        assert find_schema_differences() == []
+
+    def test_entries_keep_their_quantities_and_amounts(self):
+        rows = {(row.status, row.quantity, row.payable_amount) for row in read_rows(YieldEntry)}
+
+        assert rows == {
+            ("active", 10, Decimal("12.50")),
+            ("active", 3, None),
+            ("voided", 1, Decimal("1.25")),
+        }
+
+    def test_summary_equals_the_entries(self):
+        assert_summary_equals_entries()
+
+    def test_administrator_can_sign_in(self, app):
+        login = {"email": read_only_row(Administrator).email, "password": PASSWORD}
+
+        assert TestClient(app).post("/admin/login", json=login).status_code == 200
