@@ -1,0 +1,40 @@
+import { test } from '../support/fixtures';
+
+test('Scale Pairing', async ({ phone, logins, farm: _farm }) => {
+  const { page, controls } = phone;
+
+  await phone.signIn(logins);
+  await controls.changeSettings({ bluetoothPermission: 'denied' });
+  await phone.pressButton('sessions:tiles.scale');
+  await phone.saveScreenshot('scale-permission-denied', 'permissions:bluetooth.denied.title');
+  await controls.changeSettings({ bluetoothPermission: 'requestable', isBluetoothOff: true });
+  await phone.saveScreenshot('scale-permission', 'permissions:bluetooth.requestable.title');
+  await phone.pressButton('permissions:continue');
+  await phone.saveScreenshot('scale-bluetooth-off', 'scale:bluetooth.off.title');
+  await controls.changeSettings({ isBluetoothOff: false, isScaleSilent: true });
+  await phone.saveScreenshot('scale-nearby', 'scale:nearby.weakSignal');
+
+  await page.getByRole('button', { name: 'Platform 150 kg' }).click();
+  await phone.saveScreenshot('scale-silent', 'scale:reading.detecting');
+  await phone.pressButton('scale:confirm.changeFormat');
+  await phone.saveScreenshot('scale-format', 'scale:settings.unit');
+  await phone.pressButton('common:actions.close');
+  await controls.changeSettings({ isScaleSilent: false, scaleLoad: '20.50' });
+  await phone.saveScreenshot('scale-confirm', 'scale:confirm.question');
+  await phone.pressButton('scale:confirm.accept');
+
+  await phone.pressButton('scale:tare.type');
+  await phone.pressButton('common:actions.save');
+  await phone.saveScreenshot('scale-tare-error', 'scale:tare.invalid');
+  await page.getByRole('textbox').fill('0.5');
+  await phone.pressButton('common:actions.save');
+  await page.getByText(phone.translate('scale:confirm.paired')).waitFor({ state: 'hidden' });
+  await phone.saveScreenshot('scale-paired', 'scale:tare.clear');
+  await controls.changeSettings({ isScaleOverloaded: true });
+  await phone.saveScreenshot('scale-overload', 'scale:refusal.overload');
+  await phone.pressButton('scale:settings.title');
+  await phone.saveScreenshot('scale-settings', 'scale:settings.forget');
+  await phone.pressButton('common:actions.close');
+  await controls.changeSettings({ isScaleDisconnected: true });
+  await phone.saveScreenshot('scale-disconnected', 'scale:disconnected.title');
+});
