@@ -11,7 +11,9 @@ test('Scale Pairing', async ({ phone, logins, farm: _farm }) => {
   await phone.saveScreenshot('scale-permission', 'permissions:bluetooth.requestable.title');
   await phone.pressButton('permissions:continue');
   await phone.saveScreenshot('scale-bluetooth-off', 'scale:bluetooth.off.title');
-  await controls.changeSettings({ isBluetoothOff: false, isScaleSilent: true });
+  await controls.changeSettings({ isBluetoothOff: false, isScaleDisconnected: true });
+  await phone.saveScreenshot('scale-searching', 'scale:nearby.searchingEmpty.title');
+  await controls.changeSettings({ isScaleDisconnected: false, isScaleSilent: true });
   await phone.saveScreenshot('scale-nearby', 'scale:nearby.weakSignal');
 
   await page.getByRole('button', { name: 'Platform 150 kg' }).click();
@@ -30,6 +32,8 @@ test('Scale Pairing', async ({ phone, logins, farm: _farm }) => {
   await phone.pressButton('common:actions.save');
   await page.getByText(phone.translate('scale:confirm.paired')).waitFor({ state: 'hidden' });
   await phone.saveScreenshot('scale-paired', 'scale:tare.clear');
+  await controls.changeSettings({ isScaleNet: true });
+  await phone.saveScreenshot('scale-double-tare', 'scale:refusal.doubleTare');
   await controls.changeSettings({ isScaleOverloaded: true });
   await phone.saveScreenshot('scale-overload', 'scale:refusal.overload');
   await phone.pressButton('scale:settings.title');

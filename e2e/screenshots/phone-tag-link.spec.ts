@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { ROSA_WRISTBAND } from '../support/farm';
 import { test } from '../support/fixtures';
 
@@ -35,4 +37,20 @@ test('Worker Tag Link', async ({ phone, logins, adminApi, farm }) => {
   await phone.saveScreenshot('tag-link-complete', 'tag-link:nfc.complete');
   await controls.changeSettings({ isNfcOff: true });
   await phone.saveScreenshot('tag-link-no-nfc', 'tag-link:nfcMissing');
+
+  const card = { kind: 'qr', value: 'linked-on-another-phone' } as const;
+  await farm.phoneApi.POST('/tags/link', {
+    body: { ...card, id: randomUUID(), workerId: farm.workers.rosa.id },
+  });
+  await controls.changeSettings({ cameraPermission: 'granted' });
+  await page.getByRole('button', { name: fullName }).click();
+  await controls.showCard(card.value);
+  await phone.saveScreenshot('tag-link-refused', 'tag-link:refused', { count: 1 });
+
+  await controls.changeSettings({ isNfcOff: false });
+  await page.goto(`${page.url()}&nfcMode=onDemand`);
+  await phone.pressButton('sessions:tiles.tags');
+  await phone.pressButton('common:workerSearch.title');
+  await page.getByRole('button', { name: fullName }).click();
+  await phone.saveScreenshot('tag-link-iphone-replace', 'tag-link:readWristband');
 });

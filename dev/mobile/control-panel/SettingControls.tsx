@@ -60,6 +60,7 @@ export function SettingControls({ settings, onChange }: SettingControlsProps): R
         </Row>
         {renderToggle('Unstable', 'isScaleUnstable')}
         {renderToggle('Overloaded', 'isScaleOverloaded')}
+        {renderToggle('Tared on the scale', 'isScaleNet')}
         {renderToggle('Silent', 'isScaleSilent')}
         {renderToggle('Disconnected', 'isScaleDisconnected')}
       </Section>

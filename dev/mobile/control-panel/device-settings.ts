@@ -14,6 +14,7 @@ export interface DeviceSettings {
   scaleLoad: string;
   isScaleUnstable: boolean;
   isScaleOverloaded: boolean;
+  isScaleNet: boolean;
   isScaleSilent: boolean;
   isScaleDisconnected: boolean;
 }
@@ -27,6 +28,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   scaleLoad: '0.00',
   isScaleUnstable: false,
   isScaleOverloaded: false,
+  isScaleNet: false,
   isScaleSilent: false,
   isScaleDisconnected: false,
 };
@@ -52,11 +54,20 @@ export function applyDeviceSettings(fakes: Fakes, changes: Partial<DeviceSetting
   // On a phone, a permission changes in Settings and the app then returns to the foreground.
   if (cameraPermission || bluetoothPermission) system.enterForeground();
 
-  const { scaleLoad, isScaleUnstable, isScaleOverloaded, isScaleSilent, isScaleDisconnected } =
-    changes;
+  const {
+    scaleLoad,
+    isScaleUnstable,
+    isScaleOverloaded,
+    isScaleNet,
+    isScaleSilent,
+    isScaleDisconnected,
+  } = changes;
   if (scaleLoad !== undefined) scale.load = scaleLoad;
   if (isScaleUnstable !== undefined) scale.isStable = !isScaleUnstable;
   if (isScaleOverloaded !== undefined) scale.isOverloaded = isScaleOverloaded;
+  if (isScaleNet !== undefined) scale.isNet = isScaleNet;
   if (isScaleSilent !== undefined) scale.isStreaming = !isScaleSilent;
-  if (isScaleDisconnected !== undefined) scale.setPoweredOn(!isScaleDisconnected);
+  if (isScaleDisconnected !== undefined) {
+    bluetooth.scales.forEach((each) => each.setPoweredOn(!isScaleDisconnected));
+  }
 }

@@ -12,6 +12,7 @@ import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
 
 const LONG_FIGURE_LENGTH = 6;
+const MAXIMUM_DECIMALS = 3;
 
 interface LiveWeightCardProps {
   target: ScaleTarget;
@@ -26,7 +27,8 @@ export function LiveWeightCard({ target, tare, children }: LiveWeightCardProps):
   const { connection, reading } = useAppSelector(selectScale);
   const isConnected = connection === 'connected';
   const weight = 'weight' in reading ? reading.weight : null;
-  const formatValue = ({ value }: Mass) => formatQuantity(value, Math.min(countDecimals(value), 3));
+  const decimals = Math.min(countDecimals(weight?.value ?? ''), MAXIMUM_DECIMALS);
+  const formatValue = ({ value }: Mass) => formatQuantity(value, decimals);
   const figure = weight ? formatValue(weight) : '– –';
 
   function getStatusText(): string {

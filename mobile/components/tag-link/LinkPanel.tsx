@@ -12,6 +12,8 @@ import { CardScanner } from '../tags/CardScanner';
 import { ReaderRings } from '../tags/ReaderRings';
 import type { WristbandReader } from '../tags/useWristbandReader';
 
+const LONG_NAME_LENGTH = 28;
+
 interface LinkPanelProps {
   kind: TagKind;
   worker: WorkerDetails;
@@ -49,7 +51,13 @@ export function LinkPanel({ kind, worker, wristband, onScan }: LinkPanelProps): 
       <Card variant="inverse" className="flex-row items-center gap-3 p-4">
         <Avatar name={worker.fullName} size={52} />
         <View className="flex-1" aria-live="polite">
-          <Text role="heading" size="heading" weight="bold" color="textInverse" numberOfLines={2}>
+          <Text
+            role="heading"
+            size={worker.fullName.length > LONG_NAME_LENGTH ? 'body' : 'heading'}
+            weight="bold"
+            color="textInverse"
+            numberOfLines={2}
+          >
             {worker.fullName}
           </Text>
           <Text size="secondary" color="textInverseMuted" numberOfLines={1}>

@@ -42,7 +42,7 @@ export function CardScanner({ onScan }: { onScan: (value: string) => void }): Re
         />
       )}
       <View className="flex-1 justify-center pt-3">
-        <View className="aspect-square max-h-52 flex-1">
+        <View className="max-h-52 w-52 flex-1">
           {VIEWFINDER_CORNERS.map((corner) => (
             <View key={corner} className={`absolute h-10 w-10 border-primaryLight ${corner}`} />
           ))}
