@@ -146,17 +146,16 @@ export async function resolveRefusedTagLink(
   await replayUnsyncedLinks(db);
 }
 
-/** Returns nothing while a new worker is pending: the link could name them, and arrive first. */
+/** Returns nothing while the next link's worker is still pending: the server would refuse it. */
 export async function findNextLinkToUpload(db: Queries): Promise<TagLinkRow | undefined> {
-  if ((await db.$count(provisionalWorkers, eq(provisionalWorkers.syncState, 'pending'))) > 0)
-    return;
-  return db
-    .select()
+  const [next] = await db
+    .select({ link: tagLinks, workerSyncState: provisionalWorkers.syncState })
     .from(tagLinks)
+    .leftJoin(provisionalWorkers, eq(provisionalWorkers.id, tagLinks.workerId))
     .where(eq(tagLinks.syncState, 'pending'))
     .orderBy(tagLinks.sequence)
-    .limit(1)
-    .get();
+    .limit(1);
+  return next?.workerSyncState === 'pending' ? undefined : next?.link;
 }
 
 /** `actualHolderId` is the holder that a `tag_in_use` refusal named. */

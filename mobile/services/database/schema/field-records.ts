@@ -1,4 +1,5 @@
 /** Tables that this phone writes and uploads. `sequence` is the order of creation. */
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type {
@@ -65,6 +66,9 @@ export const yieldEntries = sqliteTable(
     index('yield_entries_session').on(table.sessionId),
     index('yield_entries_session_worker').on(table.sessionId, table.workerId),
     index('yield_entries_worker').on(table.workerId),
+    index('yield_entries_group')
+      .on(table.groupId)
+      .where(sql`group_id IS NOT NULL`),
     index('yield_entries_sync_state').on(table.syncState),
     index('yield_entries_synced_at').on(table.syncedAt),
     index('yield_entries_retain_until').on(table.retainUntil),

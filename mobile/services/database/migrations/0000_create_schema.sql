@@ -121,6 +121,7 @@ CREATE UNIQUE INDEX `yield_entries_id_unique` ON `yield_entries` (`id`);--> stat
 CREATE INDEX `yield_entries_session` ON `yield_entries` (`session_id`);--> statement-breakpoint
 CREATE INDEX `yield_entries_session_worker` ON `yield_entries` (`session_id`,`worker_id`);--> statement-breakpoint
 CREATE INDEX `yield_entries_worker` ON `yield_entries` (`worker_id`);--> statement-breakpoint
+CREATE INDEX `yield_entries_group` ON `yield_entries` (`group_id`) WHERE group_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `yield_entries_sync_state` ON `yield_entries` (`sync_state`);--> statement-breakpoint
 CREATE INDEX `yield_entries_synced_at` ON `yield_entries` (`synced_at`);--> statement-breakpoint
 CREATE INDEX `yield_entries_retain_until` ON `yield_entries` (`retain_until`);--> statement-breakpoint
