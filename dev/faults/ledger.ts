@@ -1,0 +1,88 @@
+import type { WorkSession, YieldEntry } from '@yieldband/mobile/domain/records';
+import { getSession } from '@yieldband/mobile/services/database/sessions';
+import { yieldEntries } from '@yieldband/mobile/services/database/schema/field-records';
+import { isDeepStrictEqual } from 'node:util';
+
+import type { Phone } from './phone';
+
+export type Placement = Pick<
+  WorkSession,
+  'supervisorId' | 'fieldId' | 'costCenterId' | 'taskId' | 'date'
+>;
+
+/** `quantity` has 3 decimals. */
+export type ExpectedEntry = Pick<YieldEntry, 'id' | 'workerId' | 'quantity' | 'status'> & Placement;
+
+export function getPlacement({
+  supervisorId,
+  fieldId,
+  costCenterId,
+  taskId,
+  date,
+}: Placement): Placement {
+  return { supervisorId, fieldId, costCenterId, taskId, date };
+}
+
+export async function readPhoneEntries(phone: Phone): Promise<ExpectedEntry[]> {
+  return phone.read(async (db) => {
+    const rows = await db.select().from(yieldEntries);
+    const placements = new Map<string, Placement>();
+    const entries: ExpectedEntry[] = [];
+    for (const { id, sessionId, workerId, quantity, status } of rows) {
+      const placement = placements.get(sessionId) ?? getPlacement(await getSession(db, sessionId));
+      placements.set(sessionId, placement);
+      entries.push({ id, workerId, quantity, status, ...placement });
+    }
+    return entries;
+  });
+}
+
+/** What the supervisors were told was saved, kept apart from the code under test. */
+export class Ledger {
+  private readonly entriesByPhone = new Map<Phone, Map<string, ExpectedEntry>>();
+  private readonly unconfirmedByPhone = new Map<Phone, ExpectedEntry[]>();
+  private readonly mergeTargets = new Map<string, string>();
+
+  /** Returns the entries of `phone`, or of every phone, in the order of creation. */
+  listEntries(phone?: Phone): ExpectedEntry[] {
+    return [...this.entriesByPhone]
+      .filter(([owner]) => phone === undefined || owner === phone)
+      .flatMap(([, entries]) => [...entries.values()].map((entry) => this.followMerge(entry)));
+  }
+
+  recordMerge(workerId: string, targetId: string): void {
+    this.mergeTargets.set(workerId, targetId);
+  }
+
+  /** Expects `entries` from now on if `write` resolves to true. It never does after a kill. */
+  async recordWrite(
+    phone: Phone,
+    entries: ExpectedEntry[],
+    write: () => Promise<boolean>,
+  ): Promise<void> {
+    this.unconfirmedByPhone.set(phone, entries);
+    if (await write()) this.expectEntries(phone, entries);
+    this.unconfirmedByPhone.delete(phone);
+  }
+
+  /** A write that a kill interrupted may have committed or not, but never in part. */
+  async settleInterruptedWrite(phone: Phone): Promise<void> {
+    const entries = this.unconfirmedByPhone.get(phone);
+    if (!entries) return;
+    this.unconfirmedByPhone.delete(phone);
+    const storedEntries = (await readPhoneEntries(phone)).map((entry) => this.followMerge(entry));
+    const isStored = (entry: ExpectedEntry) =>
+      storedEntries.some((stored) => isDeepStrictEqual(stored, this.followMerge(entry)));
+    if (entries.every(isStored)) this.expectEntries(phone, entries);
+  }
+
+  private expectEntries(phone: Phone, entries: ExpectedEntry[]): void {
+    const entriesById = this.entriesByPhone.get(phone) ?? new Map<string, ExpectedEntry>();
+    for (const entry of entries) entriesById.set(entry.id, entry);
+    this.entriesByPhone.set(phone, entriesById);
+  }
+
+  private followMerge(entry: ExpectedEntry): ExpectedEntry {
+    return { ...entry, workerId: this.mergeTargets.get(entry.workerId) ?? entry.workerId };
+  }
+}
