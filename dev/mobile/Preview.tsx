@@ -40,14 +40,11 @@ export function Preview({ services, fakes, sqlite, isHandleHidden }: PreviewProp
     });
   }, [fakes]);
 
-  useEffect(() => {
-    if (settings) void saveDeviceSettings(settings);
-  }, [settings]);
-
   const changeSettings = useCallback(
     (changes: Partial<DeviceSettings>) => {
       applyDeviceSettings(fakes, changes);
       setSettings((current) => current && { ...current, ...changes });
+      return saveDeviceSettings(changes);
     },
     [fakes],
   );

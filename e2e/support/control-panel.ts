@@ -5,7 +5,7 @@ import type { Fakes } from '../../dev/mobile/fakes';
 
 declare const controlPanel: {
   fakes: Fakes;
-  changeSettings(changes: Partial<DeviceSettings>): void;
+  changeSettings(changes: Partial<DeviceSettings>): Promise<void>;
 };
 
 /** The dev entry's control panel. It works while the panel is hidden or under a modal. */

@@ -37,8 +37,9 @@ export async function loadDeviceSettings(): Promise<DeviceSettings> {
   return { ...DEFAULT_SETTINGS, ...JSON.parse((await asyncStorage.getItem(STORAGE_KEY)) ?? '{}') };
 }
 
-export function saveDeviceSettings(settings: DeviceSettings): Promise<void> {
-  return asyncStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
+export async function saveDeviceSettings(changes: Partial<DeviceSettings>): Promise<void> {
+  const settings = { ...(await loadDeviceSettings()), ...changes };
+  await asyncStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
 }
 
 /** Applies only the settings present in `changes`, so the other fakes emit no event. */
