@@ -35,6 +35,10 @@ class CsvFormat(ApiModel):
             return number
         return func.replace(cast(number, Text), ".", ",")
 
+    def format_quantity(self, number: ColumnElement[Any]) -> ColumnElement[Any]:
+        """Drop trailing zeros: a spreadsheet set to the other separator reads 12.000 as 12000."""
+        return self.format_decimal(func.trim_scale(number))
+
 
 def escape_formulas(text: ColumnElement[Any]) -> ColumnElement[str]:
     """Put an apostrophe before a formula. Every export applies this to all text from users."""

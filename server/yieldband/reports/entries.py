@@ -10,7 +10,7 @@ from sqlmodel import Session
 
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.field_types import CalendarDate, Timestamp
-from yieldband.reports.filters import IS_SUMMARY_ENTRY, EntryFilters, build_entry_condition
+from yieldband.reports.filters import EntryFilters, build_entry_condition, build_summary_condition
 from yieldband.reports.schemas import EntryDetail, EntryPage, EntryState, ReportEntry
 from yieldband.reports.tables import (
     contractor,
@@ -105,8 +105,8 @@ def build_entry_page(session: Session, company_id: UUID, query: EntryPageQuery) 
     """Walk the summary's date index backwards, so a page costs one day and not the season."""
     statement = (
         select(*SORT_COLUMNS)
-        .join_from(summary, entry, IS_SUMMARY_ENTRY)
-        .where(build_entry_condition(company_id, query))
+        .join_from(summary, entry, build_entry_condition(summary, query.kind))
+        .where(build_summary_condition(company_id, query, query.kind))
         .order_by(*(column.desc() for column in SORT_COLUMNS))
         .limit(query.limit + 1)
     )

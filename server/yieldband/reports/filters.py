@@ -2,7 +2,7 @@ from typing import Literal, Self
 from uuid import UUID
 
 from pydantic import model_validator
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, FromClause, and_, true
 
 from yieldband.field_types import ApiModel, CalendarDate
 from yieldband.reports.tables import entry, summary
@@ -12,9 +12,17 @@ OWN_WORKERS = "own"
 Grouping = Literal["worker", "contractor", "field", "costCenter", "task", "day"]
 EntryKind = Literal["all", "unpriced", "voided"]
 
-IS_SUMMARY_ENTRY = and_(
-    entry.c.session_id == summary.c.session_id, entry.c.worker_id == summary.c.worker_id
-)
+SUMMARY_CONDITIONS: dict[EntryKind, ColumnElement[bool]] = {
+    "all": true(),
+    "unpriced": summary.c.unpriced_entry_count > 0,
+    "voided": summary.c.voided_entry_count > 0,
+}
+# The entries of one summary row share their rate, so all its active entries are unpriced or none.
+ENTRY_CONDITIONS: dict[EntryKind, ColumnElement[bool]] = {
+    "all": true(),
+    "unpriced": entry.c.status == "active",
+    "voided": entry.c.status == "voided",
+}
 
 
 class YieldFilters(ApiModel):
@@ -39,8 +47,11 @@ class EntryFilters(YieldFilters):
     kind: EntryKind = "all"
 
 
-def build_summary_condition(company_id: UUID, filters: YieldFilters) -> ColumnElement[bool]:
-    conditions = [summary.c.company_id == company_id]
+def build_summary_condition(
+    company_id: UUID, filters: YieldFilters, kind: EntryKind = "all"
+) -> ColumnElement[bool]:
+    """Select the summary rows that match `filters` and have an entry of `kind`."""
+    conditions = [summary.c.company_id == company_id, SUMMARY_CONDITIONS[kind]]
     if filters.date_from:
         conditions.append(summary.c.work_date >= filters.date_from)
     if filters.date_to:
@@ -51,13 +62,10 @@ def build_summary_condition(company_id: UUID, filters: YieldFilters) -> ColumnEl
     return and_(*conditions)
 
 
-def build_entry_condition(company_id: UUID, filters: EntryFilters) -> ColumnElement[bool]:
-    """For entries joined to the summary, whose counts skip the rows with no entry of `kind`."""
-    condition = build_summary_condition(company_id, filters)
-    match filters.kind:
-        case "unpriced":
-            return and_(condition, summary.c.unpriced_entry_count > 0, entry.c.status == "active")
-        case "voided":
-            return and_(condition, summary.c.voided_entry_count > 0, entry.c.status == "voided")
-        case "all":
-            return condition
+def build_entry_condition(summary_rows: FromClause, kind: EntryKind) -> ColumnElement[bool]:
+    """Select the entries of `kind` that belong to a row of `summary_rows`."""
+    return and_(
+        entry.c.session_id == summary_rows.c.session_id,
+        entry.c.worker_id == summary_rows.c.worker_id,
+        ENTRY_CONDITIONS[kind],
+    )

@@ -33,15 +33,11 @@ def write_groups(
     for key in ("entry_count", "unpriced_entry_count"):
         columns.append((labels[key], func.sum(subtotals[key])))
     for unit in report.units:
-        quantity = func.trim_scale(
-            func.sum(subtotals.quantity).filter(subtotals.unit_id == unit.id)
-        )
-        columns.append((f"{labels['yield']} ({unit.name})", csv_format.format_decimal(quantity)))
-    for total in report.totals.amounts:
-        amount = func.sum(subtotals.amount).filter(subtotals.currency == total.currency)
-        columns.append(
-            (f"{labels['amount']} ({total.currency})", csv_format.format_decimal(amount))
-        )
+        quantity = func.sum(subtotals.quantity).filter(subtotals.unit_id == unit.id)
+        columns.append((f"{labels['yield']} ({unit.name})", csv_format.format_quantity(quantity)))
+    for currency in (total["currency"] for total in report.totals["amounts"]):
+        amount = func.sum(subtotals.amount).filter(subtotals.currency == currency)
+        columns.append((f"{labels['amount']} ({currency})", csv_format.format_decimal(amount)))
 
     rows = (
         select(*(column for _, column in columns))

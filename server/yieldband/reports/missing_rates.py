@@ -38,7 +38,7 @@ def list_missing_rates(
         .join_from(summary, task, task.c.id == summary.c.task_id)
         .join(field, field.c.id == summary.c.field_id)
         .outerjoin(contractor, contractor.c.id == summary.c.contractor_id)
-        .where(build_summary_condition(company_id, filters), summary.c.unpriced_entry_count > 0)
+        .where(build_summary_condition(company_id, filters, "unpriced"))
         .group_by(task.c.id, "latest_valid_to")
         .order_by(task.c.name, "date_from")
     )

@@ -1,6 +1,8 @@
 import datetime as dt
 from uuid import UUID
 
+from typing_extensions import TypedDict
+
 from yieldband.field_types import (
     ApiModel,
     DecimalString,
@@ -11,17 +13,18 @@ from yieldband.field_types import (
 )
 
 
-class CurrencyTotal(ApiModel):
+# A season has thousands of these, and dictionaries are built several times faster than models.
+class CurrencyTotal(TypedDict):
     currency: str
     amount: DecimalString
 
 
-class UnitTotal(ApiModel):
+class UnitTotal(TypedDict):
     unit_id: UUID
     quantity: DecimalString
 
 
-class YieldTotals(ApiModel):
+class YieldTotals(TypedDict):
     """Voided entries count in `voidedEntryCount` alone."""
 
     entry_count: int

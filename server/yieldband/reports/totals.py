@@ -12,7 +12,7 @@ from sqlmodel import Session
 
 from yieldband.master_data.listing import TEXT_COLLATION
 from yieldband.reports.filters import Grouping, YieldFilters, build_summary_condition
-from yieldband.reports.schemas import ReportUnit, YieldReport
+from yieldband.reports.schemas import ReportGroup, ReportUnit, YieldReport, YieldTotals
 from yieldband.reports.tables import contractor, cost_center, field, summary, task, unit, worker
 
 AnyRow = Row[*tuple[Any, ...]]
@@ -64,24 +64,28 @@ def select_subtotals(
     return subtotals
 
 
-def add_subtotals(rows: Sequence[AnyRow]) -> dict[str, Any]:
+def add_subtotals(rows: Sequence[AnyRow]) -> YieldTotals:
+    entry_count = unpriced_entry_count = voided_entry_count = 0
     amounts: dict[str, Decimal] = defaultdict(Decimal)
     quantities: dict[UUID, Decimal] = defaultdict(Decimal)
     for row in rows:
+        entry_count += row.entry_count
+        unpriced_entry_count += row.unpriced_entry_count
+        voided_entry_count += row.voided_entry_count
         if row.entry_count > 0:
             quantities[row.unit_id] += row.quantity
             if row.currency is not None:
                 amounts[row.currency] += row.amount
     return {
-        "entry_count": sum(row.entry_count for row in rows),
-        "unpriced_entry_count": sum(row.unpriced_entry_count for row in rows),
-        "voided_entry_count": sum(row.voided_entry_count for row in rows),
+        "entry_count": entry_count,
+        "unpriced_entry_count": unpriced_entry_count,
+        "voided_entry_count": voided_entry_count,
         "amounts": [{"currency": key, "amount": amounts[key]} for key in sorted(amounts)],
         "quantities": [{"unit_id": key, "quantity": total} for key, total in quantities.items()],
     }
 
 
-def build_group(rows: Sequence[AnyRow], grouping: Grouping) -> dict[str, Any]:
+def build_group(rows: Sequence[AnyRow], grouping: Grouping) -> ReportGroup:
     contractor_names = [row.contractor_name for row in rows] if grouping == "worker" else []
     return {
         "key": rows[0].key,
