@@ -7,7 +7,7 @@ export function createPageRoute<Name extends string>(
   importModule: () => Promise<Record<NoInfer<Name>, ComponentType>>,
   exportName: Name,
 ): RouteObject {
-  return { path, lazy: { Component: async () => (await importModule())[exportName] } };
+  return { path, lazy: async () => ({ Component: (await importModule())[exportName] }) };
 }
 
 /** The pages of a signed-in administrator. Paths under /admin/ belong to the API. */

@@ -17,7 +17,7 @@
   composes: card;
   flex: 1 1 160px;
   min-width: min-content;
-  padding-block: 14px;
+  padding: 14px 18px;
 
   &[data-highlighted] {
     --mantine-color-dimmed: var(--color-text-inverse-muted);

@@ -47,6 +47,7 @@ export function ColumnChart(props: ColumnChartProps): ReactNode {
       barChartProps={{
         title,
         barCategoryGap: '14%',
+        margin: { top: 8 },
         onClick: ({ activeLabel }) => activeLabel && onSelect?.(String(activeLabel)),
       }}
       xAxisProps={{ height: 24, tickFormatter: formatTick }}

@@ -27,7 +27,7 @@ export function EmptyState({
       <Text fz={18} fw={700}>
         {title}
       </Text>
-      <Text size="sm" c="dimmed" maw={420}>
+      <Text size="sm" c="dimmed" maw={440} style={{ textWrap: 'balance' }}>
         {description}
       </Text>
       {children && <Group mt="sm">{children}</Group>}

@@ -83,7 +83,7 @@ export function SelectFilter(props: SelectFilterProps): ReactNode {
             onChange={(event) => setSearch(event.currentTarget.value)}
             placeholder={t('filters.search')}
             aria-label={t('filters.search')}
-            variant="unstyled"
+            variant="default"
             radius={0}
             maxLength={MAXIMUM_SEARCH_LENGTH}
           />

@@ -22,7 +22,14 @@ export function StatCard({ label, value, caption, isHighlighted }: StatCardProps
         {label}
       </Text>
       <div className={classes.statValue}>{value}</div>
-      <Text size="sm" c="dimmed" className={classes.statCaption} title={caption} truncate>
+      <Text
+        fz={13}
+        lh={1.35}
+        c="dimmed"
+        className={classes.statCaption}
+        title={caption}
+        lineClamp={2}
+      >
         {caption}
       </Text>
     </div>

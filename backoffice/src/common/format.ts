@@ -1,4 +1,5 @@
 import { formatCount, formatMoney, formatQuantity } from '@yieldband/shared/formatting';
+import dayjs from 'dayjs';
 
 /** A `date` is a plain YYYY-MM-DD date. A `timestamp` is shown in the company's time zone. */
 export interface Format {
@@ -14,7 +15,9 @@ export interface Format {
   getToday: () => string;
 }
 
-const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+const RECENT_MONTH_COUNT = 6;
+const DAY_OPTIONS = { day: 'numeric', month: 'short' } as const;
+const DATE_OPTIONS = { ...DAY_OPTIONS, year: 'numeric' } as const;
 const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 
 export function createFormat(locale: string, timeZone: string): Format {
@@ -26,6 +29,25 @@ export function createFormat(locale: string, timeZone: string): Format {
     ...TIME_OPTIONS,
     timeZone,
   });
+  const dayFormat = new Intl.DateTimeFormat(locale, { ...DAY_OPTIONS, timeZone: 'UTC' });
+
+  function getToday(): string {
+    // Swedish dates are written in ISO 8601 order.
+    return new Date().toLocaleDateString('sv', { timeZone });
+  }
+
+  /** Leaves out the year of a recent range. */
+  function formatDateRange(dateFrom: string, dateTo: string): string {
+    const dates = [...new Set([dateFrom, dateTo])];
+    const today = dayjs(getToday());
+    const isRecent = dates.every(
+      (date) => Math.abs(today.diff(date, 'month')) < RECENT_MONTH_COUNT,
+    );
+    return dates
+      .map((date) => (isRecent ? dayFormat : dateFormat).format(new Date(date)))
+      .join(' – ');
+  }
+
   return {
     locale,
     count: (count) => formatCount(count, locale),
@@ -35,10 +57,9 @@ export function createFormat(locale: string, timeZone: string): Format {
       options
         ? new Date(date).toLocaleDateString(locale, { ...options, timeZone: 'UTC' })
         : dateFormat.format(new Date(date)),
-    dateRange: (dateFrom, dateTo) => dateFormat.formatRange(new Date(dateFrom), new Date(dateTo)),
+    dateRange: formatDateRange,
     time: (timestamp) => timeFormat.format(new Date(timestamp)),
     dateTime: (timestamp) => dateTimeFormat.format(new Date(timestamp)),
-    // Swedish dates are written in ISO 8601 order.
-    getToday: () => new Date().toLocaleDateString('sv', { timeZone }),
+    getToday,
   };
 }

@@ -75,7 +75,8 @@ function GroupShares({ entries }: { entries: ReportEntry[] }): ReactNode {
     <Group key={entry.id} justify="space-between" wrap="nowrap">
       <Person name={entry.workerName} />
       <Text size="sm" td={entry.status === 'voided' ? 'line-through' : undefined} flex="none">
-        {formatEntryQuantity(format, entry)} · <strong>{formatEntryAmount(format, entry)}</strong>
+        {formatEntryQuantity(format, entry)}
+        {entry.payableAmount && <strong> · {formatEntryAmount(format, entry)}</strong>}
       </Text>
     </Group>
   ));

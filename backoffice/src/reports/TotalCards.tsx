@@ -13,7 +13,7 @@ interface TotalCardsProps {
 
 /** Returns the groups that have a figure in `measure`. */
 function filterGroups(report: YieldReport | undefined, measure: Measure) {
-  return report?.groups.filter((group) => measure.getValue(group) !== undefined) ?? [];
+  return report?.groups.filter((group) => Number(measure.getValue(group)) > 0) ?? [];
 }
 
 /** One card per currency and unit. Captions name the workers or days paid, and the tasks done. */
@@ -38,7 +38,9 @@ export function TotalCards({ report, filters }: TotalCardsProps): ReactNode {
           {...getCardProps(measure)}
           caption={
             countedReport &&
-            t(`${countedGrouping}Count`, { count: filterGroups(countedReport, measure).length })
+            t(`${countedGrouping}Count`, {
+              count: filterGroups(countedReport, amounts.length > 1 ? measure : entryCount).length,
+            })
           }
           isHighlighted
         />

@@ -28,6 +28,7 @@
   font-weight: 800;
   letter-spacing: -0.02em;
   line-height: 1.15;
+  white-space: pre-line;
 }
 
 .tagline {

@@ -45,6 +45,10 @@ body {
   background: var(--color-surface-muted);
 }
 
+.mantine-SegmentedControl-label {
+  padding-inline: 12px;
+}
+
 .mantine-Tabs-list {
   gap: 6px;
 }
@@ -80,6 +84,19 @@ body {
   --mantine-datatable-border-color: var(--color-border);
   --mantine-datatable-row-border-color: var(--color-border);
   --mantine-datatable-highlight-on-hover-color: var(--color-surface-subtle);
+}
+
+.mantine-datatable-header-cell-sortable-group {
+  justify-content: flex-start;
+}
+
+.mantine-datatable-header-cell-sortable-text {
+  flex-grow: 0;
+}
+
+/* With the sort icon at its left, a heading lines up with the figures below it. */
+.mantine-datatable-text-align-right .mantine-datatable-header-cell-sortable-group {
+  flex-direction: row-reverse;
 }
 
 .mantine-datatable-pagination {

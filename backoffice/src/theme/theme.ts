@@ -66,6 +66,7 @@ export const theme = createTheme({
     Button: { defaultProps: { radius: 'xl' } },
     Checkbox: { defaultProps: { color: 'success', radius: 6 } },
     CloseButton: { defaultProps: { radius: 'xl' } },
+    Combobox: { defaultProps: { shadow: 'md' } },
     Drawer: { defaultProps: { position: 'right', padding: 'lg', overlayProps: OVERLAY } },
     Input: { defaultProps: { radius: 'xl', variant: 'filled' } },
     Loader: { defaultProps: { color: colors.primary } },

@@ -1,0 +1,28 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { createFormat } from './format';
+
+const format = createFormat('en-GB', 'America/Santiago');
+
+beforeEach(() => vi.setSystemTime('2027-01-11T01:30:00Z'));
+afterEach(() => vi.useRealTimers());
+
+test("today is the date in the company's time zone", () => {
+  expect(format.getToday()).toBe('2027-01-10');
+});
+
+test("a timestamp is shown in the company's time zone", () => {
+  expect(format.dateTime('2027-01-11T01:30:00.000Z')).toBe('10 Jan 2027, 22:30');
+});
+
+test('a plain date is not shifted by the time zone', () => {
+  expect(format.date('2027-01-10')).toBe('10 Jan 2027');
+});
+
+test.each([
+  ['2026-12-28', '2027-01-10', '28 Dec – 10 Jan'],
+  ['2027-01-10', '2027-01-10', '10 Jan'],
+  ['2026-01-05', '2027-01-10', '5 Jan 2026 – 10 Jan 2027'],
+])('the range from %s to %s reads "%s"', (dateFrom, dateTo, expected) => {
+  expect(format.dateRange(dateFrom, dateTo)).toBe(expected);
+});
