@@ -88,6 +88,8 @@ interface EntryOptions {
   worker?: { id: string };
   task?: Schemas['TaskPublic'];
   date?: string;
+  /** Further fields of the entry. The `id` of an earlier entry makes this an edit of it. */
+  values?: Partial<Schemas['EntryUpload']>;
 }
 
 /** Uploads one entry in a session of its own, as a phone would, and returns the entry's id. */
@@ -116,6 +118,7 @@ export async function uploadEntry(farm: Farm, options: EntryOptions): Promise<st
     status: 'active',
     capturedAt: now,
     updatedAt: now,
+    ...options.values,
   };
   const { entryResults } = await readData(
     farm.phoneApi.POST('/sync/entries', { body: { sessions: [session], entries: [entry] } }),
