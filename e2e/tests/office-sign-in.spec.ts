@@ -1,0 +1,66 @@
+import type { Page } from '@playwright/test';
+
+import { findSeriousViolations } from '../support/accessibility';
+import { expect, test } from '../support/fixtures';
+
+async function submitSignIn(page: Page, email: string, password: string) {
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password').fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+test('signing in opens the address that was asked for', async ({ page, logins }) => {
+  await page.goto('/yield?view=task');
+  await submitSignIn(page, logins.administratorEmail, logins.password);
+
+  await expect(page.getByRole('heading', { name: 'Yield report' })).toBeVisible();
+  await expect(page).toHaveURL('/yield?view=task');
+});
+
+test('a wrong password is explained and the email is kept', async ({ page, logins }) => {
+  await page.goto('/sign-in');
+  await submitSignIn(page, logins.administratorEmail, 'wrong password');
+
+  await expect(page.getByRole('alert')).toContainText('The email or password is wrong');
+  await expect(page.getByLabel('Email')).toHaveValue(logins.administratorEmail);
+});
+
+test('after signing out, pages ask for a sign-in', async ({ office }) => {
+  await office.goto('/yield');
+  await office.getByRole('button', { name: 'Fundo El Roble' }).click();
+  await office.getByRole('menuitem', { name: 'Sign out' }).click();
+  await office.waitForURL('/sign-in');
+
+  await office.goto('/yield');
+
+  await expect(office.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
+
+test('an expired sign-in resumes on the same page', async ({ office, logins }) => {
+  await office.goto('/yield');
+  await expect(office.getByText('No yield on these dates')).toBeVisible();
+  await office.context().clearCookies();
+
+  await office.getByRole('link', { name: 'Fields' }).click();
+  await expect(office.getByText('You were signed out')).toBeVisible();
+  await submitSignIn(office, logins.administratorEmail, logins.password);
+
+  await expect(office.getByRole('heading', { name: 'Fields' })).toBeVisible();
+});
+
+test('the chosen language survives a reload', async ({ page }) => {
+  await page.goto('/sign-in');
+  await page.getByText('Español').click();
+
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Iniciar sesión' })).toBeVisible();
+});
+
+test('the sign-in page has no serious accessibility violation', async ({ page }) => {
+  await page.goto('/sign-in');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByText('Enter your password')).toBeVisible();
+
+  expect(await findSeriousViolations(page)).toEqual([]);
+});
