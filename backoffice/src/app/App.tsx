@@ -20,7 +20,8 @@ export function App(): ReactNode {
       <DatesProvider settings={{ locale: i18n.language, weekendDays: [] }}>
         <QueryClientProvider client={queryClient}>
           <Notifications position="bottom-center" />
-          <RouterProvider router={router} />
+          {/* In a transition, a click could act on filters that the URL no longer has. */}
+          <RouterProvider router={router} useTransitions={false} />
         </QueryClientProvider>
       </DatesProvider>
     </MantineProvider>

@@ -82,7 +82,7 @@ export function SelectFilter(props: SelectFilterProps): ReactNode {
             value={search}
             onChange={(event) => setSearch(event.currentTarget.value)}
             placeholder={t('filters.search')}
-            aria-label={t('filters.search')}
+            aria-label={`${t('filters.search')}: ${label}`}
             variant="default"
             radius={0}
             maxLength={MAXIMUM_SEARCH_LENGTH}
