@@ -16,18 +16,13 @@ interface AnimationProps {
   size?: number;
 }
 
-/** With reduced motion, shows the last frame. */
+/** With reduced motion, shows the first frame. */
 export function Animation({ name, size = 160 }: AnimationProps): ReactNode {
   const isMotionReduced = useReducedMotion();
   const dimensions = { width: size, height: size };
   return (
     <View aria-hidden style={dimensions}>
-      <LottieView
-        {...ANIMATIONS[name]}
-        autoPlay={!isMotionReduced}
-        progress={isMotionReduced ? 1 : undefined}
-        style={dimensions}
-      />
+      <LottieView {...ANIMATIONS[name]} autoPlay={!isMotionReduced} style={dimensions} />
     </View>
   );
 }

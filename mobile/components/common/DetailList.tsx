@@ -22,10 +22,10 @@ export function DetailList({ details }: { details: Detail[] }): ReactNode {
             index > 0 && 'border-t border-border',
           )}
         >
-          <Text color="textMuted" className="shrink">
+          <Text color="textMuted" className="flex-1">
             {label}
           </Text>
-          <Text weight="semibold" className="shrink text-right">
+          <Text weight="semibold" className="max-w-[60%] text-right">
             {value}
           </Text>
         </View>

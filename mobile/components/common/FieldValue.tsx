@@ -6,6 +6,9 @@ import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+// Two lines fit the pill at the largest font scale.
+const WRAPPED_LINE_HEIGHT = 20;
+
 interface FieldValueProps {
   label: string;
   value: string | undefined;
@@ -31,7 +34,8 @@ export function FieldValue({ label, value, badge, icon, onPress }: FieldValuePro
       <Text
         weight="medium"
         color={value === undefined ? 'textMuted' : 'text'}
-        numberOfLines={1}
+        numberOfLines={2}
+        style={{ lineHeight: WRAPPED_LINE_HEIGHT }}
         className="flex-1"
       >
         {text}

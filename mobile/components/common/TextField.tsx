@@ -11,6 +11,8 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Shows `label` as the placeholder instead of above the input. */
   isLabelInline?: boolean;
+  /** Sets the text in large, bold type, for a figure. */
+  isProminent?: boolean;
   icon?: IconName;
   error?: string;
   trailing?: ReactNode;
@@ -20,6 +22,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   isLabelInline = false,
+  isProminent = false,
   icon,
   error,
   trailing,
@@ -48,7 +51,11 @@ export function TextField({
         selectionColor={colors.primary}
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
         className={clsx('h-full min-w-0 flex-1 text-text outline-none', icon ? 'px-3' : 'px-5')}
-        style={{ fontFamily: fontFamilies.medium, fontSize: fontSizes.body }}
+        style={
+          isProminent
+            ? { fontFamily: fontFamilies.bold, fontSize: fontSizes.headline }
+            : { fontFamily: fontFamilies.medium, fontSize: fontSizes.body }
+        }
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { WorkerDetails } from '../../domain/records';
 import { useSearchWorkersQuery } from '../../store/api/workers';
-import { Avatar } from './Avatar';
 import { EmptyState } from './EmptyState';
 import { IconCircle } from './IconCircle';
-import { ListRow } from './ListRow';
 import { QueryContent } from './QueryContent';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { WorkerRow } from './WorkerRow';
 
 const RESULT_LIMIT = 200;
 
@@ -56,17 +55,6 @@ function WorkerSearch({ crew, onSelect, footer }: WorkerSearchProps): ReactNode 
     limit: RESULT_LIMIT,
   });
 
-  const renderWorker = ({ item: worker }: { item: WorkerDetails }) => (
-    <ListRow
-      leading={<Avatar name={worker.fullName} />}
-      title={worker.fullName}
-      subtitle={[worker.contractorName ?? t('ownWorker'), worker.nationalId ?? worker.employeeCode]
-        .filter(Boolean)
-        .join(' · ')}
-      onPress={() => onSelect(worker)}
-    />
-  );
-
   return (
     <>
       <SearchField label={t('workerSearch.placeholder')} value={text} onChange={setText} />
@@ -82,7 +70,9 @@ function WorkerSearch({ crew, onSelect, footer }: WorkerSearchProps): ReactNode 
             <FlashList
               data={workers}
               keyExtractor={(worker) => worker.id}
-              renderItem={renderWorker}
+              renderItem={({ item: worker }) => (
+                <WorkerRow worker={worker} onPress={() => onSelect(worker)} />
+              )}
               keyboardShouldPersistTaps="handled"
               maintainVisibleContentPosition={{ disabled: true }}
             />

@@ -26,10 +26,11 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.title);
 }
 
+/** The card covers the header, so presses pass through it. */
 function renderToastCard({ isVisible, props }: ToastConfigParams<ToastContent>): ReactNode {
   if (!isVisible) return null;
   return (
-    <View className="w-full px-3">
+    <View pointerEvents="none" className="w-full px-3">
       <View className="min-h-16 flex-row items-center gap-3 rounded-tile border border-border bg-surface px-3 py-2 shadow-lg shadow-text/20">
         <IconCircle icon={toneIcons[props.tone]} tone={props.tone} />
         <View className="flex-1">

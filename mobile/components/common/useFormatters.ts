@@ -12,6 +12,8 @@ import { createContext, use } from 'react';
 type DateInput = string | number;
 
 export interface Formatters {
+  /** YYYY-MM-DD. A component that reads it renders again when the date changes. */
+  today: string;
   decimalSeparator: string;
   formatCount(count: number): string;
   /** "1,284.60" */
@@ -29,7 +31,7 @@ export interface Formatters {
   formatDayAndTime(value: DateInput): string;
 }
 
-export function createFormatters(locale: string, t: TFunction, getTime: () => number): Formatters {
+export function createFormatters(locale: string, t: TFunction, today: string): Formatters {
   const createDateFormatter = (options: Intl.DateTimeFormatOptions) => {
     const format = new Intl.DateTimeFormat(locale, options);
     return (value: DateInput) => format.format(moment(value).toDate());
@@ -37,13 +39,13 @@ export function createFormatters(locale: string, t: TFunction, getTime: () => nu
   const formatWeekday = createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
   const formatTime = createDateFormatter({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
   const formatDay = (value: DateInput) => {
-    const now = moment(getTime());
-    if (now.isSame(value, 'day')) return t('today');
-    if (now.subtract(1, 'day').isSame(value, 'day')) return t('yesterday');
+    if (moment(today).isSame(value, 'day')) return t('today');
+    if (moment(today).subtract(1, 'day').isSame(value, 'day')) return t('yesterday');
     return formatWeekday(value);
   };
 
   return {
+    today,
     decimalSeparator: getDecimalSeparator(locale),
     formatCount: (count) => formatCount(count, locale),
     formatQuantity: (quantity, decimals) => formatQuantity(quantity, decimals, locale),

@@ -105,6 +105,7 @@ export function EditEntryForm({ entry, session }: EditEntryFormProps): ReactNode
           label={t('edit.quantity')}
           value={quantity}
           onChangeText={setTypedQuantity}
+          isProminent
           inputMode="decimal"
           selectTextOnFocus
           error={

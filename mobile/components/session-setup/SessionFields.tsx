@@ -8,7 +8,7 @@ import { getLocalDate } from '../../domain/dates';
 import type { MasterData } from '../../services/database/master-data';
 import { DateField } from '../common/DateField';
 import { PickerField, type PickerOption } from '../common/PickerField';
-import { useServices } from '../common/useServices';
+import { useFormatters } from '../common/useFormatters';
 import { ALL_CREWS, OWN_WORKERS, type SessionFormValues } from './session-form';
 
 interface SessionFieldsProps {
@@ -83,18 +83,17 @@ function ChoiceField({ control, name, options, className }: ChoiceFieldProps): R
 
 function WorkDateField({ control }: Pick<SessionFieldsProps, 'control'>): ReactNode {
   const { t } = useTranslation('sessions');
-  const { system } = useServices();
+  const { today } = useFormatters();
   const { field } = useController({ control, name: 'date' });
-  const now = system.getTime();
   return (
     <DateField
       label={t('labels.date')}
       mode="date"
-      value={moment(field.value ?? now).toDate()}
-      maximumDate={new Date(now)}
+      value={moment(field.value ?? today).toDate()}
+      maximumDate={moment(today).endOf('day').toDate()}
       onChange={(value) => {
         const date = getLocalDate(value.getTime());
-        field.onChange(date === getLocalDate(now) ? null : date);
+        field.onChange(date === today ? null : date);
       }}
       className="flex-[4]"
     />

@@ -13,6 +13,7 @@ import { SignInExpiredState, SignInExpiryWarning } from '../sign-in/SignInExpiry
 import { HomeHeader } from './HomeHeader';
 import { HomeTiles } from './HomeTiles';
 import { MissingMasterData } from './MissingMasterData';
+import { NewSessionBanner } from './NewSessionBanner';
 import { NewSessionForm } from './NewSessionForm';
 import { OpenSessionCard } from './OpenSessionCard';
 
@@ -32,7 +33,12 @@ export function SessionSetupScreen({ navigation }: ScreenProps<'SessionSetup'>):
     if (!canStartSession(masterData)) {
       return <MissingMasterData isDownloaded={masterData.company !== null} />;
     }
-    return <NewSessionForm masterData={masterData} openSessions={openSessions} />;
+    return (
+      <>
+        {openSessions.length === 0 && <NewSessionBanner />}
+        <NewSessionForm masterData={masterData} openSessions={openSessions} />
+      </>
+    );
   };
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Switch, View } from 'react-native';
 
 import type { ScreenProps } from '../../app/routes';
+import { useGetShortDeviceIdQuery } from '../../store/api/device';
 import { useGetMasterDataQuery } from '../../store/api/master-data';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectScale } from '../../store/scale-slice';
@@ -24,6 +25,7 @@ import { SignOutButton } from './SignOutButton';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation('settings');
   const { system } = useServices();
+  const { data: shortDeviceId } = useGetShortDeviceIdQuery();
   const scaleName = useAppSelector((state) => selectScale(state).device?.name);
   return (
     <Screen isScrollable className="gap-3" header={<ScreenHeader title={t('title')} />}>
@@ -45,6 +47,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <SignOutButton />
         <Text size="secondary" color="textMuted" className="text-center">
           {t('version', { version: system.appVersion })}
+          {shortDeviceId && ` · ${t('deviceName', { code: shortDeviceId })}`}
         </Text>
       </View>
     </Screen>

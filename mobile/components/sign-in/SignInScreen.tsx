@@ -8,7 +8,6 @@ import type { Credentials, SignInErrorCode } from '../../services/auth/sign-in';
 import { signIn } from '../../store/auth-thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Button } from '../common/Button';
-import { FarmIllustration } from '../common/FarmIllustration';
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
@@ -16,6 +15,7 @@ import { Text } from '../common/Text';
 import { CredentialFields } from './CredentialFields';
 import { LanguageButton } from './LanguageButton';
 import { Logo } from './Logo';
+import { SignInIllustration } from './SignInIllustration';
 import { SyncStatusBadge } from './SyncStatusBadge';
 
 /** Also opens on top of the other screens, to renew a sign-in that has expired. */
@@ -65,11 +65,7 @@ export function SignInScreen(): ReactNode {
         </>
       }
     >
-      <View className="max-h-52 grow overflow-hidden">
-        <View className="absolute inset-0 min-h-0">
-          <FarmIllustration />
-        </View>
-      </View>
+      <SignInIllustration />
       <View className="gap-1 py-1">
         <Text role="heading" size="headline" weight="bold" className="text-center">
           {t('title')}

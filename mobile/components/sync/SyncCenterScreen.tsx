@@ -26,12 +26,13 @@ export function SyncCenterScreen({ navigation }: ScreenProps<'SyncCenter'>): Rea
   const { t } = useTranslation('sync');
   const { formatDayAndTime } = useFormatters();
   const getRefusalMessage = useRefusalMessage();
-  const { isConnected, errorCode } = useAppSelector((state) => state.sync);
+  const { isConnected, isSyncing, errorCode } = useAppSelector((state) => state.sync);
   const countsQuery = useGetSyncCountsQuery();
   const { data: refusedLinks = [] } = useListRefusedTagLinksQuery();
   const { data: refusedEntries = [] } = useListRefusedEntriesQuery();
   // Being offline is the normal state in a field, not an error.
-  const isErrorVisible = errorCode !== null && (isConnected || errorCode !== 'unreachable');
+  const isErrorVisible =
+    !isSyncing && errorCode !== null && (isConnected || errorCode !== 'unreachable');
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MILLISECONDS, getLocalDate } from '../../domain/dates';
 import { chooseDateOrTime, chooseOption, listOptions, pressButton } from '../support/actions';
@@ -106,6 +106,16 @@ describe('an open session', () => {
     expect(await screen.findByRole('button', { name: /Open session · Today/ })).toHaveTextContent(
       /12 box · 1 entry/,
     );
+  });
+
+  test('is dated yesterday when the app returns to the foreground the next day', async () => {
+    await phone.startSession();
+    await phone.renderApp();
+
+    phone.services.system.shiftClock(DAY_MILLISECONDS);
+    await act(async () => phone.services.system.enterForeground());
+
+    expect(await screen.findByText('Open session · Yesterday')).toBeOnTheScreen();
   });
 
   test('from yesterday asks before it resumes', async () => {

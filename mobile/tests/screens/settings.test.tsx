@@ -41,6 +41,15 @@ test('sounds stay off after a restart', async () => {
   expect(screen.getByRole('checkbox', { name: /Sounds/ })).not.toBeChecked();
 });
 
+test('the phone shows the name that the office knows it by', async () => {
+  const { deviceId } = phone.server.requests[0].body;
+
+  await openSettings();
+
+  const expectedText = `Yieldband 1.0.0 · Phone ${deviceId.slice(-6).toUpperCase()}`;
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('signing out offline with a pending entry', () => {
   beforeEach(async () => {
     await phone.setConnected(false);

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsCompact } from '../capture/useIsCompact';
+import { Card } from '../common/Card';
+import { FarmIllustration } from '../common/FarmIllustration';
+import { Text } from '../common/Text';
+
+/** Grows into the height that the form leaves free. A short screen needs it for the tiles. */
+export function NewSessionBanner(): ReactNode {
+  const { t } = useTranslation('sessions');
+  const isCompact = useIsCompact();
+  if (isCompact) return null;
+  return (
+    <Card variant="inverse" className="max-h-36 grow flex-row items-center gap-3 py-3 pl-5 pr-3">
+      <View className="flex-1 gap-0.5">
+        <Text role="heading" size="title" weight="bold" color="textInverse">
+          {t('newSession.title')}
+        </Text>
+        <Text size="secondary" color="textInverseMuted">
+          {t('newSession.message')}
+        </Text>
+      </View>
+      <View className="flex-1 self-stretch">
+        <View className="absolute inset-0">
+          <FarmIllustration />
+        </View>
+      </View>
+    </Card>
+  );
+}
