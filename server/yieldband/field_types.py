@@ -82,9 +82,11 @@ def format_timestamp(value: datetime) -> str:
 
 
 # The lower bounds admit a phone whose clock was reset to the epoch in any time zone.
+BoundedDatetime = Annotated[
+    AwareDatetime, Field(ge=datetime(1969, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC))
+]
 Timestamp = Annotated[
-    AwareDatetime,
-    Field(ge=datetime(1969, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
+    BoundedDatetime,
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

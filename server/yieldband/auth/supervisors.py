@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
@@ -15,6 +16,18 @@ from yieldband.errors import ApiError, ErrorCode
 from yieldband.models import Company, Device, Supervisor
 
 NOT_AUTHORIZED_MESSAGE = "Not authorised for this company"
+
+# Its parameters are the token's claims.
+FIND_TOKEN_HOLDER = (
+    select(Supervisor, Device)
+    .join(Device, col(Device.company_id) == Supervisor.company_id)
+    .where(
+        col(Supervisor.id) == bindparam("sub"),
+        col(Supervisor.token_version) == bindparam("supervisor_version"),
+        col(Device.id) == bindparam("device_id"),
+        col(Device.token_version) == bindparam("device_version"),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -54,8 +67,13 @@ def register_device(session: Session, supervisor: Supervisor, device_id: str) ->
     return record_contact(session, supervisor, device_id)
 
 
+def get_account_name(company_code: str, username: str) -> str:
+    """Return the name under which a supervisor's sign-in attempts are counted."""
+    return f"supervisor:{company_code}:{username}"
+
+
 def sign_in_supervisor(session: Session, login: SupervisorLogin) -> PhoneIdentity:
-    account_name = f"supervisor:{login.company_code}:{login.username}"
+    account_name = get_account_name(login.company_code, login.username)
     count_attempt(session, account_name)
     supervisor = session.exec(
         select(Supervisor)
@@ -70,17 +88,7 @@ def sign_in_supervisor(session: Session, login: SupervisorLogin) -> PhoneIdentit
 
 
 def authenticate_supervisor(session: Session, token: str) -> PhoneIdentity:
-    claims = decode_token(token)
-    row = session.exec(
-        select(Supervisor, Device)
-        .join(Device, col(Device.company_id) == Supervisor.company_id)
-        .where(
-            Supervisor.id == claims.sub,
-            Supervisor.token_version == claims.supervisor_version,
-            Device.id == claims.device_id,
-            Device.token_version == claims.device_version,
-        )
-    ).first()
+    row = session.exec(FIND_TOKEN_HOLDER, params=dict(decode_token(token))).first()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The token was revoked")
     supervisor, device = row

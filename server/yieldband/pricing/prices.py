@@ -1,6 +1,6 @@
 """Finds the price of a worker's work in a session. SQL then multiplies and rounds."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import date
 from decimal import Decimal
 from functools import cache, partial
@@ -8,7 +8,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import text
+from sqlalchemy import any_, bindparam, text
 from sqlmodel import Session, col, select
 from typing_extensions import TypedDict
 
@@ -33,6 +33,17 @@ READ_WORKERS = text("""
     WHERE requested.id = ANY(:worker_ids) AND requested.company_id = :company_id
     ORDER BY assignment.valid_from DESC
 """)
+
+# Narrows the candidates; `select_rate` decides.
+READ_RATES = (
+    select(Rate)
+    .where(
+        col(Rate.task_id) == any_(bindparam("task_ids")),
+        (col(Rate.field_id) == any_(bindparam("field_ids"))) | col(Rate.field_id).is_(None),
+        (col(Rate.valid_to) >= bindparam("earliest_date")) | col(Rate.valid_to).is_(None),
+    )
+    .execution_options(populate_existing=True)
+)
 
 
 class PaidWorker(NamedTuple):
@@ -86,15 +97,13 @@ def load_paid_workers(
     return workers
 
 
-def load_rates(session: Session, works: Collection[Work]) -> list[Rate]:
-    statement = select(Rate).where(
-        Rate.active,
-        col(Rate.task_id).in_({work.task_id for work in works}),
-        col(Rate.field_id).in_({work.field_id for work in works}) | col(Rate.field_id).is_(None),
-        (col(Rate.valid_to) >= min(work.work_date for work in works))
-        | col(Rate.valid_to).is_(None),
-    )
-    return list(session.exec(statement.execution_options(populate_existing=True)))
+def load_rates(session: Session, works: Collection[Work]) -> Sequence[Rate]:
+    parameters = {
+        "task_ids": list({work.task_id for work in works}),
+        "field_ids": list({work.field_id for work in works}),
+        "earliest_date": min(work.work_date for work in works),
+    }
+    return session.exec(READ_RATES, params=parameters).all()
 
 
 def find_prices(session: Session, works: Collection[Work]) -> list[WorkPrice]:

@@ -12,6 +12,7 @@ from yieldband.errors import ErrorCode
 from yieldband.field_types import (
     Amount,
     ApiModel,
+    BoundedDatetime,
     CalendarDate,
     Code,
     EntrySource,
@@ -64,7 +65,7 @@ class WorkerUpload(RecordUpload):
     national_id: Code | None = None
     contractor_id: UUID | None = None
     supervisor_id: UUID
-    created_at: Timestamp | None = None
+    created_at: BoundedDatetime | None = None
 
 
 class SessionUpload(RecordUpload):
@@ -78,9 +79,9 @@ class SessionUpload(RecordUpload):
     all_crews: bool = False
     date: CalendarDate
     status: SessionStatus
-    created_at: Timestamp
-    closed_at: Timestamp | None = None
-    updated_at: Timestamp
+    created_at: BoundedDatetime
+    closed_at: BoundedDatetime | None = None
+    updated_at: BoundedDatetime
 
 
 class KnownNames(ApiModel):
@@ -108,10 +109,10 @@ class EntryUpload(RecordUpload):
     scale_device_id: Note | None = None
     rate_id: UUID | None = None
     amount: Amount | None = None
-    captured_at: Timestamp
+    captured_at: BoundedDatetime
     status: EntryStatus
     void_reason: Note | None = None
-    updated_at: Timestamp
+    updated_at: BoundedDatetime
     group_id: UUID | None = None
     original_quantity: Quantity | None = None
     identification_method: IdentificationMethod | None = None

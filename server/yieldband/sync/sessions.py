@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import any_, bindparam
 from sqlmodel import Session, col, select
 
 from yieldband.errors import ErrorCode
@@ -14,6 +15,7 @@ from yieldband.sync.schemas import SessionUpload
 
 REFERENCE_KINDS: tuple[ReferenceKind, ...] = ("supervisor", "field", "costCenter", "task")
 IMMUTABLE_ATTRIBUTES = ("supervisor_id", "field_id", "cost_center_id", "task_id", "date")
+READ_SESSIONS = select(WorkSession).where(col(WorkSession.id) == any_(bindparam("ids")))
 
 
 def check_update(stored: WorkSession, upload: SessionUpload, uploader: Uploader) -> Refusal | None:
@@ -67,8 +69,8 @@ def write_sessions(
 def store_sessions(
     session: Session, uploader: Uploader, uploads: Sequence[SessionUpload]
 ) -> Refusals:
-    is_uploaded = col(WorkSession.id).in_([upload.id for upload in uploads])
-    stored_by_id = {row.id: row for row in session.exec(select(WorkSession).where(is_uploaded))}
+    rows = session.exec(READ_SESSIONS, params={"ids": [upload.id for upload in uploads]})
+    stored_by_id = {row.id: row for row in rows}
     refusals: Refusals = {}
     changed: list[SessionUpload] = []
     for upload in uploads:
