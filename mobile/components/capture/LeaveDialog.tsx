@@ -1,14 +1,12 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { joinNames } from '../../domain/capture/rules';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { useCaptureEvents, useCaptureState } from './useCapture';
 
 /** Asks before a back action loses a quantity, a team or a queued worker. */
 export function LeaveDialog(): ReactNode {
-  const { t } = useTranslation('capture');
   const navigation = useNavigation();
   const { workerCheckEnded } = useCaptureEvents();
   const delivery = useCaptureState('delivery');
@@ -24,12 +22,8 @@ export function LeaveDialog(): ReactNode {
 
   return (
     leaveAction && (
-      <ConfirmDialog
-        isVisible
-        title={t('discard.title')}
-        message={t('discard.message', { names: joinNames(unrecordedWorkers) })}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
+      <DiscardDialog
+        names={joinNames(unrecordedWorkers)}
         onConfirm={() => {
           setLeaveAction(null);
           navigation.dispatch(leaveAction);

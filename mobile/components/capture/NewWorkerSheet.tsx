@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,7 @@ import { PickerField } from '../common/PickerField';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { TextField } from '../common/TextField';
+import { DiscardDialog } from './DiscardDialog';
 import { useCaptureEvents } from './useCapture';
 import type { Identification } from './useIdentification';
 
@@ -56,9 +57,10 @@ export function NewWorkerSheet({
   const { newWorkerEnded, workerIdentified } = useCaptureEvents();
   const { data: masterData } = useGetMasterDataQuery();
   const [addWorker, { isError }] = useAddWorkerMutation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, getValues } = useForm({
     defaultValues: { fullName: '', crew: session.contractorFilter ?? OWN_WORKERS, nationalId: '' },
   });
+  const [isDiscardAsked, setIsDiscardAsked] = useState(false);
   const crewOptions = [
     { value: OWN_WORKERS, label: t('common:ownWorker') },
     ...(masterData?.contractors ?? []).map(({ id, name }) => ({ value: id, label: name })),
@@ -73,8 +75,19 @@ export function NewWorkerSheet({
     workerIdentified({ ...worker, tag: linkedTag });
   });
 
+  const close = () => (getValues('fullName') ? setIsDiscardAsked(true) : newWorkerEnded());
+
+  if (isVisible && isDiscardAsked) {
+    return (
+      <DiscardDialog
+        names={getValues('fullName')}
+        onConfirm={() => newWorkerEnded()}
+        onCancel={() => setIsDiscardAsked(false)}
+      />
+    );
+  }
   return (
-    <Sheet isVisible={isVisible} title={t('newWorker.title')} onClose={() => newWorkerEnded()}>
+    <Sheet isVisible={isVisible} title={t('newWorker.title')} onClose={close}>
       <Text size="secondary" color="textMuted">
         {t('newWorker.message')}
       </Text>
