@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { SessionDetails } from '../../domain/records';
+import { selectManualDelivery } from '../../store/capture/selectors';
+import { useAppSelector } from '../../store/hooks';
 import { WorkerSearchModal } from '../common/WorkerSearchModal';
 import { ChangeWorkSheet } from './ChangeWorkSheet';
 import { LeaveDialog } from './LeaveDialog';
@@ -21,14 +23,14 @@ interface CaptureOverlaysProps {
 
 /**
  * Wristbands are read while a sheet is open. A question then hides the sheet, as iOS shows one
- * modal at a time, and a delivery hides the sheets that would change its mode or its session.
+ * modal at a time, and a manual delivery hides the sheets that would change its mode or its session.
  */
 export function CaptureOverlays(props: CaptureOverlaysProps): ReactNode {
   const { session, identification, toolSheet, onCloseToolSheet } = props;
   const { workerIdentified } = useCaptureEvents();
   const question = useCaptureState('question');
   const newWorker = useCaptureState('newWorker');
-  const isIdle = useCaptureState('delivery') === null && !question;
+  const isIdle = useAppSelector(selectManualDelivery) === null && !question;
   const closeSearch = () => identification.setIsSearchOpen(false);
 
   return (

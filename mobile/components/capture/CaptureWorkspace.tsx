@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { isManual } from '../../domain/capture/rules';
 import type { SessionDetails } from '../../domain/records';
+import { selectManualDelivery } from '../../store/capture/selectors';
+import { useAppSelector } from '../../store/hooks';
 import { useServices } from '../common/useServices';
 import { CaptureOverlays, type ToolSheet } from './CaptureOverlays';
 import { DeliveryPanel } from './DeliveryPanel';
@@ -19,7 +20,7 @@ import { WorkerCheckPanel } from './WorkerCheckPanel';
 export function CaptureWorkspace({ session }: { session: SessionDetails }): ReactNode {
   const { system } = useServices();
   const identification = useIdentification();
-  const delivery = useCaptureState('delivery');
+  const delivery = useAppSelector(selectManualDelivery);
   const queue = useCaptureState('queue');
   const workerCheck = useCaptureState('workerCheck');
   const [toolSheet, setToolSheet] = useState<ToolSheet | null>(null);
@@ -30,7 +31,7 @@ export function CaptureWorkspace({ session }: { session: SessionDetails }): Reac
   function renderSummary() {
     // A worker who checks their own day sees nobody else's figures.
     if (workerCheck) return null;
-    const isQueueWaiting = queue.length > 0 && isManual(delivery);
+    const isQueueWaiting = queue.length > 0 && delivery !== null;
     return isQueueWaiting ? <QueueCard queue={queue} /> : <SummaryCard session={session} />;
   }
 
@@ -43,8 +44,7 @@ export function CaptureWorkspace({ session }: { session: SessionDetails }): Reac
     if (delivery?.step === 'team') {
       return <TeamPanel team={delivery.workers} identification={identification} />;
     }
-    if (delivery && isManual(delivery))
-      return <DeliveryPanel session={session} delivery={delivery} />;
+    if (delivery) return <DeliveryPanel session={session} delivery={delivery} />;
     return (
       <WaitingPanel
         session={session}

@@ -10,7 +10,7 @@ export function DeliveryErrorBadge({ error }: { error: DeliveryError }): ReactNo
   const { t } = useTranslation('capture');
   const label = t(`error.${error}`, { maximum: MAXIMUM_QUANTITY });
   return (
-    <View accessible role="alert" className="max-w-full">
+    <View accessible role="alert" className="max-w-full self-center">
       <Badge tone="danger" icon="alert-circle" label={label} />
     </View>
   );

@@ -15,6 +15,7 @@ export function DiscardDialog({ names, ...handlers }: DiscardDialogProps): React
   return (
     <ConfirmDialog
       isVisible
+      tone="danger"
       title={t('discard.title')}
       message={t('discard.message', { names })}
       confirmLabel={t('discard.confirm')}

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,11 +8,14 @@ import type { SessionDetails } from '../../domain/records';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { useFormatters } from '../common/useFormatters';
+import { useHeight } from '../common/useHeight';
 import { DeliveryErrorBadge } from './DeliveryErrorBadge';
 import { Figure } from './Figure';
 import { Keypad } from './Keypad';
 import { useCaptureEvents } from './useCapture';
 import { useIsCompact } from './useIsCompact';
+
+const LARGE_FIGURE_MINIMUM_HEIGHT = 108;
 
 interface KeypadPanelProps {
   session: SessionDetails;
@@ -26,17 +28,19 @@ export function KeypadPanel({ session: { unit }, delivery, amount }: KeypadPanel
   const { t } = useTranslation(['capture', 'common']);
   const { decimalSeparator } = useFormatters();
   const { keyPressed, inputChosen, saveRequested } = useCaptureEvents();
+  const [height, onLayout] = useHeight();
   const isCompact = useIsCompact();
+  const isFigureLarge = height === null ? !isCompact : height >= LARGE_FIGURE_MINIMUM_HEIGHT;
   const { typedQuantity, error } = delivery;
   const buttonSize = isCompact ? 'medium' : 'large';
 
   return (
     <>
-      <View className={clsx('flex-1 items-center justify-center', !isCompact && 'gap-1')}>
+      <View onLayout={onLayout} className="flex-1 items-center justify-center">
         <Figure
           value={typedQuantity.replace('.', decimalSeparator) || '0'}
           unitName={unit.name}
-          size={isCompact ? 'total' : 'quantity'}
+          size={isFigureLarge ? 'quantity' : 'total'}
           color={typedQuantity ? 'text' : 'textDisabled'}
         />
         <View className="h-8 max-w-full justify-center">

@@ -18,9 +18,16 @@ export function Prompt({ wristband, purpose }: PromptProps): ReactNode {
   const isListening = isAvailable && mode === 'continuous';
 
   return (
-    <View className="flex-1 items-center justify-center gap-0.5 overflow-hidden">
+    <View className="flex-1 items-center justify-center gap-0.5 overflow-hidden py-1">
       <ReaderRings kind={isAvailable ? 'nfc' : 'qr'} />
-      <Text role="heading" size="headline" weight="bold" numberOfLines={1} className="pt-1">
+      <Text
+        role="heading"
+        size="headline"
+        weight="bold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        className="pt-1"
+      >
         {t(isListening ? 'prompt.wristband' : 'prompt.cardOrList')}
       </Text>
       {(isAvailable || purpose) && (

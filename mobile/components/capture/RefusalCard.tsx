@@ -11,7 +11,7 @@ import { useRefusalText } from './useRefusalText';
 
 interface RefusalCardProps {
   refusal: Refusal;
-  /** An `IconButton` that resolves the refusal. It replaces the icon. */
+  /** A control that resolves the refusal. It replaces the icon. */
   action?: ReactNode;
 }
 
@@ -24,10 +24,10 @@ export function RefusalCard({ refusal, action }: RefusalCardProps): ReactNode {
     <View className="min-h-20 flex-row items-center rounded-tile bg-dangerSurface py-2 pl-3">
       {action ?? <Icon name="alert-circle" size={32} color="danger" />}
       <View accessible role="alert" className="flex-1 pl-3">
-        <Text weight="bold" color="danger" numberOfLines={2}>
+        <Text weight="bold" color="danger" numberOfLines={2} maxFontSizeMultiplier={1.1}>
           {title}
         </Text>
-        <Text size="secondary" color="danger" numberOfLines={3}>
+        <Text size="secondary" color="danger" numberOfLines={3} maxFontSizeMultiplier={1.1}>
           {message}
         </Text>
       </View>

@@ -40,9 +40,8 @@ function Tile({ label, value }: { label: string; value: string }): ReactNode {
 function WeightCard({ session, delivery, amount }: ScalePanelProps): ReactNode {
   const { t } = useTranslation('capture');
   const { formatQuantity } = useFormatters();
-  const { unit, task } = session;
+  const { unit } = session;
   const { measurement, error } = delivery;
-  const isInline = useIsCompact() && (task.containerTare !== null || error !== null);
 
   return (
     <View
@@ -51,19 +50,13 @@ function WeightCard({ session, delivery, amount }: ScalePanelProps): ReactNode {
         measurement ? 'bg-successSurface' : 'bg-surfaceMuted',
       )}
     >
-      <View className="flex-1 items-center justify-center px-2">
-        {measurement ? (
-          <WeightReadout
-            unit={unit}
-            weighing={{ status: 'stable', measurement }}
-            isInline={isInline}
-          />
-        ) : (
-          <LiveWeightReadout unit={unit} isInline={isInline} />
-        )}
-        {error && <DeliveryErrorBadge error={error} />}
-      </View>
-      {measurement && (
+      {measurement ? (
+        <WeightReadout unit={unit} weighing={{ status: 'stable', measurement }} />
+      ) : (
+        <LiveWeightReadout unit={unit} />
+      )}
+      {error && <DeliveryErrorBadge error={error} />}
+      {measurement && !error && (
         <View className="flex-row gap-1.5">
           <Tile
             label={t('scale.gross')}

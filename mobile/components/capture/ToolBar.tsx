@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CaptureMode } from '../../domain/records';
-import { Icon, type IconName } from '../common/Icon';
-import { Text } from '../common/Text';
+import type { IconName } from '../common/Icon';
+import { Tool } from './Tool';
 import { useCaptureEvents, useCaptureState } from './useCapture';
 
 export const MODE_ICONS: Record<CaptureMode, IconName> = {
@@ -12,30 +12,6 @@ export const MODE_ICONS: Record<CaptureMode, IconName> = {
   fixed: 'flash-outline',
   weigh: 'scale-outline',
 };
-
-interface ToolProps {
-  icon: IconName;
-  label: string;
-  /** The accessible name, which has room for more words than `label`. */
-  title: string;
-  onPress: () => void;
-}
-
-function Tool({ icon, label, title, onPress }: ToolProps): ReactNode {
-  return (
-    <Pressable
-      role="button"
-      aria-label={title}
-      onPress={() => onPress()}
-      className="h-14 flex-1 items-center justify-center gap-0.5 rounded-tile active:bg-surfaceMuted"
-    >
-      <Icon name={icon} size={24} color="success" />
-      <Text size="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.15}>
-        {label}
-      </Text>
-    </Pressable>
-  );
-}
 
 interface ToolBarProps {
   onChangeMode: () => void;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { SessionDetails } from '../../domain/records';
 import { useAppSelector } from '../../store/hooks';
-import { IconButton } from '../common/IconButton';
 import { useFormatters } from '../common/useFormatters';
 import { CameraStage } from './CameraStage';
 import { Column } from './Column';
@@ -11,6 +10,7 @@ import { IdentificationButtons } from './IdentificationButtons';
 import { Prompt } from './Prompt';
 import { RefusalCard } from './RefusalCard';
 import { SavedCard } from './SavedCard';
+import { Tool } from './Tool';
 import { ToolBar } from './ToolBar';
 import { useCaptureEvents, useCaptureState } from './useCapture';
 import type { Identification } from './useIdentification';
@@ -40,17 +40,18 @@ export function WaitingPanel({ session, identification, ...tools }: WaitingPanel
     quantity: formatQuantityWithUnit(fixedQuantity, session.unit),
   });
   const addWorkerButton = canAddWorker && refusal?.reason === 'unknownTag' && (
-    <IconButton
+    <Tool
       icon="person-add-outline"
-      size="large"
-      label={t('newWorker.withTag')}
+      label={t('tools.add')}
+      title={t('newWorker.withTag')}
+      className="w-16 bg-surface"
       onPress={() => newWorkerStarted(refusal.tag)}
     />
   );
 
   return (
     <Column>
-      {mode === 'weigh' && <WeighStage session={session} isInline={isCameraShown} />}
+      {mode === 'weigh' && <WeighStage session={session} isAboveCamera={isCameraShown} />}
       {isCameraShown && <CameraStage identification={identification} />}
       {!isCameraShown && mode !== 'weigh' && (
         <Prompt

@@ -18,33 +18,38 @@ import { LiveWeightReadout } from './WeightReadout';
 interface WeighStageProps {
   session: SessionDetails;
   /** Leaves the height to the camera. */
-  isInline: boolean;
+  isAboveCamera: boolean;
 }
 
 /** The live weight between deliveries in the weigh mode. */
-export function WeighStage({ session, isInline }: WeighStageProps): ReactNode {
+export function WeighStage({ session, isAboveCamera }: WeighStageProps): ReactNode {
   const { t } = useTranslation('capture');
   const navigation = useNavigation();
   const delivery = useCaptureState('delivery');
   const isConnected = useAppSelector((state) => selectScaleStatus(state) === 'connected');
   const isCompact = useIsCompact();
+  const hasControls = !(isAboveCamera && isCompact);
 
   return (
     <View
-      className={clsx('overflow-hidden rounded-card bg-surfaceMuted p-2', !isInline && 'flex-1')}
+      className={clsx(
+        'overflow-hidden rounded-card bg-surfaceMuted p-2',
+        !isAboveCamera && 'flex-1',
+      )}
     >
-      <View className={clsx('justify-center gap-1 px-2', isInline ? 'min-h-11' : 'flex-1')}>
-        <LiveWeightReadout unit={session.unit} isInline={isInline || isCompact} />
-        {!isInline && isConnected && (
-          <Text size="secondary" color="textMuted" numberOfLines={2} className="text-center">
-            {delivery
-              ? t('scale.weighing', { workerName: joinNames(delivery.workers) })
-              : t('prompt.weighHint')}
-          </Text>
-        )}
+      <View className={isAboveCamera ? 'h-12' : 'flex-1'}>
+        <LiveWeightReadout
+          unit={session.unit}
+          hint={delivery ? undefined : t('prompt.weighHint')}
+        />
       </View>
-      {isConnected && !(isInline && isCompact) && <ContainerStepper session={session} />}
-      {!isConnected && !isInline && (
+      {delivery && (
+        <Text weight="semibold" numberOfLines={1} className="pb-1 text-center">
+          {t('scale.weighing', { workerName: joinNames(delivery.workers) })}
+        </Text>
+      )}
+      {hasControls && isConnected && <ContainerStepper session={session} />}
+      {hasControls && !isConnected && (
         <Button label={t('scale.setUp')} onPress={() => navigation.navigate('ScalePairing')} />
       )}
     </View>

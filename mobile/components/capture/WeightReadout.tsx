@@ -4,23 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Unit } from '../../domain/records';
-import type { Weighing } from '../../domain/scale/weighing';
+import type { Weighing, WeighingRefusal } from '../../domain/scale/weighing';
 import { selectSessionWeighing } from '../../store/capture/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
+import { useHeight } from '../common/useHeight';
 import { Figure } from './Figure';
-import { useIsCompact } from './useIsCompact';
 
+// With less height, the status goes beside a smaller figure instead of above it.
+const STACKED_MINIMUM_HEIGHT = 116;
+const HINT_MINIMUM_HEIGHT = 170;
 // A longer weight would not fit the narrowest screen at the largest size.
-const LARGE_WEIGHT_MAXIMUM_LENGTH = 6;
+const LARGE_WEIGHT_MAXIMUM_LENGTH = 5;
 
 interface WeightReadoutProps {
   unit: Unit;
   weighing: Weighing;
-  /** Puts the status beside a smaller figure. */
-  isInline?: boolean;
+  /** What to do with a weight, shown where there is room. */
+  hint?: string;
 }
 
 function StabilityLabel({ isStable }: { isStable: boolean }): ReactNode {
@@ -34,52 +37,83 @@ function StabilityLabel({ isStable }: { isStable: boolean }): ReactNode {
       )}
     >
       <Icon name={isStable ? 'checkmark' : 'pulse'} size={15} color={color} />
-      <Text size="secondary" weight="semibold" color={color} maxFontSizeMultiplier={1.1}>
+      <Text size="secondary" weight="semibold" color={color} allowFontScaling={false}>
         {t(isStable ? 'reading.stable' : 'reading.unstable')}
       </Text>
     </View>
   );
 }
 
-export function WeightReadout({ unit, weighing, isInline }: WeightReadoutProps): ReactNode {
+function RefusalReason({
+  reason,
+  isLarge,
+}: {
+  reason: WeighingRefusal;
+  isLarge: boolean;
+}): ReactNode {
   const { t } = useTranslation('scale');
-  const { formatQuantity } = useFormatters();
-  const isCompact = useIsCompact();
-  const layout = clsx('items-center justify-center', isInline ? 'flex-row gap-3' : 'gap-1');
+  const isRoutine = reason === 'empty' || reason === 'alreadyRecorded';
+  return (
+    <View accessible className={clsx('shrink items-center gap-2', !isLarge && 'flex-row')}>
+      <Icon
+        name={isRoutine ? 'scale-outline' : 'warning'}
+        size={isLarge ? 44 : 24}
+        color={isRoutine ? 'success' : 'warning'}
+      />
+      <Text
+        size={isLarge ? 'title' : 'secondary'}
+        weight="semibold"
+        maxFontSizeMultiplier={1.1}
+        className={clsx('shrink', isLarge && 'text-center')}
+      >
+        {t(`refusal.${reason}`)}
+      </Text>
+    </View>
+  );
+}
 
-  if (weighing.measurement === null) {
-    const isRoutine = weighing.status === 'empty' || weighing.status === 'alreadyRecorded';
+/** Fills its parent, and shows the weight as large as that allows. */
+export function WeightReadout({ unit, weighing, hint }: WeightReadoutProps): ReactNode {
+  const { formatQuantity } = useFormatters();
+  const [height, onLayout] = useHeight();
+  const isStacked = height === null || height >= STACKED_MINIMUM_HEIGHT;
+  const isRoomy = height === null || height >= HINT_MINIMUM_HEIGHT;
+
+  function renderWeight(quantity: string, isStable: boolean) {
+    const value = formatQuantity(quantity, unit.decimals);
+    const stackedSize =
+      isRoomy && value.length <= LARGE_WEIGHT_MAXIMUM_LENGTH ? 'weight' : 'quantity';
     return (
-      <View accessible className={layout}>
-        <Icon
-          name={isRoutine ? 'scale-outline' : 'warning'}
-          size={isInline ? 24 : 44}
-          color={isRoutine ? 'textMuted' : 'warning'}
+      <>
+        <StabilityLabel isStable={isStable} />
+        <Figure
+          value={value}
+          unitName={unit.name}
+          size={isStacked ? stackedSize : 'total'}
+          color={isStable ? 'text' : 'textMuted'}
         />
-        <Text
-          size={isInline ? 'secondary' : 'title'}
-          weight="semibold"
-          numberOfLines={isInline ? 2 : 4}
-          className={clsx('shrink', !isInline && 'text-center')}
-        >
-          {t(`refusal.${weighing.status}`)}
-        </Text>
-      </View>
+        {hint && isRoomy && (
+          <Text size="secondary" color="textMuted" numberOfLines={1}>
+            {hint}
+          </Text>
+        )}
+      </>
     );
   }
 
-  const isStable = weighing.status === 'stable';
-  const value = formatQuantity(weighing.measurement.quantity, unit.decimals);
-  const fullSize = isCompact || value.length > LARGE_WEIGHT_MAXIMUM_LENGTH ? 'quantity' : 'weight';
   return (
-    <View className={layout}>
-      <StabilityLabel isStable={isStable} />
-      <Figure
-        value={value}
-        unitName={unit.name}
-        size={isInline ? 'total' : fullSize}
-        color={isStable ? 'text' : 'textMuted'}
-      />
+    <View
+      onLayout={onLayout}
+      className={clsx(
+        'flex-1 items-center justify-center px-2',
+        isStacked ? 'gap-1' : 'flex-row gap-2',
+      )}
+    >
+      {weighing.measurement ? (
+        renderWeight(weighing.measurement.quantity, weighing.status === 'stable')
+      ) : (
+        <RefusalReason reason={weighing.status} isLarge={isStacked} />
+      )}
     </View>
   );
 }

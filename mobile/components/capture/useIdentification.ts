@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { identifyTag } from '../../store/capture/thunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useWristbandReader } from '../tags/useWristbandReader';
-import { useCaptureState } from './useCapture';
 
 const CAMERA_IDLE_TIMEOUT_MS = 120_000;
 
@@ -24,7 +23,7 @@ export function useIdentification(): Identification {
   const wristband = useWristbandReader((value) => dispatch(identifyTag({ kind: 'nfc', value })));
   const [cameraStatus, setCameraStatus] = useState<CameraStatus>('closed');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const cue = useCaptureState('cue');
+  const cue = useAppSelector((state) => cameraStatus === 'open' && state.capture.cue);
 
   // Every identification and every save produces a cue, which restarts the timer.
   useEffect(() => {

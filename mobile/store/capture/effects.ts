@@ -10,7 +10,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import { captureEvents } from '../../domain/capture/reducer';
-import { isAwaitingWeight } from '../../domain/capture/rules';
+import { isAwaitingWeight, joinNames } from '../../domain/capture/rules';
 import { storeCaptureSettings } from '../../services/capture/settings-storage';
 import { captureApi } from '../api/capture';
 import { observeClock } from '../auth-thunks';
@@ -31,7 +31,7 @@ async function saveDelivery(_: UnknownAction, { dispatch, getState }: EffectApi)
   const { session, delivery } = getState().capture;
   if (!session || !delivery) return;
 
-  const { data: result } = await dispatch(
+  const { data: result, error } = await dispatch(
     captureApi.endpoints.recordDelivery.initiate({ session, delivery }, { track: false }),
   );
   if (result && 'entryIds' in result && delivery.measurement) {
@@ -42,6 +42,10 @@ async function saveDelivery(_: UnknownAction, { dispatch, getState }: EffectApi)
 
   if (!result) {
     dispatch(captureEvents.saveFailed());
+    if (error && 'code' in error && error.code === 'worker_inactive') {
+      const workerName = joinNames(delivery.workers);
+      dispatch(captureEvents.identificationRefused({ reason: 'inactiveWorker', workerName }));
+    }
     // The cause may be a sign-in that expired since the clock was last observed.
     await dispatch(observeClock());
   } else if ('question' in result) {

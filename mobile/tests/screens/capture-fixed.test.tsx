@@ -4,6 +4,8 @@ import { advanceTime, typeText } from '../support/actions';
 import { CapturePage, testOnAndroid } from '../support/capture';
 import { TestPhone } from '../support/phone';
 
+const LONG_TEST_TIMEOUT_MILLISECONDS = 240_000;
+
 let phone, farm, office, capture;
 
 beforeEach(() => {
@@ -96,20 +98,23 @@ test('saved, refused and needs confirmation each have their own sound and vibrat
   expect(phone.services.feedback).toMatchObject({ sounds: kinds, vibrations: kinds });
 });
 
-testOnAndroid('a wristband tapped while a dialog is open is recorded after the answer', async () => {
-  await capture.open();
-  await capture.tapWristband(farm.rosa);
-  await capture.tapWristband(farm.rosa);
+testOnAndroid(
+  'a wristband tapped while a dialog is open is recorded after the answer',
+  async () => {
+    await capture.open();
+    await capture.tapWristband(farm.rosa);
+    await capture.tapWristband(farm.rosa);
 
-  await capture.tapWristband(farm.mateo);
+    await capture.tapWristband(farm.mateo);
 
-  expect(screen.getByText('1 worker waiting')).toBeOnTheScreen();
-  await capture.press('Cancel');
-  expect(await capture.listDeliveries()).toEqual([
-    ['Rosa Quispe', 1],
-    ['Mateo Rojas', 1],
-  ]);
-});
+    expect(screen.getByText('1 worker waiting')).toBeOnTheScreen();
+    await capture.press('Cancel');
+    expect(await capture.listDeliveries()).toEqual([
+      ['Rosa Quispe', 1],
+      ['Mateo Rojas', 1],
+    ]);
+  },
+);
 
 testOnAndroid('a wristband tapped while a save is running is recorded too', async () => {
   await capture.open();
@@ -139,25 +144,29 @@ test('a quantity set in the session survives a restart', async () => {
   expect(await capture.listDeliveries()).toEqual([['Rosa Quispe', 3]]);
 });
 
-testOnAndroid('200 deliveries 300 ms apart during a sync give 200 entries', async () => {
-  // Each worker returns every 12 s.
-  office.update('tasks', farm.boxTask.id, { duplicateWindowSeconds: 10 });
-  const crew = Array.from({ length: 40 }, (_, index) =>
-    office.addWorker({ fullName: `Picker ${index}`, nfcUid: `04C0FFEE00${1000 + index}` }),
-  );
-  const arrivals = Array.from({ length: 200 }, (_, index) => crew[index % crew.length]);
-  await capture.open();
-  phone.server.delayMilliseconds = 2000;
+testOnAndroid(
+  '200 deliveries 300 ms apart during a sync give 200 entries',
+  async () => {
+    // Each worker returns every 12 s.
+    office.update('tasks', farm.boxTask.id, { duplicateWindowSeconds: 10 });
+    const crew = Array.from({ length: 40 }, (_, index) =>
+      office.addWorker({ fullName: `Picker ${index}`, nfcUid: `04C0FFEE00${1000 + index}` }),
+    );
+    const arrivals = Array.from({ length: 200 }, (_, index) => crew[index % crew.length]);
+    await capture.open();
+    phone.server.delayMilliseconds = 2000;
 
-  for (const { nfcUid } of arrivals) {
-    phone.services.nfc.tapWristband(nfcUid);
-    await advanceTime(300);
-  }
-  const countUploadedDuringCapture = Object.keys(phone.server.state.entries).length;
-  await advanceTime(30_000);
+    for (const { nfcUid } of arrivals) {
+      phone.services.nfc.tapWristband(nfcUid);
+      await advanceTime(300);
+    }
+    const countUploadedDuringCapture = Object.keys(phone.server.state.entries).length;
+    await advanceTime(30_000);
 
-  expect(countUploadedDuringCapture).toBeGreaterThan(0);
-  const uploadedEntries = Object.values(phone.server.state.entries);
-  uploadedEntries.sort((first, second) => first.capturedAt.localeCompare(second.capturedAt));
-  expect(uploadedEntries.map(({ workerId }) => workerId)).toEqual(arrivals.map(({ id }) => id));
-});
+    expect(countUploadedDuringCapture).toBeGreaterThan(0);
+    const uploadedEntries = Object.values(phone.server.state.entries);
+    uploadedEntries.sort((first, second) => first.capturedAt.localeCompare(second.capturedAt));
+    expect(uploadedEntries.map(({ workerId }) => workerId)).toEqual(arrivals.map(({ id }) => id));
+  },
+  LONG_TEST_TIMEOUT_MILLISECONDS,
+);

@@ -28,7 +28,7 @@ describe('a shared bin', () => {
   });
 
   test("gives each worker a share at that worker's own rate", async () => {
-    const entries = (await phone.listEntries()).reverse();
+    const entries = (await phone.listEntries()).toReversed();
 
     const groupId = entries[0].groupId ?? 'missing';
     expect(entries).toMatchObject([

@@ -24,7 +24,9 @@ describe('recording a quantity', () => {
 
     expect(screen.getByLabelText('12 box')).toBeOnTheScreen();
     await capture.openEntries();
-    expect(screen.getByRole('button', { name: /Rosa Quispe/ })).toHaveTextContent(/12 box.*Pending/);
+    expect(screen.getByRole('button', { name: /Rosa Quispe/ })).toHaveTextContent(
+      /12 box.*Pending/,
+    );
   });
 
   test("acceptance check 6: the contractor's rate outranks the task's", async () => {
@@ -177,6 +179,18 @@ describe('identifying a worker', () => {
     await capture.open();
 
     await capture.tapWristband(farm.rosa);
+
+    expect(screen.getByText('Rosa Quispe is inactive')).toBeOnTheScreen();
+  });
+
+  test('a worker deactivated while their quantity is typed is refused with that reason', async () => {
+    await capture.open();
+    await capture.tapWristband(farm.rosa);
+    await capture.typeQuantity('3');
+    office.update('workers', farm.rosa.id, { active: false });
+    await phone.sync();
+
+    await capture.press('Save');
 
     expect(screen.getByText('Rosa Quispe is inactive')).toBeOnTheScreen();
   });

@@ -84,7 +84,7 @@ export class CapturePage {
 
   /** Returns `[worker name, quantity]` for each active entry in SQLite, oldest first. */
   async listDeliveries() {
-    const entries = (await this.phone.listEntries()).reverse();
+    const entries = (await this.phone.listEntries()).toReversed();
     return entries
       .filter(({ status }) => status === 'active')
       .map(({ workerName, quantity }) => [workerName, Number(quantity)]);
