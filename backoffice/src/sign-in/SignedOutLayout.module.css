@@ -18,7 +18,7 @@
 }
 
 .heroText {
-  max-width: 600px;
+  max-width: 720px;
   padding: 40px 56px 0;
 }
 

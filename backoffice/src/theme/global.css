@@ -86,17 +86,22 @@ body {
   --mantine-datatable-highlight-on-hover-color: var(--color-surface-subtle);
 }
 
+/* Keeps the sort icon beside its heading, and right-aligned headings in line with their figures. */
 .mantine-datatable-header-cell-sortable-group {
   justify-content: flex-start;
+
+  > :first-child {
+    /* The table sets this width inline. */
+    width: auto !important;
+  }
+
+  &:has(.mantine-datatable-text-align-right) {
+    flex-direction: row-reverse;
+  }
 }
 
-.mantine-datatable-header-cell-sortable-text {
-  flex-grow: 0;
-}
-
-/* With the sort icon at its left, a heading lines up with the figures below it. */
-.mantine-datatable-text-align-right .mantine-datatable-header-cell-sortable-group {
-  flex-direction: row-reverse;
+.mantine-Skeleton-root::after {
+  background-color: var(--color-border);
 }
 
 .mantine-datatable-pagination {

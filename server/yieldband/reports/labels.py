@@ -39,7 +39,7 @@ LABELS = {
         "Registros sin tarifa",
         "Registros sem tarifa",
     ),
-    "yield": ("Yield", "Rendimiento", "Produção"),
+    "yield": ("Yield", "Cantidad", "Produção"),
 }
 
 
