@@ -1,22 +1,23 @@
 import { Button, Text } from '@mantine/core';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoPhonePortraitOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 
-import { fetchClient } from '../api/client';
+import { api } from '../api/client';
 import { EmptyState } from '../common/EmptyState';
 import { PageHeader } from '../common/PageHeader';
 import { Person } from '../common/Person';
+import { ListFilters } from '../common/records/ListFilters';
 import { RecordListCard } from '../common/records/RecordListCard';
 import type { RecordTableProps } from '../common/records/RecordTable';
-import { SearchInput } from '../common/records/SearchInput';
 import { useListState } from '../common/records/useListState';
 import { RelativeTime } from '../common/RelativeTime';
 import { useAccount } from '../common/useAccount';
 import { useFormat } from '../common/useFormat';
 import { LiveBadge } from '../live/LiveBadge';
+import { RefusedEntriesBanner } from '../refused-entries/RefusedEntriesBanner';
 import { DeviceStatusBadge, type Device } from './DeviceStatusBadge';
 import { SignOutDialog } from './SignOutDialog';
 
@@ -31,6 +32,12 @@ function useDeviceColumns(): RecordTableProps<Device>['columns'] {
       render: ({ supervisorName, shortId }) => (
         <Person name={supervisorName} caption={t('devices.name', { shortId })} />
       ),
+    },
+    {
+      accessor: 'status',
+      title: t('devices.status'),
+      sortable: true,
+      render: (device) => <DeviceStatusBadge device={device} />,
     },
     {
       accessor: 'lastContactAt',
@@ -58,12 +65,6 @@ function useDeviceColumns(): RecordTableProps<Device>['columns'] {
       textAlign: 'right',
       render: ({ pendingCount }) => (pendingCount === null ? '–' : format.count(pendingCount)),
     },
-    {
-      accessor: 'status',
-      title: t('devices.status'),
-      sortable: true,
-      render: (device) => <DeviceStatusBadge device={device} />,
-    },
   ];
 }
 
@@ -87,17 +88,12 @@ export function DevicesPage(): ReactNode {
   const { t } = useTranslation('access');
   const columns = useDeviceColumns();
   const list = useListState('supervisorName');
-  const query = useQuery({
-    queryKey: ['get', '/admin/devices', list.query],
-    queryFn: async ({ signal }) =>
-      (
-        await fetchClient.GET('/admin/devices', {
-          params: { query: { ...list.query, active: undefined } },
-          signal,
-        })
-      ).data!,
-    placeholderData: keepPreviousData,
-  });
+  const query = api.useQuery(
+    'get',
+    '/admin/devices',
+    { params: { query: { ...list.query, active: undefined } } },
+    { placeholderData: keepPreviousData },
+  );
   const [deviceToSignOut, setDeviceToSignOut] = useState<Device>();
 
   const renderSignOutButton = (device: Device): ReactNode =>
@@ -112,11 +108,8 @@ export function DevicesPage(): ReactNode {
       <PageHeader title={t('devices.title')} description={t('devices.description')}>
         <LiveBadge />
       </PageHeader>
-      <SearchInput
-        label={t('devices.search')}
-        value={list.parameters.search ?? ''}
-        onChange={(search) => list.update({ search }, { replace: true })}
-      />
+      <RefusedEntriesBanner />
+      <ListFilters list={list} searchLabel={t('devices.search')} hasStatusFilter={false} />
       <RecordListCard
         list={list}
         query={query}

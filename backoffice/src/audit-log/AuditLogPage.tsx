@@ -1,16 +1,16 @@
-import { Anchor, Button, Group, Text } from '@mantine/core';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { Anchor, Text } from '@mantine/core';
+import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoDocumentTextOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 
-import { fetchClient } from '../api/client';
+import { api } from '../api/client';
 import { EmptyState } from '../common/EmptyState';
 import { PageHeader } from '../common/PageHeader';
 import { Person } from '../common/Person';
+import { ListFilters } from '../common/records/ListFilters';
 import { RecordListCard } from '../common/records/RecordListCard';
-import { SearchInput } from '../common/records/SearchInput';
 import { useListState, type ListState } from '../common/records/useListState';
 import { SelectFilter } from '../common/SelectFilter';
 import { useFormat } from '../common/useFormat';
@@ -33,26 +33,16 @@ function RecordLink({ recordType, recordId, recordName }: AuditRecord): ReactNod
 }
 
 function AuditFilters({ list }: { list: ListState }): ReactNode {
-  const { t } = useTranslation(['auditLog', 'common']);
+  const { t } = useTranslation('auditLog');
   return (
-    <Group gap="xs">
-      <SearchInput
-        label={t('search')}
-        value={list.parameters.search ?? ''}
-        onChange={(search) => list.update({ search }, { replace: true })}
-      />
+    <ListFilters list={list} searchLabel={t('search')} hasStatusFilter={false}>
       <SelectFilter
         label={t('record')}
         options={RECORD_TYPES.map((value) => ({ value, label: t(`recordTypes.${value}`) }))}
         value={list.parameters.recordType}
         onChange={(recordType) => list.update({ recordType })}
       />
-      {list.isFiltered && (
-        <Button variant="subtle" onClick={list.clearFilters}>
-          {t('common:filters.clear')}
-        </Button>
-      )}
-    </Group>
+    </ListFilters>
   );
 }
 
@@ -60,12 +50,12 @@ export function AuditLogPage(): ReactNode {
   const { t } = useTranslation('auditLog');
   const format = useFormat();
   const list = useListState('createdAt', ['recordType', 'recordId']);
-  const query = useQuery({
-    queryKey: ['get', '/admin/audit-log', list.query],
-    queryFn: async ({ signal }) =>
-      (await fetchClient.GET('/admin/audit-log', { params: { query: list.query }, signal })).data!,
-    placeholderData: keepPreviousData,
-  });
+  const query = api.useQuery(
+    'get',
+    '/admin/audit-log',
+    { params: { query: list.query } },
+    { placeholderData: keepPreviousData },
+  );
   return (
     <>
       <PageHeader title={t('title')} description={t('description')} />
@@ -75,7 +65,7 @@ export function AuditLogPage(): ReactNode {
         query={query}
         columns={[
           {
-            accessor: 'createdAt',
+            accessor: 'when',
             title: t('when'),
             width: 160,
             noWrap: true,
@@ -90,7 +80,7 @@ export function AuditLogPage(): ReactNode {
           {
             accessor: 'recordName',
             title: t('record'),
-            width: 200,
+            width: '22%',
             render: (record) => <RecordLink {...record} />,
           },
           {

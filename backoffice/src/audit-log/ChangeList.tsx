@@ -52,10 +52,14 @@ function Change({ record, field, before, after }: ChangeProps): ReactNode {
 export function ChangeList({ record }: { record: AuditRecord }): ReactNode {
   const { t } = useTranslation('auditLog');
   const isCreation = record.action === 'created';
-  const changes = Object.entries(record.changes).filter(
-    ([field, { after }]) =>
-      !isCreation || (after !== false && !FIELDS_HIDDEN_ON_CREATION.includes(field)),
-  );
+  // The database returns changes in no useful order, so they follow that of their labels.
+  const fieldOrder = Object.keys(t('fields', { returnObjects: true }));
+  const changes = Object.entries(record.changes)
+    .filter(
+      ([field, { after }]) =>
+        !isCreation || (after !== false && !FIELDS_HIDDEN_ON_CREATION.includes(field)),
+    )
+    .sort(([first], [second]) => fieldOrder.indexOf(first) - fieldOrder.indexOf(second));
   return (
     <Group gap="2px 14px">
       {isCreation && <Badge color="success">{t('created')}</Badge>}

@@ -11,11 +11,13 @@ import { PageHeader } from '../common/PageHeader';
 import { ErrorState } from '../common/ErrorState';
 import { useFormat } from '../common/useFormat';
 import { LiveBadge } from '../live/LiveBadge';
+import { RefusedEntriesBanner } from '../refused-entries/RefusedEntriesBanner';
 import { getReportPath } from '../reports/filters';
 import { MissingRateBanner } from '../reports/MissingRateBanner';
 import { OverviewSkeleton } from '../reports/OverviewSkeleton';
 import { TotalCards } from '../reports/TotalCards';
 import { hasEntries, useYieldReport, type YieldReport } from '../reports/useYieldReport';
+import { ProvisionalWorkersBanner } from '../workers/ProvisionalWorkersBanner';
 import classes from './DashboardPage.module.css';
 import { HourlyChart } from './HourlyChart';
 import { SessionsCard } from './SessionsCard';
@@ -95,6 +97,8 @@ export function DashboardPage(): ReactNode {
           </Button>
         )}
       </PageHeader>
+      <RefusedEntriesBanner />
+      <ProvisionalWorkersBanner />
       {renderContent()}
     </>
   );

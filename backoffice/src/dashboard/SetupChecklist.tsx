@@ -57,6 +57,7 @@ function Step({ step: { name, path }, number, isDone, isNext }: StepProps): Reac
         <Button
           component={Link}
           to={path}
+          state={{ returnPath: '/today' }}
           variant={isNext ? 'gradient' : 'default'}
           aria-label={title}
           miw={96}

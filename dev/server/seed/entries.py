@@ -19,6 +19,7 @@ from yieldband.sync.upload import store_upload
 SATURDAY, SUNDAY = 5, 6
 SHIFT_START = timedelta(hours=7)
 SHIFT_DURATION = timedelta(hours=8)
+MINIMUM_ELAPSED_TIME = timedelta(hours=6)
 SATURDAY_SHIFT_FRACTION = 0.6
 ATTENDANCE_PROBABILITY = 0.93
 CORRECTION_PROBABILITY = 0.008
@@ -33,11 +34,13 @@ class Shift:
 
 
 def plan_shift(day_offset: int, time_zone: str) -> Shift:
-    """Today's shift is moved earlier as far as needed for all its entries to lie in the past."""
+    """Today's shift ends now, and starts early enough to be well under way."""
     work_date = get_current_date(time_zone) + timedelta(day_offset)
     midnight = get_start_of_day(work_date, time_zone)
-    end = min(midnight + SHIFT_START + SHIFT_DURATION, get_current_time())
-    return Shift(work_date, max(midnight, end - SHIFT_DURATION), end, is_open=day_offset == 0)
+    now = get_current_time()
+    latest_start = now.replace(minute=0, second=0, microsecond=0) - MINIMUM_ELAPSED_TIME
+    start = max(midnight, min(midnight + SHIFT_START, latest_start))
+    return Shift(work_date, start, min(start + SHIFT_DURATION, now), is_open=day_offset == 0)
 
 
 @dataclass

@@ -1,6 +1,5 @@
 """Sets the farm up through the back office's write service, which also fills the audit log."""
 
-import string
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
@@ -19,10 +18,12 @@ from yieldband.models import (
     FarmField,
     Rate,
     Supervisor,
+    TagLink,
     Task,
     Unit,
     Worker,
 )
+from yieldband.workers.cards import ALPHABET, CARD_CODE_LENGTH, QR_CODE_LENGTH
 
 
 @dataclass(frozen=True)
@@ -96,9 +97,26 @@ def build_worker_values(index: int) -> dict[str, object]:
         "national_id": f"{national_id}-{random.choice('0123456789K')}",
         "employee_code": f"E{1001 + index}",
         "nfc_uid": f"04{random.randbytes(6).hex().upper()}",
-        "qr_code": "".join(random.choices(string.ascii_uppercase + string.digits, k=22)),
-        "card_code": "".join(random.choices("ABCDEFGHJKMNPQRSTVWXYZ23456789", k=6)),
+        "qr_code": "".join(random.choices(ALPHABET, k=QR_CODE_LENGTH)),
+        "card_code": "".join(random.choices(ALPHABET, k=CARD_CODE_LENGTH)),
     }
+
+
+def create_worker(write: MasterWrite, index: int, contractor_id: UUID | None) -> Worker:
+    worker = write.create(Worker, build_worker_values(index) | {"contractor_id": contractor_id})
+    write.session.add_all(
+        TagLink(
+            company_id=write.company_id,
+            kind=kind,
+            value=value,
+            worker_id=worker.id,
+            previous_worker_id=None,
+            administrator_id=write.administrator.id,
+            linked_at=write.timestamp,
+        )
+        for kind, value in (("nfc", worker.nfc_uid), ("qr", worker.qr_code))
+    )
+    return worker
 
 
 def create_crews(write: MasterWrite, catalog: Catalog, password_hash: str) -> list[Crew]:
@@ -113,9 +131,7 @@ def create_crews(write: MasterWrite, catalog: Catalog, password_hash: str) -> li
             "can_link_tags": plan.can_link_tags,
         }
         workers = [
-            write.create(
-                Worker, build_worker_values(next(worker_indexes)) | {"contractor_id": contractor_id}
-            )
+            create_worker(write, next(worker_indexes), contractor_id)
             for _ in range(plan.worker_count)
         ]
         crews.append(
