@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { uploadEntry } from '../support/farm';
 import { expect, test } from '../support/fixtures';
+import { openLoadedPage } from '../support/office-loading';
 import { saveScreenshot } from '../support/screenshots';
 
 const LIST_PAGES = ['today', 'supervisors', 'administrators', 'phones', 'activity'];
@@ -9,8 +10,7 @@ const LIST_PAGES = ['today', 'supervisors', 'administrators', 'phones', 'activit
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 async function capturePage(office: Page, path: string, name: string) {
-  await office.goto(path, { waitUntil: 'networkidle' });
-  await expect(office.locator('.mantine-Skeleton-root')).toHaveCount(0);
+  await openLoadedPage(office, path);
   await saveScreenshot(office, name);
 }
 

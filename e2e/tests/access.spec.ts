@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { findSeriousViolations } from '../support/accessibility';
 import { createAdministratorClient, createSupervisorClient } from '../support/api-clients';
 import { expect, test } from '../support/fixtures';
+import { openLoadedPage } from '../support/office-loading';
 
 const NEW_PASSWORD = 'a longer password';
 
@@ -112,7 +113,7 @@ test.describe('with the demo farm', () => {
   ];
   for (const path of paths) {
     test(`${path} has no serious accessibility violation`, async ({ office }) => {
-      await office.goto(path, { waitUntil: 'networkidle' });
+      await openLoadedPage(office, path);
 
       expect(await findSeriousViolations(office)).toEqual([]);
     });

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.factories import PASSWORD
+from yieldband.auth.throttling import MAXIMUM_ATTEMPT_COUNT
 
 NEW_SUPERVISOR = {
     "name": "Elena Soto",
@@ -72,6 +73,15 @@ def test_a_new_password_signs_the_supervisor_out(admin_client, phone_client, fac
     update_supervisor(admin_client, factory.supervisor, password="a new password")
 
     assert phone_client.post("/auth/refresh").status_code == 401
+
+
+def test_a_new_password_lifts_a_lockout(admin_client, client, factory):
+    for _ in range(MAXIMUM_ATTEMPT_COUNT):
+        client.post("/auth/login", json=factory.build_login(password="a guess"))
+
+    update_supervisor(admin_client, factory.supervisor, password=PASSWORD)
+
+    assert client.post("/auth/login", json=factory.build_login()).status_code == 200
 
 
 def test_a_changed_permission_reaches_the_signed_in_phone(admin_client, phone_client, factory):

@@ -7,6 +7,8 @@ from sqlmodel import func, select
 from yieldband.access.passwords import replace_password_with_hash
 from yieldband.access.schemas import SupervisorCreate, SupervisorDetail, SupervisorUpdate
 from yieldband.auth.dependencies import CurrentAdministrator
+from yieldband.auth.supervisors import get_account_name
+from yieldband.auth.throttling import clear_attempts
 from yieldband.database import DatabaseSession
 from yieldband.master_data.listing import (
     ListQuery,
@@ -15,7 +17,7 @@ from yieldband.master_data.listing import (
     select_columns,
 )
 from yieldband.master_data.writing import MasterWrite
-from yieldband.models import Device, Supervisor
+from yieldband.models import Company, Device, Supervisor
 
 LAST_CONTACT_AT = (
     select(func.max(Device.last_contact_at))
@@ -66,5 +68,7 @@ def update_supervisor(
     write.update(supervisor, values)
     if "password_hash" in values:
         supervisor.token_version += 1
+        company = session.get_one(Company, supervisor.company_id)
+        clear_attempts(session, get_account_name(company.code, supervisor.username))
     session.commit()
     return SUPERVISORS.get_record(session, supervisor.company_id, supervisor.id)
