@@ -26,8 +26,13 @@ export async function migrateDatabase(env: ServerEnvironment): Promise<void> {
   await execa(getServerExecutable('yieldband'), ['migrate'], { env });
 }
 
-export async function seedDemoCompany(env: ServerEnvironment, code: string): Promise<void> {
-  await execa(getServerExecutable('python'), ['-m', 'dev.server.seed', '--code', code], {
+export async function seedDemoCompany(
+  env: ServerEnvironment,
+  code: string,
+  timeZone = 'UTC',
+): Promise<void> {
+  const options = ['--code', code, '--time-zone', timeZone];
+  await execa(getServerExecutable('python'), ['-m', 'dev.server.seed', ...options], {
     env,
     cwd: ROOT_DIRECTORY,
   });

@@ -6,7 +6,6 @@ import typer
 from pydantic import ValidationError
 from sqlalchemy.exc import IntegrityError
 
-from yieldband.application import create_app
 from yieldband.companies.creation import CompanyCreate, create_company
 from yieldband.database import migrate_database, open_session
 from yieldband.error_handlers import describe_validation_errors
@@ -29,6 +28,9 @@ def run_migrations() -> None:
 @app.command("openapi")
 def print_openapi() -> None:
     """Print the API's OpenAPI document."""
+    # Importing every router takes about a second, which the other commands do not need.
+    from yieldband.application import create_app
+
     typer.echo(json.dumps(create_app().openapi(), indent=2))
 
 
