@@ -9,6 +9,7 @@ import {
   fillFields,
   getDialog,
   pressDialogButton,
+  openPage,
   RECORD_PAGES,
   uploadRefusedEntry,
   uploadWorker,
@@ -20,7 +21,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 const OTHER_PAGES = ['workers/review', 'refused-entries', 'cards'];
 
 async function capturePage(office: Page, path: string, name: string) {
-  await office.goto(`/${path}`, { waitUntil: 'networkidle' });
+  await openPage(office, path);
   await saveScreenshot(office, name.replace('/', '-'));
 }
 

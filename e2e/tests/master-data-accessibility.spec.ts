@@ -3,14 +3,14 @@ import type { Page } from '@playwright/test';
 import { findSeriousViolations } from '../support/accessibility';
 import { uploadEntry } from '../support/farm';
 import { expect, test } from '../support/fixtures';
-import { RECORD_PAGES, uploadRefusedEntry, uploadWorker } from '../support/master-data';
+import { openPage, RECORD_PAGES, uploadRefusedEntry, uploadWorker } from '../support/master-data';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 async function findViolationsAt(office: Page, paths: string[]): Promise<string[]> {
   const violations: string[] = [];
   for (const path of paths) {
-    await office.goto(`/${path}`, { waitUntil: 'networkidle' });
+    await openPage(office, path);
     violations.push(...(await findSeriousViolations(office)).map((line) => `/${path} ${line}`));
   }
   return violations;

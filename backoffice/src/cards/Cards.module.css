@@ -8,6 +8,15 @@
   margin: 0;
 }
 
+/* Named on the body, because an element outside a named page would start a blank one. */
+body:has(.sheet[data-paper='a4']) {
+  page: a4;
+}
+
+body:has(.sheet[data-paper='letter']) {
+  page: letter;
+}
+
 .toolbar {
   position: sticky;
   top: 0;
@@ -34,7 +43,6 @@
     --card-height: 54mm;
     width: 210mm;
     height: 296mm;
-    page: a4;
   }
 
   &[data-paper='letter'] {
@@ -42,7 +50,6 @@
     --card-height: 2in;
     width: 8.5in;
     height: 10.96in;
-    page: letter;
   }
 
   & + & {

@@ -1,8 +1,9 @@
-import { Stack, Text, TextInput } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchClient } from '../api/client';
+import { DateField } from '../common/records/DateField';
 import { DecimalInput } from '../common/records/DecimalInput';
 import type { RecordFormProps } from '../common/records/RecordDrawer';
 import { RecordForm } from '../common/records/RecordForm';
@@ -52,10 +53,11 @@ function PriceChangeInputs({ rate, onClose }: { rate: Rate; onClose: () => void 
         data-autofocus
         {...getInputProps('pricePerUnit')}
       />
-      <TextInput
-        type="date"
+      <DateField
         label={t('priceChange.date')}
         description={t('priceChange.dateHint')}
+        minDate={rate.validFrom}
+        maxDate={rate.validTo ?? undefined}
         {...getInputProps('validFrom')}
       />
       {dialog}

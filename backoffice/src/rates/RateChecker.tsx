@@ -1,4 +1,4 @@
-import { Button, Divider, Stack, Text, TextInput } from '@mantine/core';
+import { Button, Divider, Stack, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { Link, useLocation } from 'react-router';
 import { api } from '../api/client';
 import { Banner } from '../common/Banner';
 import { QueryState } from '../common/QueryState';
+import { DateField } from '../common/records/DateField';
 import { getName, RecordSelect } from '../common/records/RecordSelect';
 import { StatCard } from '../common/StatCard';
 import { useFormat } from '../common/useFormat';
@@ -105,9 +106,9 @@ export function RateChecker(): ReactNode {
         clearable
         {...getInputProps('fieldId')}
       />
-      <TextInput type="date" label={t('checker.date')} {...getInputProps('date')} />
+      <DateField label={t('checker.date')} {...getInputProps('date')} />
       <Divider color="var(--color-border)" />
-      {taskId && values.date ? (
+      {taskId ? (
         <ApplicableRates work={{ ...values, taskId }} />
       ) : (
         <Text size="sm" c="dimmed">

@@ -1,4 +1,4 @@
-import { Anchor, Group, Select, TextInput } from '@mantine/core';
+import { Anchor, Group, Select } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -6,6 +6,7 @@ import { Link } from 'react-router';
 import type { Schemas } from '../api/client';
 import { ApiError } from '../api/errors';
 import { Banner } from '../common/Banner';
+import { DateField } from '../common/records/DateField';
 import { trimDecimal } from '../common/records/decimal-text';
 import { DecimalInput } from '../common/records/DecimalInput';
 import { useRecord } from '../common/records/record-api';
@@ -45,7 +46,12 @@ function useValueGetter() {
   const { currency } = useAccount().company;
   const today = useFormat().getToday();
   return (rate: Rate | undefined) => {
-    const { taskId = null, contractorId = null, fieldId = null, validTo } = rate ?? parameters;
+    const {
+      taskId = null,
+      contractorId = null,
+      fieldId = null,
+      validTo = null,
+    } = rate ?? parameters;
     return {
       taskId,
       contractorId,
@@ -53,7 +59,7 @@ function useValueGetter() {
       pricePerUnit: trimDecimal(rate?.pricePerUnit),
       currency: rate?.currency ?? currency,
       validFrom: rate?.validFrom ?? parameters.date ?? today,
-      validTo: validTo ?? '',
+      validTo,
     };
   };
 }
@@ -65,7 +71,7 @@ export function RateForm({ path, record, onClose }: RecordFormProps<'/admin/rate
     path,
     record,
     getValues: useValueGetter(),
-    save: (values, saved) => saveRate({ ...values, validTo: values.validTo || null }, saved),
+    save: saveRate,
     onSaved: onClose,
   });
   const { getInputProps, getInitialValues, values } = editor.form;
@@ -123,8 +129,13 @@ export function RateForm({ path, record, onClose }: RecordFormProps<'/admin/rate
         {...getInputProps('fieldId')}
       />
       <Group grow align="flex-start" gap="sm">
-        <TextInput type="date" label={t('validFrom')} {...getInputProps('validFrom')} />
-        <TextInput type="date" label={t('validTo')} {...getInputProps('validTo')} />
+        <DateField label={t('validFrom')} {...getInputProps('validFrom')} />
+        <DateField
+          label={t('validTo')}
+          placeholder={t('noEnd')}
+          clearable
+          {...getInputProps('validTo')}
+        />
       </Group>
       {dialog}
     </RecordForm>

@@ -26,11 +26,13 @@ function RepricingDialog({ subject, ...handlers }: OpenQuestion<Preview>): React
       {amounts.map(({ currency, amountBefore, amountAfter }) => (
         <Group key={currency} gap="sm">
           <StatCard
-            label={t('preview.before', { currency })}
+            label={t('preview.before')}
+            caption={currency}
             value={format.money(amountBefore, currency)}
           />
           <StatCard
-            label={t('preview.after', { currency })}
+            label={t('preview.after')}
+            caption={currency}
             value={format.money(amountAfter, currency)}
             isHighlighted
           />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchClient } from '../api/client';
+import { DateField } from '../common/records/DateField';
 import type { RecordFormProps } from '../common/records/RecordDrawer';
 import { RecordForm } from '../common/records/RecordForm';
 import { getName, RecordSelect } from '../common/records/RecordSelect';
@@ -53,7 +54,7 @@ export function WorkerForm({
     },
     onSaved: onClose,
   });
-  const { getInputProps, isDirty } = editor.form;
+  const { getInputProps, getInitialValues, isDirty } = editor.form;
   const placeholder = t('records:optional');
 
   return (
@@ -68,10 +69,10 @@ export function WorkerForm({
         {...getInputProps('contractorId')}
       />
       {record && isDirty('contractorId') && (
-        <TextInput
-          type="date"
+        <DateField
           label={t('contractorValidFrom')}
           description={t('contractorValidFromHint')}
+          maxDate={getInitialValues().contractorValidFrom}
           {...getInputProps('contractorValidFrom')}
         />
       )}

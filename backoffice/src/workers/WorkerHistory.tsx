@@ -1,4 +1,4 @@
-import { SimpleGrid, Text, Timeline } from '@mantine/core';
+import { SimpleGrid, Spoiler, Text, Timeline } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,22 +9,33 @@ import { useFormat } from '../common/useFormat';
 import { formatUid } from './TagCards';
 import type { Worker } from './useWorkerSave';
 
+// Fits two items.
+const COLLAPSED_HEIGHT = 96;
+
 interface HistoryItem {
   title: string;
   caption: string;
 }
 
 function HistoryTimeline({ items }: { items: HistoryItem[] }): ReactNode {
+  const { t } = useTranslation('workers');
   return (
-    <Timeline active={0} color="success" bulletSize={12} lineWidth={2} mt="md">
-      {items.map(({ title, caption }, index) => (
-        <Timeline.Item key={index} title={title} fz="sm" mt={index > 0 ? 'md' : 0}>
-          <Text size="xs" c="dimmed">
-            {caption}
-          </Text>
-        </Timeline.Item>
-      ))}
-    </Timeline>
+    <Spoiler
+      maxHeight={COLLAPSED_HEIGHT}
+      showLabel={t('history.showAll')}
+      hideLabel={t('history.showLess')}
+      fz="sm"
+    >
+      <Timeline active={0} color="success" bulletSize={12} lineWidth={2} pt={2}>
+        {items.map(({ title, caption }, index) => (
+          <Timeline.Item key={index} title={title} fz="sm" mt={index > 0 ? 'md' : 0}>
+            <Text size="xs" c="dimmed">
+              {caption}
+            </Text>
+          </Timeline.Item>
+        ))}
+      </Timeline>
+    </Spoiler>
   );
 }
 
@@ -74,12 +85,12 @@ export function WorkerHistory({ worker }: { worker: Worker }): ReactNode {
   }
 
   return (
-    <SimpleGrid cols={2}>
-      <Card title={t('history.tags')}>
-        <QueryState query={query}>{renderTags}</QueryState>
-      </Card>
+    <SimpleGrid cols={3}>
       <Card title={t('history.contractors')}>
         <QueryState query={query}>{renderContractors}</QueryState>
+      </Card>
+      <Card title={t('history.tags')} style={{ gridColumn: 'span 2' }}>
+        <QueryState query={query}>{renderTags}</QueryState>
       </Card>
     </SimpleGrid>
   );

@@ -72,8 +72,8 @@ function WorkerDetails({ worker }: { worker: Worker }): ReactNode {
         <WristbandCard worker={worker} />
         <QrCodeCard worker={worker} />
       </SimpleGrid>
-      <WorkerYieldPanel workerId={worker.id} />
       <WorkerHistory worker={worker} />
+      <WorkerYieldPanel workerId={worker.id} />
       {isEditing && (
         <FormDrawer title={t('edit')} onClose={closeForm}>
           <WorkerForm path="/admin/workers" record={worker} onClose={closeForm} />

@@ -112,7 +112,8 @@ class RecordView(Generic[SchemaT]):
             raise ApiError(ErrorCode.INVALID_REQUEST, message, fields={"sort": "literal_error"})
         sort_key = self.build_sort_key(field)
         directed_key = sort_key.desc() if parameters.direction == "desc" else sort_key.asc()
-        return [directed_key, *map(self.build_sort_key, (*self.order_fields, "id"))]
+        tie_breakers = map(self.build_sort_key, (*self.order_fields, "id"))
+        return [directed_key, *(key.nulls_first() for key in tie_breakers)]
 
     def build_sort_key(self, field: str) -> ColumnElement[Any]:
         column = self.statement.selected_columns[field]

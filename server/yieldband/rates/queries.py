@@ -23,7 +23,7 @@ RATES = RecordView(
     .outerjoin_from(Rate, Contractor)
     .outerjoin_from(Rate, FarmField),
     search_fields=("task_name", "contractor_name", "field_name"),
-    order_fields=("task_name", "valid_from"),
+    order_fields=("task_name", "contractor_name", "field_name", "valid_from"),
 )
 
 

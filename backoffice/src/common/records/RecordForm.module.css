@@ -24,3 +24,9 @@
   border-top: 1px solid var(--color-border);
   background: var(--color-surface);
 }
+
+/* A value that cannot be changed must still be legible. */
+.form :global(.mantine-Input-input):disabled {
+  color: var(--color-text-muted);
+  opacity: 1;
+}

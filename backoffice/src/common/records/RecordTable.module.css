@@ -15,8 +15,7 @@
     opacity: 0.6;
   }
 
-  :global(.mantine-datatable-pagination) {
-    padding: 12px 10px 4px;
-    color: var(--color-text-muted);
+  &[data-single-page] :global(.mantine-Pagination-root) {
+    display: none;
   }
 }

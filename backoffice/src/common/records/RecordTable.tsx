@@ -60,7 +60,11 @@ export function RecordTable<Item extends { id: string }>(
   }
 
   return (
-    <div className={classes.table} data-outdated={isOutdated || undefined}>
+    <div
+      className={classes.table}
+      data-outdated={isOutdated || undefined}
+      data-single-page={data.totalCount <= PAGE_SIZE || undefined}
+    >
       <DataTable
         {...selection}
         {...tableLabels}
