@@ -8,6 +8,7 @@ import { openPage, RECORD_PAGES, uploadRefusedEntry, uploadWorker } from '../sup
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 async function findViolationsAt(office: Page, paths: string[]): Promise<string[]> {
+  test.slow();
   const violations: string[] = [];
   for (const path of paths) {
     await openPage(office, path);

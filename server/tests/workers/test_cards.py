@@ -1,5 +1,7 @@
 from pydantic_core import to_jsonable_python
+from sqlmodel import select
 
+from yieldband.models import AuditLog
 from yieldband.workers import cards
 
 
@@ -24,6 +26,16 @@ def test_issued_cards_reach_the_phone_on_its_next_download(factory, admin_client
 
     [worker] = phone_client.get("/sync/master", params={"since": since}).json()["workers"]
     assert (len(worker["qrCode"]), len(worker["cardCode"])) == (28, 6)
+
+
+def test_an_issued_card_is_audited(factory, admin_client, session, read_worker):
+    worker = factory.create_worker()
+
+    issue_cards(admin_client)
+
+    log = session.exec(select(AuditLog)).one()
+    assert (log.record_type, log.record_id) == ("worker", worker.id)
+    assert log.changes == {"cardCode": {"before": None, "after": read_worker(worker)["cardCode"]}}
 
 
 def test_issuing_cards_keeps_the_existing_ones(factory, admin_client, read_worker):
@@ -59,7 +71,7 @@ def test_a_search_counts_the_selected_workers_without_a_card(factory, admin_clie
 def test_a_short_code_in_use_is_not_issued_again(factory, session, monkeypatch):
     factory.create_worker(card_code="AAAAAA")
     generated_codes = iter(["AAAAAA", "BBBBBB"])
-    monkeypatch.setattr(cards, "generate_code", lambda length: next(generated_codes))
+    monkeypatch.setattr(cards, "generate_card_code", lambda: next(generated_codes))
 
     assert cards.generate_card_codes(session, factory.company.id, 1) == {"BBBBBB"}
 

@@ -55,6 +55,8 @@ export function RecordSelect<Path extends RecordPath>({
       filter={({ options: allOptions }) => allOptions.slice(0, records.length)}
       // onSearchChange also fires when Mantine writes the selected label into the input.
       onInput={(event) => setTypedText(event.currentTarget.value)}
+      // Enter must not submit the form while the input shows a search instead of its value.
+      onKeyDown={(event) => event.key === 'Enter' && typedText && event.preventDefault()}
       onDropdownClose={() => setTypedText('')}
       nothingFoundMessage={getEmptyMessage()}
       clearButtonProps={{ 'aria-label': t('clear', { ns: 'records' }) }}
