@@ -1,1 +1,5 @@
-module.exports = require('@yieldband/mobile/tailwind.config');
+module.exports = {
+  ...require('@yieldband/mobile/tailwind.config'),
+  // With the default, `media`, NativeWind throws when the dev server injects its styles.
+  darkMode: 'class',
+};
