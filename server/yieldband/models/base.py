@@ -20,7 +20,7 @@ class CompanyRecord(SQLModel):
 
 
 class MasterRecord(CompanyRecord):
-    """Downloaded by phones and never deleted. `updated_at` comes from `begin_master_write`."""
+    """Deactivated, never deleted. `updated_at` comes from `begin_master_write`."""
 
     active: bool = True
     updated_at: datetime
