@@ -11,6 +11,10 @@ import { createSimulation, recover } from './schedule';
 import { startFaultServer } from './server';
 import { recordEntries } from './supervisor-actions';
 
+const DISCONNECT_API = `
+  SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+  WHERE datname = current_database() AND pid <> pg_backend_pid()`;
+
 const server = await startFaultServer();
 after(() => server.stop());
 
@@ -28,8 +32,10 @@ async function setUpBackup(context) {
     encoding: 'buffer',
   });
   const restoreArguments = ['--clean', '--single-transaction', `--dbname=${databaseUrl}`];
-  const restore = () =>
-    server.runWhileStopped(() => execa('pg_restore', restoreArguments, { input }));
+  const restore = async () => {
+    await server.query(DISCONNECT_API, []);
+    await execa('pg_restore', restoreArguments, { input });
+  };
   return { simulation, phone, office: simulation.office, restore };
 }
 

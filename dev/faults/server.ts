@@ -19,8 +19,6 @@ export interface FaultServer {
   secretKey: string;
   createHttp(): AxiosInstance;
   query<Row extends pg.QueryResultRow>(sql: string, values: unknown[]): Promise<Row[]>;
-  /** Stops the API, runs `operation`, and starts the API again. */
-  runWhileStopped(operation: () => Promise<unknown>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -45,7 +43,7 @@ export async function startFaultServer(): Promise<FaultServer> {
   };
   await migrateDatabase(env);
   const port = await getPort();
-  let api = await startProcess(env, port);
+  const api = await startProcess(env, port);
   const client = new pg.Client(databaseUrl);
   await client.connect();
   // A kept-alive connection to a killed server would fail a request that has no fault.
@@ -56,11 +54,6 @@ export async function startFaultServer(): Promise<FaultServer> {
     createHttp: () =>
       axios.create({ baseURL: `http://127.0.0.1:${port}`, httpAgent, proxy: false }),
     query: async (sql, values) => (await client.query(sql, values)).rows,
-    async runWhileStopped(operation) {
-      await api.stop();
-      await operation();
-      api = await startProcess(env, port);
-    },
     async stop() {
       await client.end();
       await api.stop();
