@@ -28,7 +28,10 @@ export function observeClock(): AppThunk<Promise<void>> {
 /** Opens the app with the stored sign-in. It needs no network. */
 export function loadSignIn(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { signInStorage }) => {
-    const { account, token } = await signInStorage.load();
+    // Signing in again replaces an unreadable record, and the database is not affected.
+    const { account, token } = await signInStorage
+      .load()
+      .catch(() => ({ account: null, token: null }));
     dispatch(
       account !== null && token !== null ? accountUpdated(account) : signInNotFound(account),
     );

@@ -52,7 +52,6 @@ export const entriesApi = api.injectEndpoints({
 export const {
   useGetEntryQuery,
   useListEntriesInfiniteQuery,
-  useSaveEntriesMutation,
   useEditEntryMutation,
   useVoidEntriesMutation,
   useMoveEntriesMutation,

@@ -1,20 +1,11 @@
 import type { Tag, WorkerDetails } from '../../domain/records';
 import { addProvisionalWorker, type NewWorker } from '../../services/database/provisional-workers';
 import { getWorkerStanding, type WorkerStanding } from '../../services/database/worker-standing';
-import {
-  findWorkerByTag,
-  getWorker,
-  searchWorkers,
-  type WorkerSearch,
-} from '../../services/database/workers';
+import { findWorkerByTag, searchWorkers, type WorkerSearch } from '../../services/database/workers';
 import { api, createCaptureWrite, createRead } from './base';
 
 export const workersApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getWorker: build.query<WorkerDetails, string>({
-      queryFn: createRead(getWorker),
-      providesTags: ['Worker'],
-    }),
     searchWorkers: build.query<WorkerDetails[], WorkerSearch>({
       queryFn: createRead(searchWorkers),
       providesTags: ['Worker'],
@@ -35,7 +26,6 @@ export const workersApi = api.injectEndpoints({
 });
 
 export const {
-  useGetWorkerQuery,
   useSearchWorkersQuery,
   useLazyFindWorkerByTagQuery,
   useGetWorkerStandingQuery,

@@ -75,6 +75,15 @@ test('a token that survived a reinstall is ignored', async () => {
   expect(phone.state.auth.status).toBe('signedOut');
 });
 
+test('an unreadable stored sign-in opens the app signed out', async () => {
+  const { phone } = await setUpPhone();
+  await phone.services.storage.setItem('account', '{');
+
+  await phone.restart();
+
+  expect(phone.state.auth.status).toBe('signedOut');
+});
+
 test('capture is blocked after 7 days without a sync', async () => {
   const { phone } = await setUpPhone();
 
