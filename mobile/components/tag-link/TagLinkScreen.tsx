@@ -15,7 +15,7 @@ import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { WorkerSearchModal } from '../common/WorkerSearchModal';
-import { useWristbandReader } from '../tags/useWristbandReader';
+import { useNfcAvailability, useWristbandReader } from '../tags/useWristbandReader';
 import { LinkPanel } from './LinkPanel';
 import { UntaggedWorkerList } from './UntaggedWorkerList';
 import { useTagLinking } from './useTagLinking';
@@ -27,16 +27,17 @@ export function TagLinkScreen({ navigation }: ScreenProps<'TagLink'>): ReactNode
   const { t } = useTranslation(['tagLink', 'common']);
   const [preferredKind, setPreferredKind] = useState<TagKind>('nfc');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const wristband = useWristbandReader((value) => {
-    if (kind === 'nfc' && !isSearchOpen) linking.readTag({ kind, value });
-  });
-  const isNfcMissing = wristband.availability !== null && !wristband.isAvailable;
+  const nfcAvailability = useNfcAvailability();
+  const isNfcMissing = nfcAvailability !== null && nfcAvailability !== 'available';
   const kind = isNfcMissing ? 'qr' : preferredKind;
   const untaggedQuery = useSearchWorkersQuery({ text: '', missingTag: kind, limit: WORKER_LIMIT });
   const untaggedWorkers = untaggedQuery.currentData;
   const refusedCount = useListRefusedTagLinksQuery().data?.length ?? 0;
   const linking = useTagLinking(untaggedWorkers ?? []);
   const { worker, conflict, skipWorker } = linking;
+  const wristband = useWristbandReader((value) => {
+    if (kind === 'nfc' && !isSearchOpen) linking.readTag({ kind, value });
+  });
 
   const header = (
     <ScreenHeader

@@ -7,7 +7,6 @@ import { showToast } from '../common/toast';
 import { useServices } from '../common/useServices';
 
 export interface WristbandReader {
-  /** Null until the first check completes. */
   availability: NfcAvailability | null;
   isAvailable: boolean;
   mode: NfcReader['mode'];
@@ -15,7 +14,8 @@ export interface WristbandReader {
   requestReading(): Promise<void>;
 }
 
-function useNfcAvailability(): NfcAvailability | null {
+/** Null until the first check completes. */
+export function useNfcAvailability(): NfcAvailability | null {
   const { nfc, system } = useServices();
   const [availability, setAvailability] = useState<NfcAvailability | null>(null);
 
