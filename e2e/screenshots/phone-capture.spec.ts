@@ -7,6 +7,9 @@ import { findWorker, saveQuantity } from '../support/session-entries';
 const UNKNOWN_WRISTBAND = '04FFEEDDCCBB80';
 const WEEK_MILLISECONDS = 7 * 86_400_000;
 
+// Each test walks through about ten states.
+test.slow();
+
 test('Capture with the keypad', async ({ phone, logins, farm, adminApi }) => {
   const { page, controls } = phone;
   await updateTask(adminApi, farm.boxTask, { maximumQuantity: '50' });
