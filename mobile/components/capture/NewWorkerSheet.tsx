@@ -12,9 +12,9 @@ import { PickerField } from '../common/PickerField';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { TextField } from '../common/TextField';
+import type { WristbandReader } from '../tags/useWristbandReader';
 import { DiscardDialog } from './DiscardDialog';
 import { useCaptureEvents } from './useCapture';
-import type { Identification } from './useIdentification';
 
 const OWN_WORKERS = 'own';
 const MAXIMUM_NAME_LENGTH = 200;
@@ -23,7 +23,7 @@ const MAXIMUM_NATIONAL_ID_LENGTH = 64;
 interface NewWorkerSheetProps {
   session: SessionDetails;
   tag: Tag | null;
-  wristband: Identification['wristband'];
+  wristband: WristbandReader;
   isVisible: boolean;
 }
 

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import { Text } from '../common/Text';
 import { ReaderRings } from '../tags/ReaderRings';
-import type { Identification } from './useIdentification';
+import type { WristbandReader } from '../tags/useWristbandReader';
+import { NfcHint } from './NfcHint';
 
 interface PromptProps {
-  wristband: Identification['wristband'];
+  wristband: WristbandReader;
   /** What an identification does, when it does not simply open the keypad. */
   purpose?: string;
 }
@@ -35,11 +36,7 @@ export function Prompt({ wristband, purpose }: PromptProps): ReactNode {
           {purpose ?? t(`prompt.${mode}Hint`)}
         </Text>
       )}
-      {!isAvailable && (
-        <Text size="secondary" color="textMuted" className="text-center">
-          {t('prompt.noNfcHint')}
-        </Text>
-      )}
+      <NfcHint wristband={wristband} />
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
 import { useSave } from '../common/useSave';
+import { Tool } from './Tool';
 import { useCaptureEvents, useCaptureState } from './useCapture';
 import { useIsCompact } from './useIsCompact';
 
@@ -74,16 +75,23 @@ export function SavedCard({ session, saved }: SavedCardProps): ReactNode {
           >
             {formatQuantityWithUnit(quantity, session.unit)}
           </Text>
-          <Text size="secondary" color="textMuted" numberOfLines={1}>
+          <Text size="secondary" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.15}>
             {details.filter(Boolean).join(' · ')}
           </Text>
         </View>
-        {!isVoided && <Button label={t('saved.undo')} variant="link" onPress={undo} />}
+        {!isVoided && (
+          <Tool
+            icon="arrow-undo-outline"
+            label={t('saved.undo')}
+            className="min-w-16 px-1"
+            onPress={undo}
+          />
+        )}
         {isShared && (
-          <Button
+          <Tool
+            icon="people-outline"
             label={t('saved.sameTeam')}
-            variant="muted"
-            className="max-w-24"
+            className="bg-surfaceMuted px-2"
             onPress={lastTeamRestored}
           />
         )}

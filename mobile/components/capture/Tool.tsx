@@ -9,12 +9,18 @@ interface ToolProps {
   icon: IconName;
   label: string;
   /** The accessible name, which has room for more words than `label`. */
-  title: string;
+  title?: string;
   onPress: () => void;
   className?: string;
 }
 
-export function Tool({ icon, label, title, onPress, className = 'flex-1' }: ToolProps): ReactNode {
+export function Tool({
+  icon,
+  label,
+  title = label,
+  onPress,
+  className = 'flex-1',
+}: ToolProps): ReactNode {
   return (
     <Pressable
       role="button"

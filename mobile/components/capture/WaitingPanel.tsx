@@ -7,6 +7,7 @@ import { useFormatters } from '../common/useFormatters';
 import { CameraStage } from './CameraStage';
 import { Column } from './Column';
 import { IdentificationButtons } from './IdentificationButtons';
+import { NfcHint } from './NfcHint';
 import { Prompt } from './Prompt';
 import { RefusalCard } from './RefusalCard';
 import { SavedCard } from './SavedCard';
@@ -59,6 +60,7 @@ export function WaitingPanel({ session, identification, ...tools }: WaitingPanel
           purpose={mode === 'fixed' ? fixedHint : undefined}
         />
       )}
+      {!isCameraShown && mode === 'weigh' && <NfcHint wristband={identification.wristband} />}
       {refusal && <RefusalCard refusal={refusal} action={addWorkerButton || undefined} />}
       {!refusal && lastSaved && <SavedCard session={session} saved={lastSaved} />}
       {!(isCompact && isCameraShown) && (

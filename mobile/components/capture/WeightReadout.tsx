@@ -15,7 +15,7 @@ import { Figure } from './Figure';
 
 // With less height, the status goes beside a smaller figure instead of above it.
 const STACKED_MINIMUM_HEIGHT = 116;
-const HINT_MINIMUM_HEIGHT = 170;
+const ROOMY_MINIMUM_HEIGHT = 170;
 // A longer weight would not fit the narrowest screen at the largest size.
 const LARGE_WEIGHT_MAXIMUM_LENGTH = 5;
 
@@ -54,7 +54,10 @@ function RefusalReason({
   const { t } = useTranslation('scale');
   const isRoutine = reason === 'empty' || reason === 'alreadyRecorded';
   return (
-    <View accessible className={clsx('shrink items-center gap-2', !isLarge && 'flex-row')}>
+    <View
+      accessible
+      className={clsx('max-w-full shrink items-center gap-2', !isLarge && 'flex-row')}
+    >
       <Icon
         name={isRoutine ? 'scale-outline' : 'warning'}
         size={isLarge ? 44 : 24}
@@ -77,7 +80,7 @@ export function WeightReadout({ unit, weighing, hint }: WeightReadoutProps): Rea
   const { formatQuantity } = useFormatters();
   const [height, onLayout] = useHeight();
   const isStacked = height === null || height >= STACKED_MINIMUM_HEIGHT;
-  const isRoomy = height === null || height >= HINT_MINIMUM_HEIGHT;
+  const isRoomy = height === null || height >= ROOMY_MINIMUM_HEIGHT;
 
   function renderWeight(quantity: string, isStable: boolean) {
     const value = formatQuantity(quantity, unit.decimals);
@@ -112,7 +115,7 @@ export function WeightReadout({ unit, weighing, hint }: WeightReadoutProps): Rea
       {weighing.measurement ? (
         renderWeight(weighing.measurement.quantity, weighing.status === 'stable')
       ) : (
-        <RefusalReason reason={weighing.status} isLarge={isStacked} />
+        <RefusalReason reason={weighing.status} isLarge={isRoomy} />
       )}
     </View>
   );

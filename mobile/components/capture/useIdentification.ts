@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { identifyTag } from '../../store/capture/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useWristbandReader } from '../tags/useWristbandReader';
+import { useWristbandReader, type WristbandReader } from '../tags/useWristbandReader';
 
 const CAMERA_IDLE_TIMEOUT_MS = 120_000;
 
@@ -10,7 +10,7 @@ type CameraStatus = 'closed' | 'open' | 'paused';
 
 /** The three ways to identify a worker, shared by every panel that asks for one. */
 export interface Identification {
-  wristband: ReturnType<typeof useWristbandReader>;
+  wristband: WristbandReader;
   cameraStatus: CameraStatus;
   setCameraStatus(status: CameraStatus): void;
   identifyCard(value: string): void;
