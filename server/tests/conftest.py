@@ -13,6 +13,8 @@ from yieldband.application import create_app
 from yieldband.auth.passwords import password_context
 from yieldband.database import get_engine, migrate_database, open_session
 
+pytest_plugins = ["tests.report_fixtures"]
+
 
 @pytest.fixture(scope="session", autouse=True)
 def database():

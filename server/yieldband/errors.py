@@ -28,6 +28,13 @@ class ErrorCode(StrEnum):
     UNKNOWN_REFERENCE = auto()
     RATE_OVERLAP = auto()
     WORKER_NOT_PROVISIONAL = auto()
+    # Corrections
+    ENTRY_CHANGED = auto()
+    CONFLICTING_ENTRIES = auto()
+    CORRECTION_EXISTS = auto()
+    TOO_MANY_ENTRIES = auto()
+    UNIT_MISMATCH = auto()
+    REVIEW_REQUIRED = auto()
     # Tags
     TAG_IN_USE = auto()
     INVALID_TAG = auto()
@@ -63,6 +70,9 @@ STATUS_BY_CODE = {
     ErrorCode.STALE_RECORD: HTTPStatus.CONFLICT,
     ErrorCode.RATE_OVERLAP: HTTPStatus.CONFLICT,
     ErrorCode.WORKER_NOT_PROVISIONAL: HTTPStatus.CONFLICT,
+    ErrorCode.ENTRY_CHANGED: HTTPStatus.CONFLICT,
+    ErrorCode.CORRECTION_EXISTS: HTTPStatus.CONFLICT,
+    ErrorCode.REVIEW_REQUIRED: HTTPStatus.CONFLICT,
     ErrorCode.TAG_IN_USE: HTTPStatus.CONFLICT,
     ErrorCode.SERVER_RESTORED: HTTPStatus.CONFLICT,
     ErrorCode.TOO_MANY_ATTEMPTS: HTTPStatus.TOO_MANY_REQUESTS,

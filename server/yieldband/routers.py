@@ -5,6 +5,7 @@ from yieldband.access import administrator_router, device_router, supervisor_rou
 from yieldband.audit_log import router as audit_log_router
 from yieldband.auth import admin_router, phone_router
 from yieldband.companies import router as companies_router
+from yieldband.corrections import router as corrections_router
 from yieldband.dashboard import router as dashboard_router
 from yieldband.live import router as live_router
 from yieldband.master_data import router as master_data_router
@@ -24,6 +25,7 @@ ROUTERS = [
     tags_router.router,
     admin_router.router,
     reports_router.router,
+    corrections_router.router,
     master_data_router.router,
     rates_router.router,
     workers_router.router,

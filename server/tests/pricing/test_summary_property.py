@@ -4,8 +4,15 @@ from datetime import UTC, datetime, timedelta
 from decimal import ROUND_HALF_UP, Decimal
 
 from hypothesis import settings, strategies
-from hypothesis.stateful import RuleBasedStateMachine, invariant, rule, run_state_machine_as_test
+from hypothesis.stateful import (
+    RuleBasedStateMachine,
+    invariant,
+    precondition,
+    rule,
+    run_state_machine_as_test,
+)
 
+from tests.correcting import build_tally_row, post_correction, post_tally
 from tests.factories import WORK_DATE, Factory
 from tests.queries import assert_summary_equals_entries, run_query
 from yieldband.master_data.writing import MasterWrite
@@ -28,6 +35,10 @@ entry_versions = strategies.fixed_dictionaries(
 batches = strategies.dictionaries(strategies.integers(0, ENTRY_COUNT - 1), entry_versions)
 
 
+def draw_subset(data, indexes):
+    return data.draw(strategies.sets(strategies.sampled_from(sorted(indexes)), min_size=1))
+
+
 class Harvest(RuleBasedStateMachine):
     """Worker 0 can change contractor, and worker 2 can be merged into worker 0."""
 
@@ -48,6 +59,10 @@ class Harvest(RuleBasedStateMachine):
         self.entries = [factory.build_entry(self.sessions[0]) for _ in range(ENTRY_COUNT)]
         self.newest_versions = {}
         self.has_contractor_by_date = dict.fromkeys(WORK_DATES, False)
+        self.admin_client = factory.create_admin_client()
+        self.excluded_indexes = set()
+        self.replacement_by_index = {}
+        self.tally_versions = []
 
     def build_entry(self, index, version):
         updated_at = datetime(2026, 3, 10, tzinfo=UTC) + timedelta(milliseconds=version["version"])
@@ -93,6 +108,54 @@ class Harvest(RuleBasedStateMachine):
             merge_worker(write, self.workers[2].id, self.workers[0].id)
             self.factory.session.commit()
 
+    def list_counted_indexes(self):
+        return [
+            index
+            for index, version in self.newest_versions.items()
+            if version["status"] == "active" and index not in self.excluded_indexes
+        ]
+
+    def build_office_values(self, version):
+        return {
+            "date": WORK_DATES[version["session_index"]],
+            "workerId": self.workers[version["worker_index"]].id,
+            "quantity": version["quantity"],
+        }
+
+    def correct(self, path, indexes, **values):
+        entries = [self.entries[index] for index in indexes]
+        post_correction(self.admin_client, path, entries, **values).raise_for_status()
+
+    @rule(version=entry_versions)
+    def add_tally(self, version):
+        row = build_tally_row(self.factory, **self.build_office_values(version))
+        post_tally(self.admin_client, [row]).raise_for_status()
+        self.tally_versions.append(version)
+
+    @precondition(list_counted_indexes)
+    @rule(data=strategies.data())
+    def exclude(self, data):
+        indexes = draw_subset(data, self.list_counted_indexes())
+        self.correct("exclusions", indexes)
+        self.excluded_indexes |= indexes
+
+    @precondition(list_counted_indexes)
+    @rule(data=strategies.data(), version=entry_versions)
+    def replace(self, data, version):
+        indexes = draw_subset(data, self.list_counted_indexes())
+        self.correct("replacements", indexes, changes=self.build_office_values(version))
+        self.excluded_indexes |= indexes
+        self.replacement_by_index |= dict.fromkeys(indexes, version)
+
+    @precondition(lambda self: self.excluded_indexes)
+    @rule(data=strategies.data())
+    def restore(self, data):
+        indexes = draw_subset(data, self.excluded_indexes)
+        self.correct("restorations", indexes)
+        self.excluded_indexes -= indexes
+        for index in indexes:
+            self.replacement_by_index.pop(index, None)
+
     def find_expected_rate(self, version):
         changes_contractor = self.has_contractor_by_date[WORK_DATES[version["session_index"]]]
         is_merged = not self.workers[2].provisional
@@ -107,8 +170,9 @@ class Harvest(RuleBasedStateMachine):
     @invariant()
     def check_amounts_equal_an_independent_calculation(self):
         expected = {}
-        for version in self.newest_versions.values():
-            if version["status"] == "active" and (rate := self.find_expected_rate(version)):
+        phone_versions = [self.newest_versions[index] for index in self.list_counted_indexes()]
+        for version in [*phone_versions, *self.replacement_by_index.values(), *self.tally_versions]:
+            if rate := self.find_expected_rate(version):
                 amount = version["quantity"] * rate.price_per_unit
                 rounded = amount.quantize(Decimal("0.01"), ROUND_HALF_UP)
                 expected[rate.currency] = expected.get(rate.currency, 0) + rounded

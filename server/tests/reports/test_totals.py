@@ -15,6 +15,7 @@ def test_a_report_without_entries_has_zero_totals(get_report):
         "entryCount": 0,
         "unpricedEntryCount": 0,
         "voidedEntryCount": 0,
+        "excludedEntryCount": 0,
         "amounts": [],
         "quantities": [],
     }
@@ -63,6 +64,7 @@ def test_a_voided_entry_counts_only_as_voided(factory, record_entry, get_report)
         "entryCount": 0,
         "unpricedEntryCount": 0,
         "voidedEntryCount": 1,
+        "excludedEntryCount": 0,
         "amounts": [],
         "quantities": [],
     }
@@ -75,6 +77,7 @@ def test_an_entry_without_a_rate_has_a_quantity_but_no_amount(factory, record_en
         "entryCount": 1,
         "unpricedEntryCount": 1,
         "voidedEntryCount": 0,
+        "excludedEntryCount": 0,
         "amounts": [],
         "quantities": [{"unitId": str(factory.unit.id), "quantity": "7.000"}],
     }

@@ -61,7 +61,7 @@ SELECT_HOURS = text("""
     JOIN yield_entry ON yield_entry.session_id = work_session.id
     WHERE work_session.company_id = :company_id
         AND work_session.date = :today
-        AND yield_entry.status = 'active'
+        AND yield_entry.status = 'active' AND NOT is_excluded
         AND captured_at >= :day_start AND captured_at < :day_end
     GROUP BY starts_at, unit_id
     ORDER BY starts_at, unit_id

@@ -12,6 +12,7 @@ from yieldband.models import (
     Administrator,
     Company,
     Contractor,
+    CostCenter,
     FarmField,
     MasterRecord,
     Rate,
@@ -24,10 +25,12 @@ AuditedRecord = MasterRecord | Administrator | Company
 
 MODEL_BY_REFERENCE: dict[str, type[MasterRecord]] = {
     "contractor_id": Contractor,
+    "cost_center_id": CostCenter,
     "field_id": FarmField,
     "merged_into_id": Worker,
     "task_id": Task,
     "unit_id": Unit,
+    "worker_id": Worker,
 }
 # The log says that one of these changed, under the given name, but not to what.
 SECRET_NAME_BY_FIELD = {"password_hash": "password", "qr_code": "qrCode"}

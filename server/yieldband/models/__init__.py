@@ -10,6 +10,12 @@ from yieldband.models.accounts import (
 )
 from yieldband.models.audit import AuditAction, AuditLog, TagLink
 from yieldband.models.base import CompanyRecord, MasterRecord
+from yieldband.models.corrections import (
+    Correction,
+    CorrectionItem,
+    DeviceClockOffset,
+    PayrollExceptionAcceptance,
+)
 from yieldband.models.master_data import (
     Contractor,
     ContractorAssignment,
@@ -41,12 +47,16 @@ __all__ = [
     "CompanyRecord",
     "Contractor",
     "ContractorAssignment",
+    "Correction",
+    "CorrectionItem",
     "CostCenter",
     "Device",
+    "DeviceClockOffset",
     "ExtraPay",
     "FarmField",
     "MasterRecord",
     "PayPeriod",
+    "PayrollExceptionAcceptance",
     "Rate",
     "ReferenceMapping",
     "RefusedEntry",

@@ -4,7 +4,7 @@ import datetime as dt
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, false, text
 from sqlmodel import AutoString, Field, SQLModel
 
 from yieldband.field_types import EntrySource, EntryStatus, IdentificationMethod, SessionStatus
@@ -20,8 +20,9 @@ class WorkSession(CompanyRecord, table=True):
         build_choice_constraint("status", SessionStatus),
     )
 
-    device_id: str
-    supervisor_id: UUID = Field(foreign_key="supervisor.id")
+    # Both are null in a session that holds the office's own entries.
+    device_id: str | None
+    supervisor_id: UUID | None = Field(foreign_key="supervisor.id")
     field_id: UUID = Field(foreign_key="field.id")
     cost_center_id: UUID = Field(foreign_key="cost_center.id")
     task_id: UUID = Field(foreign_key="task.id")
@@ -62,7 +63,8 @@ class YieldEntry(EntryContent, table=True):
 
     id: UUID = Field(primary_key=True)
     company_id: UUID
-    device_id: str
+    # Null for the office's own entries, which no upload can therefore change.
+    device_id: str | None
     unit_id: UUID
     source: EntrySource = Field(sa_type=AutoString)
     gross_weight: Decimal | None = Field(default=None, max_digits=12, decimal_places=3)
@@ -79,6 +81,10 @@ class YieldEntry(EntryContent, table=True):
     payable_rate_id: UUID | None = None
     payable_amount: Decimal | None = Field(default=None, max_digits=15, decimal_places=2)
     currency: str | None = None
+    # The office's columns, which an upload leaves as they are. An excluded entry is in no total.
+    is_excluded: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
+    # The latest correction that added, excluded or restored the entry.
+    correction_id: UUID | None = None
 
 
 class YieldEntryVersion(EntryContent, table=True):
@@ -94,8 +100,8 @@ class YieldSummary(SQLModel, table=True):
     """The totals of one worker in one session, with every column that a report filters by.
 
     Those entries share a task, field, date and contractor, hence one rate and one currency.
-    Voided entries count in `voided_entry_count` alone. A row whose entries all moved elsewhere
-    is deleted.
+    Excluded entries count in `excluded_entry_count` alone, and other voided entries in
+    `voided_entry_count` alone. A row whose entries all moved elsewhere is deleted.
     """
 
     __tablename__ = "yield_summary"
@@ -117,5 +123,6 @@ class YieldSummary(SQLModel, table=True):
     entry_count: int
     unpriced_entry_count: int
     voided_entry_count: int
+    excluded_entry_count: int = Field(default=0, sa_column_kwargs={"server_default": "0"})
     quantity: Decimal = Field(max_digits=18, decimal_places=3)
     amount: Decimal = Field(max_digits=24, decimal_places=2)

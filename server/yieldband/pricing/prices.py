@@ -22,6 +22,8 @@ PRICE_ROWS = """
         rate_id uuid, price_per_unit numeric, currency text
     )
 """
+# The condition for a row of yield_entry to be paid and to count in totals.
+IS_COUNTED = "(status = 'active' AND NOT is_excluded)"
 
 READ_WORKERS = text("""
     SELECT requested.id, worker.id, assignment.valid_from,

@@ -13,6 +13,7 @@ from sqlmodel import Session, col
 from yieldband.field_types import ApiModel, DecimalString
 from yieldband.models import YieldSummary
 from yieldband.pricing.prices import (
+    IS_COUNTED,
     PRICE_ROWS,
     Work,
     WorkPrice,
@@ -28,7 +29,7 @@ MEASURE_CHANGES = text(f"""
             price.currency AS new_currency,
             round(entry.quantity * price.price_per_unit, 2) AS new_amount
         FROM price JOIN yield_entry AS entry USING (session_id, worker_id)
-        WHERE entry.status = 'active'
+        WHERE {IS_COUNTED}
     ),
     change AS (
         SELECT old_currency, new_currency, count(*) AS entry_count,
@@ -59,11 +60,11 @@ APPLY_PRICES = text(f"""
             currency = price.currency
         FROM price
         WHERE entry.session_id = price.session_id AND entry.worker_id = price.worker_id
-        RETURNING price.*, entry.status, entry.payable_amount
+        RETURNING price.*, entry.payable_amount, {IS_COUNTED} AS is_counted
     ),
     total AS (
         SELECT session_id, worker_id, contractor_id, rate_id, price_per_unit, currency,
-            coalesce(sum(payable_amount) FILTER (WHERE status = 'active'), 0) AS amount
+            coalesce(sum(payable_amount) FILTER (WHERE is_counted), 0) AS amount
         FROM repriced
         GROUP BY session_id, worker_id, contractor_id, rate_id, price_per_unit, currency
     )
@@ -86,7 +87,7 @@ class AmountChange(ApiModel):
 
 
 class RepricingResult(ApiModel):
-    """Covers only the active entries whose amount or currency changes."""
+    """Covers only the counted entries whose amount or currency changes."""
 
     changed_entry_count: int
     amounts: list[AmountChange]

@@ -8,12 +8,15 @@ from pydantic import Field, TypeAdapter, ValidationError
 from sqlalchemy import ColumnElement, FromClause, Select, exists, func, or_, select, tuple_
 from sqlmodel import Session
 
+from yieldband.corrections.queries import find_alternatives, list_entry_corrections
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.field_types import CalendarDate, Timestamp
 from yieldband.reports.filters import EntryFilters, build_entry_condition, build_summary_condition
 from yieldband.reports.schemas import EntryDetail, EntryPage, EntryState, ReportEntry
 from yieldband.reports.tables import (
+    administrator,
     contractor,
+    correction,
     cost_center,
     entry,
     entry_version,
@@ -90,9 +93,14 @@ def list_entries(session: Session, *conditions: ColumnElement[bool]) -> list[Rep
             unit.c.decimals.label("unit_decimals"),
             rate.c.price_per_unit,
             or_(has_changed_quantity, has_changed_version).label("is_edited"),
+            entry.c.device_id.is_(None).label("is_office_entry"),
+            correction.c.reason.label("correction_reason"),
+            administrator.c.name.label("corrected_by"),
         )
-        .join(supervisor, supervisor.c.id == work_session.c.supervisor_id)
         .join(unit, unit.c.id == entry.c.unit_id)
+        .outerjoin(supervisor, supervisor.c.id == work_session.c.supervisor_id)
+        .outerjoin(correction, correction.c.id == entry.c.correction_id)
+        .outerjoin(administrator, administrator.c.id == correction.c.administrator_id)
         .outerjoin(contractor, contractor.c.id == entry.c.contractor_id)
         .outerjoin(rate, rate.c.id == entry.c.payable_rate_id)
         .where(*conditions)
@@ -123,6 +131,21 @@ def build_entry_page(session: Session, company_id: UUID, query: EntryPageQuery) 
     )
 
 
+def list_entry_ids(
+    session: Session, company_id: UUID, filters: EntryFilters, limit: int
+) -> list[UUID]:
+    statement = (
+        select(entry.c.id)
+        .join_from(summary, entry, build_entry_condition(summary, filters.kind))
+        .where(build_summary_condition(company_id, filters, filters.kind))
+        .limit(limit + 1)
+    )
+    entry_ids = list(session.connection().scalars(statement))
+    if len(entry_ids) > limit:
+        raise ApiError(ErrorCode.TOO_MANY_ENTRIES, f"More than {limit} entries match the filters")
+    return entry_ids
+
+
 def list_earlier_versions(session: Session, entry_id: UUID) -> list[EntryState]:
     statement = (
         select_states(entry_version)
@@ -138,7 +161,10 @@ def build_entry_detail(session: Session, company_id: UUID, entry_id: UUID) -> En
     if not matches:
         raise ApiError(ErrorCode.NOT_FOUND, f"No YieldEntry has the id {entry_id}")
     group_id = matches[0].group_id
+    alternative_ids = [row.alternative_id for row in find_alternatives(session, [entry_id])]
     return EntryDetail(
+        corrections=list_entry_corrections(session, entry_id),
+        alternative_entries=list_entries(session, entry.c.id.in_(alternative_ids)),
         entry=matches[0],
         earlier_versions=list_earlier_versions(session, entry_id),
         group_entries=(

@@ -10,9 +10,15 @@ from sqlmodel import Session
 from yieldband.master_data.listing import TEXT_COLLATION
 from yieldband.models import Company
 from yieldband.reports import tables
-from yieldband.reports.filters import EntryFilters, build_entry_condition, build_summary_condition
+from yieldband.reports.filters import (
+    ENTRY_CONDITIONS,
+    IS_COUNTED,
+    EntryFilters,
+    build_entry_condition,
+    build_summary_condition,
+)
 from yieldband.reports.labels import get_labels
-from yieldband.reports.tables import entry, rate, summary, work_session
+from yieldband.reports.tables import administrator, correction, entry, rate, summary, work_session
 from yieldband.spreadsheets import CsvFormat, escape_formulas, write_csv
 
 # Each is the label of a selected column, and a key of `LABELS`.
@@ -20,6 +26,7 @@ COLUMN_NAMES = (
     *("day", "worker", "employee_code", "contractor", "field", "costCenter", "task"),
     *("quantity", "unit", "price", "amount", "currency"),
     *("status", "voided_quantity", "void_reason", "source", "gross_weight", "tare"),
+    *("excluded_quantity", "correction_reason", "corrected_by"),
     *("supervisor", "captured_at", "group_id", "entry_id"),
 )
 
@@ -60,7 +67,7 @@ def select_shared_columns(company_id: UUID, csv_format: CsvFormat) -> Select[*tu
         )
         .join_from(summary, work_session, work_session.c.id == summary.c.session_id)
         .join(worker, worker.c.id == summary.c.worker_id)
-        .join(supervisor, supervisor.c.id == work_session.c.supervisor_id)
+        .outerjoin(supervisor, supervisor.c.id == work_session.c.supervisor_id)
         .join(field, field.c.id == summary.c.field_id)
         .join(cost_center, cost_center.c.id == summary.c.cost_center_id)
         .join(task, task.c.id == summary.c.task_id)
@@ -70,20 +77,40 @@ def select_shared_columns(company_id: UUID, csv_format: CsvFormat) -> Select[*tu
     )
 
 
+def select_correction_text(column: ColumnElement[str]) -> ColumnElement[str]:
+    """Few entries have a correction, so the lookup runs for those alone."""
+    lookup = (
+        select(escape_formulas(column))
+        .join_from(correction, administrator)
+        .where(correction.c.id == entry.c.correction_id)
+    )
+    return case((entry.c.correction_id.is_not(None), lookup.scalar_subquery()))
+
+
 def select_entry_columns(csv_format: CsvFormat) -> Select[*tuple[Any, ...]]:
     labels = get_labels(csv_format.language)
-    is_voided = entry.c.status == "voided"
+    is_voided = ENTRY_CONDITIONS["voided"]
     columns: dict[str, ColumnElement[Any]] = {
-        "quantity": csv_format.format_quantity(case((~is_voided, entry.c.quantity))),
-        "amount": csv_format.format_decimal(case((~is_voided, entry.c.payable_amount))),
+        "quantity": csv_format.format_quantity(case((IS_COUNTED, entry.c.quantity))),
+        "amount": csv_format.format_decimal(case((IS_COUNTED, entry.c.payable_amount))),
         "status": case(
+            (entry.c.is_excluded, labels["excluded"]),
             (is_voided, labels["voided"]),
             (entry.c.payable_amount.is_(None), labels["unpriced"]),
             else_=labels["active"],
         ),
         "voided_quantity": csv_format.format_quantity(case((is_voided, entry.c.quantity))),
         "void_reason": escape_formulas(entry.c.void_reason),
-        "source": case((entry.c.source == "scale", labels["scale"]), else_=labels["manual"]),
+        "source": case(
+            (entry.c.device_id.is_(None), labels["office"]),
+            (entry.c.source == "scale", labels["scale"]),
+            else_=labels["manual"],
+        ),
+        "excluded_quantity": csv_format.format_quantity(
+            case((entry.c.is_excluded, entry.c.quantity))
+        ),
+        "correction_reason": select_correction_text(correction.c.reason),
+        "corrected_by": select_correction_text(administrator.c.name),
         "gross_weight": csv_format.format_quantity(entry.c.gross_weight),
         "tare": csv_format.format_quantity(entry.c.tare),
         # The cast converts to the transaction's time zone.

@@ -2,26 +2,35 @@ from typing import Literal, Self
 from uuid import UUID
 
 from pydantic import model_validator
-from sqlalchemy import ColumnElement, FromClause, and_, true
+from sqlalchemy import ColumnElement, FromClause, and_, select, true, tuple_
 
-from yieldband.field_types import ApiModel, CalendarDate
-from yieldband.reports.tables import entry, summary
+from yieldband.field_types import ApiModel, CalendarDate, Name
+from yieldband.reports.tables import correction_item, entry, summary, work_session
 
 OWN_WORKERS = "own"
+IS_COUNTED = (entry.c.status == "active") & ~entry.c.is_excluded
 
 Grouping = Literal["worker", "contractor", "field", "costCenter", "task", "day"]
-EntryKind = Literal["all", "unpriced", "voided"]
+EntryKind = Literal["all", "unpriced", "voided", "counted", "corrected"]
 
 SUMMARY_CONDITIONS: dict[EntryKind, ColumnElement[bool]] = {
     "all": true(),
     "unpriced": summary.c.unpriced_entry_count > 0,
     "voided": summary.c.voided_entry_count > 0,
+    "counted": summary.c.entry_count > 0,
+    "corrected": tuple_(summary.c.session_id, summary.c.worker_id).in_(
+        select(entry.c.session_id, entry.c.worker_id)
+        .join_from(correction_item, entry, entry.c.id == correction_item.c.entry_id)
+        .correlate(None)
+    ),
 }
-# The entries of one summary row share their rate, so all its active entries are unpriced or none.
+# The entries of one summary row share their rate, so all its counted entries are unpriced or none.
 ENTRY_CONDITIONS: dict[EntryKind, ColumnElement[bool]] = {
     "all": true(),
-    "unpriced": entry.c.status == "active",
-    "voided": entry.c.status == "voided",
+    "unpriced": IS_COUNTED,
+    "voided": (entry.c.status == "voided") & ~entry.c.is_excluded,
+    "counted": IS_COUNTED,
+    "corrected": entry.c.correction_id.is_not(None),
 }
 
 
@@ -35,6 +44,7 @@ class YieldFilters(ApiModel):
     task_id: UUID | None = None
     contractor_id: UUID | Literal["own"] | None = None
     worker_id: UUID | None = None
+    device_id: Name | None = None
 
     @model_validator(mode="after")
     def check_date_order(self) -> Self:
@@ -59,6 +69,11 @@ def build_summary_condition(
     for name in ("field_id", "cost_center_id", "task_id", "contractor_id", "worker_id"):
         if value := getattr(filters, name):
             conditions.append(summary.c[name] == (None if value == OWN_WORKERS else value))
+    if filters.device_id:
+        device_sessions = select(work_session.c.id).where(
+            work_session.c.company_id == company_id, work_session.c.device_id == filters.device_id
+        )
+        conditions.append(summary.c.session_id.in_(device_sessions.correlate(None)))
     return and_(*conditions)
 
 

@@ -4,9 +4,15 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from yieldband.auth.dependencies import CurrentAdministrator
+from yieldband.corrections.schemas import MAXIMUM_ENTRY_COUNT
 from yieldband.database import DatabaseSession
 from yieldband.models import Company
-from yieldband.reports.entries import EntryPageQuery, build_entry_detail, build_entry_page
+from yieldband.reports.entries import (
+    EntryPageQuery,
+    build_entry_detail,
+    build_entry_page,
+    list_entry_ids,
+)
 from yieldband.reports.entry_export import write_entries
 from yieldband.reports.filters import EntryFilters, Grouping, YieldFilters
 from yieldband.reports.group_export import write_groups
@@ -52,6 +58,16 @@ def get_yield_entries(
 ) -> EntryPage:
     """Newest first, by work date and then by time of capture."""
     return build_entry_page(session, administrator.company_id, query)
+
+
+@router.get("/entry-ids")
+def get_yield_entry_ids(
+    filters: Annotated[EntryFilters, Query()],
+    administrator: CurrentAdministrator,
+    session: DatabaseSession,
+) -> list[UUID]:
+    """Every matching entry, for a correction of them all."""
+    return list_entry_ids(session, administrator.company_id, filters, MAXIMUM_ENTRY_COUNT)
 
 
 @router.get("/entries/{id}")

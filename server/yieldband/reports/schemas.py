@@ -5,6 +5,8 @@ from typing_extensions import TypedDict
 
 from yieldband.field_types import (
     ApiModel,
+    CorrectionAction,
+    CorrectionKind,
     DecimalString,
     EntrySource,
     EntryStatus,
@@ -25,11 +27,12 @@ class UnitTotal(TypedDict):
 
 
 class YieldTotals(TypedDict):
-    """Voided entries count in `voidedEntryCount` alone."""
+    """Voided and excluded entries count in `voidedEntryCount` and `excludedEntryCount` alone."""
 
     entry_count: int
     unpriced_entry_count: int
     voided_entry_count: int
+    excluded_entry_count: int
     amounts: list[CurrencyTotal]
     quantities: list[UnitTotal]
 
@@ -90,7 +93,8 @@ class ReportEntry(EntryState):
     id: UUID
     session_id: UUID
     contractor_name: str | None
-    supervisor_name: str
+    # Null for the office's own entries.
+    supervisor_name: str | None
     unit_name: str
     unit_decimals: int
     source: EntrySource
@@ -104,6 +108,11 @@ class ReportEntry(EntryState):
     payable_amount: DecimalString | None
     amount: DecimalString | None
     is_edited: bool
+    is_excluded: bool
+    is_office_entry: bool
+    # Of the latest correction of the entry.
+    correction_reason: str | None
+    corrected_by: str | None
     captured_at: Timestamp
     received_at: Timestamp
 
@@ -113,9 +122,21 @@ class EntryPage(ApiModel):
     next_cursor: str | None
 
 
+class EntryCorrection(ApiModel):
+    kind: CorrectionKind
+    action: CorrectionAction
+    reason: str
+    administrator_name: str
+    created_at: Timestamp
+
+
 class EntryDetail(ApiModel):
     entry: ReportEntry
     # Oldest first.
     earlier_versions: list[EntryState]
     # Every share of the entry's group, its own included; empty when it has no group.
     group_entries: list[ReportEntry]
+    # Oldest first.
+    corrections: list[EntryCorrection]
+    # The entry's original and the office's replacements of it, without the entry itself.
+    alternative_entries: list[ReportEntry]

@@ -11,7 +11,10 @@ def get_table(model: type[SQLModel]) -> FromClause:
     return class_mapper(model).local_table
 
 
+administrator = get_table(models.Administrator)
 contractor = get_table(models.Contractor)
+correction = get_table(models.Correction)
+correction_item = get_table(models.CorrectionItem)
 cost_center = get_table(models.CostCenter)
 entry = get_table(models.YieldEntry)
 entry_version = get_table(models.YieldEntryVersion)

@@ -32,7 +32,10 @@ NAME_COLUMNS = {
     "costCenter": cost_center.c.name,
     "task": task.c.name,
 }
-SUMMED_COLUMNS = ("entry_count", "unpriced_entry_count", "voided_entry_count", "quantity", "amount")
+SUMMED_COLUMNS = (
+    *("entry_count", "unpriced_entry_count", "voided_entry_count", "excluded_entry_count"),
+    *("quantity", "amount"),
+)
 
 
 def select_subtotals(
@@ -65,13 +68,14 @@ def select_subtotals(
 
 
 def add_subtotals(rows: Sequence[AnyRow]) -> YieldTotals:
-    entry_count = unpriced_entry_count = voided_entry_count = 0
+    entry_count = unpriced_entry_count = voided_entry_count = excluded_entry_count = 0
     amounts: dict[str, Decimal] = defaultdict(Decimal)
     quantities: dict[UUID, Decimal] = defaultdict(Decimal)
     for row in rows:
         entry_count += row.entry_count
         unpriced_entry_count += row.unpriced_entry_count
         voided_entry_count += row.voided_entry_count
+        excluded_entry_count += row.excluded_entry_count
         if row.entry_count > 0:
             quantities[row.unit_id] += row.quantity
             if row.currency is not None:
@@ -80,6 +84,7 @@ def add_subtotals(rows: Sequence[AnyRow]) -> YieldTotals:
         "entry_count": entry_count,
         "unpriced_entry_count": unpriced_entry_count,
         "voided_entry_count": voided_entry_count,
+        "excluded_entry_count": excluded_entry_count,
         "amounts": [{"currency": key, "amount": amounts[key]} for key in sorted(amounts)],
         "quantities": [{"unit_id": key, "quantity": total} for key, total in quantities.items()],
     }

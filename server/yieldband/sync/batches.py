@@ -10,8 +10,15 @@ from yieldband.sync.schemas import InvalidRecord, UploadResult, UploadT
 
 
 @dataclass(frozen=True)
-class Uploader:
+class EntryOwner:
+    """The device that may change an entry, or None for the office."""
+
     company_id: UUID
+    device_id: str | None
+
+
+@dataclass(frozen=True)
+class Uploader(EntryOwner):
     device_id: str
     supervisor_id: UUID
 

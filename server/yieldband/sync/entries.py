@@ -11,7 +11,7 @@ from sqlmodel import Session
 
 from yieldband.errors import ErrorCode
 from yieldband.pricing.prices import Work, find_prices, load_paid_workers, serialize_prices
-from yieldband.sync.batches import OTHER_DEVICE_REFUSAL, Refusal, Refusals, Uploader
+from yieldband.sync.batches import OTHER_DEVICE_REFUSAL, EntryOwner, Refusal, Refusals
 from yieldband.sync.entry_statements import DELETE_EMPTY_SUMMARY_ROWS, UPSERT_ENTRIES
 from yieldband.sync.references import build_unknown_refusal
 from yieldband.sync.schemas import EntryUpload
@@ -53,14 +53,14 @@ def check_task(entry: EntryUpload, work_session: StoredSession) -> Refusal | Non
 
 
 def write_entries(
-    session: Session, uploader: Uploader, entries: list[EntryUpload], works: set[Work]
+    session: Session, owner: EntryOwner, entries: list[EntryUpload], works: set[Work]
 ) -> Refusals:
     connection = session.connection()
     foreign_entry_ids, emptied_session_ids = connection.execute(
         UPSERT_ENTRIES,
         {
-            "company_id": uploader.company_id,
-            "device_id": uploader.device_id,
+            "company_id": owner.company_id,
+            "device_id": owner.device_id,
             "entries": entries_adapter.dump_json(
                 entries, by_alias=False, exclude_none=True
             ).decode(),
@@ -73,10 +73,10 @@ def write_entries(
 
 
 def store_entries(
-    session: Session, uploader: Uploader, entries: Sequence[EntryUpload], session_refusals: Refusals
+    session: Session, owner: EntryOwner, entries: Sequence[EntryUpload], session_refusals: Refusals
 ) -> Refusals:
     """An entry whose session was refused, and is not stored, is refused for the same reason."""
-    company_id = uploader.company_id
+    company_id = owner.company_id
     work_sessions = load_sessions(session, company_id, {entry.session_id for entry in entries})
     workers = load_paid_workers(session, company_id, {entry.worker_id for entry in entries})
 
@@ -101,5 +101,5 @@ def store_entries(
             contractor_id = worker.get_contractor_id(work_date)
             works.add(Work(session_id, worker.id, task_id, field_id, work_date, contractor_id))
     if accepted:
-        refusals |= write_entries(session, uploader, accepted, works)
+        refusals |= write_entries(session, owner, accepted, works)
     return refusals

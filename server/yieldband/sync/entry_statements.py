@@ -2,7 +2,7 @@
 
 from sqlalchemy import text
 
-from yieldband.pricing.prices import PRICE_ROWS
+from yieldband.pricing.prices import IS_COUNTED, PRICE_ROWS
 
 UPLOADED_COLUMN_TYPES = {
     "id": "uuid",
@@ -36,6 +36,11 @@ VERSION_COLUMNS = """
     session_id, worker_id, task_id, quantity, status, void_reason,
     rate_id, amount, received_at, updated_at
 """
+SUMMED_COLUMNS = f"""
+    session_id, worker_id, unit_id, quantity, payable_amount, is_excluded,
+    {IS_COUNTED} AS is_counted
+"""
+IS_EMPTY = "entry_count + voided_entry_count + excluded_entry_count = 0"
 
 # Completes an INSERT INTO yield_summary AS summary.
 ADD_TO_SUMMARY = """
@@ -43,13 +48,14 @@ ADD_TO_SUMMARY = """
         entry_count = summary.entry_count + excluded.entry_count,
         unpriced_entry_count = summary.unpriced_entry_count + excluded.unpriced_entry_count,
         voided_entry_count = summary.voided_entry_count + excluded.voided_entry_count,
+        excluded_entry_count = summary.excluded_entry_count + excluded.excluded_entry_count,
         quantity = summary.quantity + excluded.quantity,
         amount = summary.amount + excluded.amount
 """
 SUMMARY_COLUMNS = """
     session_id, worker_id, company_id, work_date, field_id, cost_center_id, task_id, unit_id,
     contractor_id, rate_id, price_per_unit, currency,
-    entry_count, unpriced_entry_count, voided_entry_count, quantity, amount
+    entry_count, unpriced_entry_count, voided_entry_count, excluded_entry_count, quantity, amount
 """
 
 # Every part reads the snapshot from before the statement, so `previous` holds the old versions.
@@ -76,7 +82,7 @@ UPSERT_ENTRIES = text(f"""
         WHERE entry.company_id = excluded.company_id
             AND entry.device_id = excluded.device_id
             AND entry.updated_at < excluded.updated_at
-        RETURNING id, session_id, worker_id, unit_id, status, quantity, payable_amount
+        RETURNING id, session_id, worker_id, unit_id, status, is_excluded, quantity, payable_amount
     ),
     replaced AS (
         SELECT * FROM previous WHERE id IN (SELECT id FROM written)
@@ -87,31 +93,31 @@ UPSERT_ENTRIES = text(f"""
     ),
     difference AS (
         SELECT session_id, worker_id, unit_id,
-            sum(sign * is_active::int) AS entry_count,
-            sum(sign * (is_active AND payable_amount IS NULL)::int) AS unpriced_entry_count,
-            sum(sign * (NOT is_active)::int) AS voided_entry_count,
-            sum(sign * is_active::int * quantity) AS quantity,
-            sum(sign * is_active::int * coalesce(payable_amount, 0)) AS amount
+            sum(sign * is_counted::int) AS entry_count,
+            sum(sign * (is_counted AND payable_amount IS NULL)::int) AS unpriced_entry_count,
+            sum(sign * (NOT is_counted AND NOT is_excluded)::int) AS voided_entry_count,
+            sum(sign * is_excluded::int) AS excluded_entry_count,
+            sum(sign * is_counted::int * quantity) AS quantity,
+            sum(sign * is_counted::int * coalesce(payable_amount, 0)) AS amount
         FROM (
-            SELECT 1, session_id, worker_id, unit_id, status = 'active', quantity, payable_amount
-            FROM written
+            SELECT 1 AS sign, {SUMMED_COLUMNS} FROM written
             UNION ALL
-            SELECT -1, session_id, worker_id, unit_id, status = 'active', quantity, payable_amount
-            FROM replaced
-        ) AS change(sign, session_id, worker_id, unit_id, is_active, quantity, payable_amount)
+            SELECT -1, {SUMMED_COLUMNS} FROM replaced
+        ) AS change
         GROUP BY session_id, worker_id, unit_id
     ),
     total AS (
         INSERT INTO yield_summary AS summary ({SUMMARY_COLUMNS})
         SELECT session_id, worker_id, company_id, date, field_id, cost_center_id, task_id, unit_id,
             contractor_id, rate_id, price_per_unit, currency,
-            entry_count, unpriced_entry_count, voided_entry_count, quantity, amount
+            entry_count, unpriced_entry_count, voided_entry_count, excluded_entry_count,
+            quantity, amount
         FROM difference
         LEFT JOIN price USING (session_id, worker_id),
         LATERAL (SELECT * FROM work_session WHERE id = session_id LIMIT 1) AS work_session
         ORDER BY session_id, worker_id
         {ADD_TO_SUMMARY}
-        RETURNING session_id, entry_count + voided_entry_count = 0 AS is_empty
+        RETURNING session_id, {IS_EMPTY} AS is_empty
     ),
     accepted AS (
         SELECT id FROM written UNION ALL SELECT id FROM previous
@@ -125,7 +131,7 @@ UPSERT_ENTRIES = text(f"""
         ARRAY(SELECT session_id FROM total WHERE is_empty) AS emptied_session_ids
 """)
 
-DELETE_EMPTY_SUMMARY_ROWS = text("""
+DELETE_EMPTY_SUMMARY_ROWS = text(f"""
     DELETE FROM yield_summary
-    WHERE session_id = ANY(:session_ids) AND entry_count + voided_entry_count = 0
+    WHERE session_id = ANY(:session_ids) AND {IS_EMPTY}
 """)

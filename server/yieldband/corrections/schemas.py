@@ -1,0 +1,85 @@
+import datetime as dt
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from yieldband.field_types import (
+    ApiModel,
+    CalendarDate,
+    CorrectionAction,
+    DecimalString,
+    Quantity,
+    Timestamp,
+    constrain_text,
+)
+
+MAXIMUM_ENTRY_COUNT = 10_000
+MAXIMUM_TALLY_ROW_COUNT = 1_000
+
+
+class CorrectionRequest(ApiModel):
+    """The client chooses `id`. Repeating a request with the same id changes nothing."""
+
+    id: UUID
+    reason: Annotated[str, constrain_text(max_length=200)]
+
+
+class SelectionRequest(CorrectionRequest):
+    entry_ids: list[UUID] = Field(min_length=1, max_length=MAXIMUM_ENTRY_COUNT)
+
+
+class OfficeEntry(ApiModel):
+    worker_id: UUID
+    date: CalendarDate
+    field_id: UUID
+    cost_center_id: UUID
+    task_id: UUID
+    quantity: Quantity
+
+
+class AdditionRequest(CorrectionRequest):
+    entries: list[OfficeEntry] = Field(min_length=1, max_length=MAXIMUM_TALLY_ROW_COUNT)
+
+
+class EntryChanges(ApiModel):
+    """Each replacement keeps its entry's value of a field that is left out."""
+
+    worker_id: UUID | None = None
+    date: CalendarDate | None = None
+    field_id: UUID | None = None
+    cost_center_id: UUID | None = None
+    task_id: UUID | None = None
+    quantity: Quantity | None = None
+
+    def get_values(self) -> dict[str, object]:
+        return self.model_dump(by_alias=False, exclude_none=True)
+
+    @model_validator(mode="after")
+    def check_not_empty(self) -> Self:
+        if not self.get_values():
+            raise ValueError("expected at least one change")
+        return self
+
+
+class ReplacementRequest(SelectionRequest):
+    changes: EntryChanges
+
+
+class WorkerCorrection(ApiModel):
+    """The entries of one worker, date, task and field that one correction added or excluded."""
+
+    date: dt.date
+    action: CorrectionAction
+    task_name: str
+    field_name: str
+    unit_name: str
+    unit_decimals: int
+    entry_count: int
+    quantity: DecimalString
+    # What the entries pay, or would pay if they were not excluded. Null without a rate.
+    amount: DecimalString | None
+    currency: str | None
+    reason: str
+    administrator_name: str
+    created_at: Timestamp
