@@ -28,7 +28,7 @@ def upgrade() -> None:
         sa.Column("kind", sa.String(), nullable=False),
         sa.Column("reason", sa.String(), nullable=False),
         sa.Column("administrator_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("request_hash", sa.String(), nullable=False),
         sa.CheckConstraint(
             "kind IN ('addition', 'exclusion', 'replacement', 'restoration')",
@@ -50,7 +50,7 @@ def upgrade() -> None:
         sa.Column("key", sa.String(), nullable=False),
         sa.Column("note", sa.String(), nullable=True),
         sa.Column("administrator_id", sa.Uuid(), nullable=False),
-        sa.Column("accepted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["administrator_id"],
             ["administrator.id"],
@@ -71,7 +71,7 @@ def upgrade() -> None:
         sa.Column("correction_id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("action", sa.String(), nullable=False),
-        sa.Column("entry_updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("entry_updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("original_entry_id", sa.Uuid(), nullable=True),
         sa.CheckConstraint(
             "action IN ('added', 'excluded', 'restored')", name=op.f("correction_item_action_check")
