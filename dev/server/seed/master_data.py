@@ -1,5 +1,6 @@
 """Sets the farm up through the back office's write service, which also fills the audit log."""
 
+from base64 import b32encode
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
@@ -23,7 +24,7 @@ from yieldband.models import (
     Unit,
     Worker,
 )
-from yieldband.workers.cards import ALPHABET, CARD_CODE_LENGTH, QR_CODE_LENGTH
+from yieldband.workers.cards import ALPHABET, CARD_CODE_LENGTH, QR_CODE_BYTE_COUNT
 
 
 @dataclass(frozen=True)
@@ -97,7 +98,7 @@ def build_worker_values(index: int) -> dict[str, object]:
         "national_id": f"{national_id}-{random.choice('0123456789K')}",
         "employee_code": f"E{1001 + index}",
         "nfc_uid": f"04{random.randbytes(6).hex().upper()}",
-        "qr_code": "".join(random.choices(ALPHABET, k=QR_CODE_LENGTH)),
+        "qr_code": b32encode(random.randbytes(QR_CODE_BYTE_COUNT)).decode().rstrip("="),
         "card_code": "".join(random.choices(ALPHABET, k=CARD_CODE_LENGTH)),
     }
 
