@@ -115,6 +115,8 @@ def serve_forever(port: int) -> None:
     """Fork a new server whenever one is killed, which is far quicker than importing it again."""
     # The production cost of hashing would take most of a schedule's time.
     password_context.update(bcrypt_sha256__rounds=4)
+    # The process that started this one stops it, also after Ctrl-C.
+    os.setpgid(0, 0)
     # Work done before the fork is not repeated after each kill.
     configure_mappers()
     gc.freeze()

@@ -35,7 +35,7 @@ const REQUEST_FAULTS: Record<string, RequestFault> = {
   lostRequest: { weight: 6, apply: async () => null },
   lostResponse: defineReplyFault(10, () => null),
   duplicateDelivery: {
-    weight: 10,
+    weight: 8,
     apply: async (deliver) => (await Promise.all([deliver(), deliver()]))[1],
   },
   delayedDelivery: {
@@ -58,6 +58,11 @@ const REQUEST_FAULTS: Record<string, RequestFault> = {
   },
   actionInFlight: defineReplyFault(30, async (reply, simulation, phone) => {
     await runSupervisorAction(simulation, phone);
+    return reply;
+  }),
+  // The writes that follow a response are where an interruption can do the most harm.
+  killedAfterResponse: defineReplyFault(14, (reply, { random }, phone) => {
+    phone.process.stepsUntilKill = random.drawInteger(0, 24);
     return reply;
   }),
   signInInFlight: defineReplyFault(2, async (reply, { random, office }, phone) => {

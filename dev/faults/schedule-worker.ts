@@ -19,6 +19,9 @@ function describeFailure(error: unknown): string {
 }
 
 const server = await startFaultServer();
+// Ctrl-C sends SIGINT, and the parent then sends SIGTERM. Neither may leave the database behind.
+const stopServer = () => void server.stop().finally(() => process.exit(1));
+process.on('SIGINT', () => undefined).once('SIGTERM', stopServer);
 try {
   await sendMessage('ready');
   for await (const seed of getEachMessage()) {
