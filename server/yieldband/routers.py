@@ -9,6 +9,7 @@ from yieldband.corrections import router as corrections_router
 from yieldband.dashboard import router as dashboard_router
 from yieldband.live import router as live_router
 from yieldband.master_data import router as master_data_router
+from yieldband.payroll_exceptions import router as payroll_exceptions_router
 from yieldband.provisional_workers import router as provisional_workers_router
 from yieldband.rates import router as rates_router
 from yieldband.refused_entries import router as refused_entries_router
@@ -26,6 +27,7 @@ ROUTERS = [
     admin_router.router,
     reports_router.router,
     corrections_router.router,
+    payroll_exceptions_router.router,
     master_data_router.router,
     rates_router.router,
     workers_router.router,

@@ -6,6 +6,7 @@ from yieldband.auth.supervisors import record_contact, record_report, sign_in_su
 from yieldband.auth.tokens import issue_token
 from yieldband.database import DatabaseSession
 from yieldband.live.publisher import publish_change
+from yieldband.payroll_exceptions.clock_offsets import record_clock_offset
 
 router = APIRouter(prefix="/auth", tags=["phone"])
 
@@ -28,6 +29,7 @@ def refresh_token(
     device = record_contact(session, identity.supervisor, identity.device.id)
     if report:
         record_report(device, report)
+        record_clock_offset(session, device)
     session.commit()
     publish_change(identity.company_id)
     return SupervisorToken(token=token, expires_at=expires_at, supervisor=identity.supervisor)

@@ -1,4 +1,3 @@
-import datetime as dt
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -7,10 +6,7 @@ from pydantic import Field, model_validator
 from yieldband.field_types import (
     ApiModel,
     CalendarDate,
-    CorrectionAction,
-    DecimalString,
     Quantity,
-    Timestamp,
     constrain_text,
 )
 
@@ -64,22 +60,3 @@ class EntryChanges(ApiModel):
 
 class ReplacementRequest(SelectionRequest):
     changes: EntryChanges
-
-
-class WorkerCorrection(ApiModel):
-    """The entries of one worker, date, task and field that one correction added or excluded."""
-
-    date: dt.date
-    action: CorrectionAction
-    task_name: str
-    field_name: str
-    unit_name: str
-    unit_decimals: int
-    entry_count: int
-    quantity: DecimalString
-    # What the entries pay, or would pay if they were not excluded. Null without a rate.
-    amount: DecimalString | None
-    currency: str | None
-    reason: str
-    administrator_name: str
-    created_at: Timestamp

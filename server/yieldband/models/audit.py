@@ -18,7 +18,7 @@ class TagLink(CompanyRecord, table=True):
     """One change of a tag's holder, made by a supervisor (`linked_by`) or an administrator."""
 
     __tablename__ = "tag_link"
-    __table_args__ = (build_choice_constraint("kind", TagKind),)
+    __table_args__ = (Index(None, "company_id", "value"), build_choice_constraint("kind", TagKind))
 
     kind: TagKind = Field(sa_type=AutoString)
     value: str

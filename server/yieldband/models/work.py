@@ -57,6 +57,8 @@ class YieldEntry(EntryContent, table=True):
     __table_args__ = (
         Index(None, "session_id", "worker_id"),
         Index(None, "group_id", postgresql_where=text("group_id IS NOT NULL")),
+        # Finds the few edited entries of a pay period for the review list.
+        Index(None, "session_id", postgresql_where=text("original_quantity IS NOT NULL")),
         build_choice_constraint("status", EntryStatus),
         build_choice_constraint("source", EntrySource),
     )

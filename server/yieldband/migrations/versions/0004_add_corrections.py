@@ -113,9 +113,18 @@ def upgrade() -> None:
         "yield_summary",
         sa.Column("excluded_entry_count", sa.Integer(), server_default="0", nullable=False),
     )
+    op.create_index(
+        "yield_entry_session_id_idx",
+        "yield_entry",
+        ["session_id"],
+        postgresql_where=sa.text("original_quantity IS NOT NULL"),
+    )
+    op.create_index("tag_link_company_id_value_idx", "tag_link", ["company_id", "value"])
 
 
 def downgrade() -> None:
+    op.drop_index("tag_link_company_id_value_idx")
+    op.drop_index("yield_entry_session_id_idx")
     op.drop_column("yield_summary", "excluded_entry_count")
     op.alter_column("yield_entry", "device_id", existing_type=sa.VARCHAR(), nullable=False)
     op.drop_column("yield_entry", "correction_id")
