@@ -50,6 +50,8 @@ export function RecordSelect<Path extends RecordPath>({
     <Select
       searchable
       allowDeselect={false}
+      // A dialog focuses its picker on opening, and the dropdown would hide the buttons.
+      openOnFocus={false}
       maxLength={MAXIMUM_SEARCH_LENGTH}
       data={options.map((record) => ({ value: record.id, label: getLabel(record) }))}
       filter={({ options: allOptions }) => allOptions.slice(0, records.length)}
