@@ -1,6 +1,7 @@
 from datetime import UTC, datetime
 from uuid import uuid4
 
+from tests.clocking import build_shift, post_clock_events
 from tests.factories import WORK_DATE
 from tests.uploads import edit_record, post_upload
 from yieldband.pricing.contractor_history import change_worker_contractor
@@ -41,6 +42,7 @@ def populate_company(factory, label):
     refused = factory.build_entry(work_session, workerId=uuid4(), knownNames={"worker": label})
     post_upload(phone, [work_session], [entry, unpriced, voided, refused]).raise_for_status()
     post_upload(phone, entries=[edit_record(entry, quantity="10")]).raise_for_status()
+    post_clock_events(phone, build_shift(factory, 6, 14)).raise_for_status()
     link = {"id": str(uuid4()), "workerId": ids["target"], "kind": "nfc", "value": "04A9DBA2"}
     phone.post("/tags/link", json=link).raise_for_status()
     factory.create_admin_client().post(

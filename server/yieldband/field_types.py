@@ -63,6 +63,8 @@ EntryStatus = Literal["active", "voided"]
 CorrectionKind = Literal["addition", "exclusion", "replacement", "restoration"]
 CorrectionAction = Literal["added", "excluded", "restored"]
 IdentificationMethod = Literal["nfc", "qr", "list"]
+ClockEventKind = Literal["clockIn", "restStart", "mealStart", "breakEnd", "clockOut"]
+RefusedRecordKind = Literal["entry", "clockEvent"]
 TagKind = Literal["nfc", "qr"]
 ReferenceKind = Literal["worker", "field", "costCenter", "task", "unit", "supervisor"]
 

@@ -7,6 +7,7 @@ from yieldband.auth import admin_router, phone_router
 from yieldband.companies import router as companies_router
 from yieldband.corrections import router as corrections_router
 from yieldband.dashboard import router as dashboard_router
+from yieldband.hours import router as hours_router
 from yieldband.live import router as live_router
 from yieldband.master_data import router as master_data_router
 from yieldband.payroll_exceptions import router as payroll_exceptions_router
@@ -28,6 +29,7 @@ ROUTERS = [
     reports_router.router,
     corrections_router.router,
     payroll_exceptions_router.router,
+    hours_router.router,
     master_data_router.router,
     rates_router.router,
     workers_router.router,

@@ -13,6 +13,7 @@ export interface ServerState {
   logins: { username: string; password: string; supervisorId: string }[];
   sessions: Record<string, Schemas['SessionUpload']>;
   entries: Record<string, Schemas['EntryUpload']>;
+  clockEvents: Record<string, Schemas['ClockEventUpload']>;
   refusedEntries: Record<string, Schemas['EntryUpload']>;
   tagLinks: Schemas['TagLinkRequest'][];
   checkpointsByDevice: Record<string, number>;
@@ -40,6 +41,7 @@ export function createState(): ServerState {
       id: crypto.randomUUID(),
       code: 'los-aromos',
       name: 'Fundo Los Aromos',
+      usesCrewClock: false,
       timeZone: 'America/Santiago',
       currency: 'USD',
       language: 'en',
@@ -58,6 +60,7 @@ export function createState(): ServerState {
     logins: [],
     sessions: {},
     entries: {},
+    clockEvents: {},
     refusedEntries: {},
     tagLinks: [],
     checkpointsByDevice: {},

@@ -54,6 +54,16 @@ function storeEntry(
   return null;
 }
 
+function storeClockEvent(
+  state: ServerState,
+  event: Schemas['ClockEventUpload'],
+): Schemas['ErrorCode'] | null {
+  const worker = findRow(state, 'workers', event.workerId);
+  if (!worker) return 'unknown_worker';
+  storeNewest(state.clockEvents, { ...event, workerId: worker.mergedIntoId ?? worker.id });
+  return null;
+}
+
 export function uploadRecords(
   state: ServerState,
   request: Schemas['UploadRequest'],
@@ -73,6 +83,7 @@ export function uploadRecords(
     workerResults: storeAll(request.workers, storeWorker),
     sessionResults: storeAll(request.sessions, storeSession),
     entryResults: storeAll(request.entries, storeEntry),
+    clockEventResults: storeAll(request.clockEvents, storeClockEvent),
   };
 }
 

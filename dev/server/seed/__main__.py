@@ -40,6 +40,7 @@ def create_demo_company(session: Session, code: str, time_zone: str) -> None:
         admin_password=LOGINS["password"],
     )
     company = create_company(session, request)
+    company.uses_crew_clock = True
     administrator = session.exec(
         select(Administrator).where(Administrator.company_id == company.id)
     ).one()

@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from decimal import Decimal
 from random import Random
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlmodel import Session
 
 from dev.server.seed import farm
+from dev.server.seed.clock_events import build_clock_events
 from dev.server.seed.master_data import Catalog, Crew
 from yieldband.auth.supervisors import PhoneIdentity, register_device
 from yieldband.clock import get_current_date, get_current_time, get_start_of_day
@@ -80,6 +81,7 @@ class CrewSimulator:
         ]
         self.upload(work_session, entries)
         self.upload(work_session, corrections)
+        self.upload_clock_events(shift, {entry.worker_id for entry in entries})
 
     def build_session(self, task_name: str, shift: Shift) -> SessionUpload:
         plan = farm.TASKS[task_name]
@@ -145,9 +147,17 @@ class CrewSimulator:
     def upload(self, work_session: SessionUpload, entries: list[EntryUpload]) -> None:
         for start in range(0, len(entries), MAXIMUM_BATCH_SIZE):
             batch = entries[start : start + MAXIMUM_BATCH_SIZE]
-            request = UploadRequest(sessions=[work_session], entries=batch)
-            response = store_upload(self.session, self.identity, request)
-            for result in response.session_results + response.entry_results:
+            self.send(UploadRequest(sessions=[work_session], entries=batch))
+
+    def upload_clock_events(self, shift: Shift, worker_ids: set[UUID]) -> None:
+        supervisor_id = self.crew.supervisor.id
+        events = build_clock_events(supervisor_id, worker_ids, shift.date, shift.start, shift.end)
+        for start in range(0, len(events), MAXIMUM_BATCH_SIZE):
+            self.send(UploadRequest(clock_events=events[start : start + MAXIMUM_BATCH_SIZE]))
+
+    def send(self, request: UploadRequest) -> None:
+        for _, results in store_upload(self.session, self.identity, request):
+            for result in results:
                 if result["status"] != "ok":
                     raise RuntimeError(f"The server refused a seeded record: {result['message']}")
 

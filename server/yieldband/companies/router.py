@@ -19,6 +19,7 @@ class CompanyUpdate(RecordUpdate):
     time_zone: TimeZone
     currency: Currency
     language: Language
+    uses_crew_clock: bool
 
 
 @router.patch("")

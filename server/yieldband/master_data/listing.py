@@ -47,6 +47,13 @@ def normalize_for_search(text: ColumnElement[str] | str) -> ColumnElement[str]:
     return func.translate(func.lower(func.unaccent(text)), ".-:", "")
 
 
+def build_search_conditions(text: ColumnElement[str], search: str) -> list[ColumnElement[bool]]:
+    return [
+        func.strpos(normalize_for_search(text), normalize_for_search(word)) > 0
+        for word in search.split()
+    ]
+
+
 @dataclass(frozen=True)
 class RecordView(Generic[SchemaT]):
     """One kind of record as the back office reads it.
@@ -96,10 +103,7 @@ class RecordView(Generic[SchemaT]):
     def build_conditions(self, parameters: ListParameters) -> list[ColumnElement[bool]]:
         columns = self.statement.selected_columns
         text = func.concat_ws(" ", *(columns[field] for field in self.search_fields))
-        conditions: list[ColumnElement[bool]] = [
-            func.strpos(normalize_for_search(text), normalize_for_search(word)) > 0
-            for word in parameters.search.split()
-        ]
+        conditions = build_search_conditions(text, parameters.search)
         if parameters.active is not None:
             conditions.append(columns.active == parameters.active)
         return conditions

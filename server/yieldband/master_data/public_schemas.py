@@ -20,6 +20,7 @@ class CompanyPublic(ApiModel):
     time_zone: str
     currency: str
     language: Language
+    uses_crew_clock: bool
     updated_at: Timestamp
 
 

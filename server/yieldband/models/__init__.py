@@ -16,6 +16,7 @@ from yieldband.models.corrections import (
     DeviceClockOffset,
     PayrollExceptionAcceptance,
 )
+from yieldband.models.hours import ClockEvent, HoursCorrection, Shift
 from yieldband.models.master_data import (
     Contractor,
     ContractorAssignment,
@@ -42,6 +43,7 @@ __all__ = [
     "AdministratorSession",
     "AuditAction",
     "AuditLog",
+    "ClockEvent",
     "Commission",
     "Company",
     "CompanyRecord",
@@ -54,12 +56,14 @@ __all__ = [
     "DeviceClockOffset",
     "ExtraPay",
     "FarmField",
+    "HoursCorrection",
     "MasterRecord",
     "PayPeriod",
     "PayrollExceptionAcceptance",
     "Rate",
     "ReferenceMapping",
     "RefusedEntry",
+    "Shift",
     "SignInAttempt",
     "StoredPayLine",
     "Supervisor",

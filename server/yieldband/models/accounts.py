@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, BigInteger, Column, Uuid
+from sqlalchemy import ARRAY, BigInteger, Column, Uuid, false
 from sqlmodel import AutoString, Field, SQLModel
 
 from yieldband.clock import get_current_time
@@ -26,6 +26,7 @@ class Company(SQLModel, table=True):
     time_zone: str
     currency: str
     language: Language = Field(default="en", sa_type=AutoString)
+    uses_crew_clock: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     updated_at: datetime = Field(default_factory=get_current_time)
     # The newest `updated_at` of any of the company's master records.
     master_updated_at: datetime = Field(default_factory=get_current_time)

@@ -5,16 +5,19 @@ from uuid import UUID
 
 from sqlmodel import AutoString, Field, SQLModel
 
-from yieldband.field_types import ReferenceKind
+from yieldband.field_types import ReferenceKind, RefusedRecordKind
 
 
 class RefusedEntry(SQLModel, table=True):
-    """Deleted once a version of the entry is stored."""
+    """An entry or a clock event. Deleted once a version of it is stored."""
 
     __tablename__ = "refused_entry"
 
     company_id: UUID = Field(foreign_key="company.id", primary_key=True)
     id: UUID = Field(primary_key=True)
+    record_kind: RefusedRecordKind = Field(
+        sa_type=AutoString, sa_column_kwargs={"server_default": "entry"}
+    )
     device_id: str
     uploaded_by: UUID = Field(foreign_key="supervisor.id")
     code: str

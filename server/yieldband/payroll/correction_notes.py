@@ -9,6 +9,7 @@ from sqlalchemy import text
 from sqlmodel import Session
 
 from yieldband.field_types import ApiModel
+from yieldband.hours.queries import list_hours_corrections
 
 # The differences between what the phones recorded and what is paid: a phone's entries that are
 # excluded, and the office's entries that are not.
@@ -47,4 +48,6 @@ def list_correction_notes(
     """List the corrections in force whose work date is within the inclusive dates."""
     parameters = {"company_id": company_id, "date_from": date_from, "date_to": date_to}
     rows = session.connection().execute(SELECT_ENTRY_NOTES, parameters)
-    return [CorrectionNote.model_validate(row) for row in rows]
+    entry_notes = [CorrectionNote.model_validate(row) for row in rows]
+    hours_corrections = list_hours_corrections(session, company_id, date_from, date_to)
+    return entry_notes + [CorrectionNote(**row, kind="hoursCorrected") for row in hours_corrections]

@@ -7,6 +7,7 @@ from sqlmodel import col, update
 
 from yieldband.companies.records import get_company_record
 from yieldband.errors import ApiError, ErrorCode
+from yieldband.hours.worked_time import move_hours
 from yieldband.master_data.writing import MasterWrite, build_field_error
 from yieldband.models import Worker
 from yieldband.pricing.repricing import reprice_entries
@@ -63,7 +64,7 @@ def approve_worker(write: MasterWrite, worker_id: UUID) -> None:
 
 
 def merge_worker(write: MasterWrite, worker_id: UUID, target_id: UUID) -> None:
-    """Give the worker's entries and tags to the target. Later uploads follow `merged_into_id`."""
+    """Give the worker's work and tags to the target. Later uploads follow `merged_into_id`."""
     session = write.session
     source = get_provisional_worker(write, worker_id)
     target = get_merge_target(write, source, target_id)
@@ -78,3 +79,4 @@ def merge_worker(write: MasterWrite, worker_id: UUID, target_id: UUID) -> None:
     # The source is now paid as the target, so their totals share a price and can be added.
     reprice_entries(session, write.company_id, worker_ids=[source.id])
     session.connection().execute(MOVE_ENTRIES, {"source_id": source.id, "target_id": target.id})
+    move_hours(session, write.company_id, source.id, target.id)

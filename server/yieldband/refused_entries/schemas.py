@@ -2,7 +2,13 @@ from datetime import date
 from uuid import UUID
 
 from yieldband.errors import ErrorCode
-from yieldband.field_types import ApiModel, DecimalString, ReferenceKind, Timestamp
+from yieldband.field_types import (
+    ApiModel,
+    DecimalString,
+    ReferenceKind,
+    RefusedRecordKind,
+    Timestamp,
+)
 from yieldband.sync.schemas import KnownNames
 
 
@@ -15,6 +21,7 @@ class RefusedEntryPublic(ApiModel):
     """`quantity`, `workDate` and the names are null where the payload is not valid."""
 
     id: UUID
+    record_kind: RefusedRecordKind
     device_id: str
     uploaded_by_name: str
     code: ErrorCode

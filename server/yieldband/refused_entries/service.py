@@ -2,14 +2,14 @@
 
 import json
 from collections.abc import Sequence
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import ValidationError
 from sqlmodel import Session, col, func, select
 
 from yieldband.errors import ApiError, ErrorCode
-from yieldband.field_types import ApiModel
+from yieldband.field_types import ApiModel, RefusedRecordKind
 from yieldband.master_data.listing import RecordList
 from yieldband.master_data.writing import MasterWrite, build_field_error
 from yieldband.models import ReferenceMapping, RefusedEntry, Supervisor
@@ -22,6 +22,7 @@ from yieldband.sync.batches import Uploader
 from yieldband.sync.references import REFERENCES, find_known_ids
 from yieldband.sync.schemas import (
     MAXIMUM_BATCH_SIZE,
+    ClockEventUpload,
     EntryUpload,
     KnownNames,
     SessionUpload,
@@ -51,23 +52,27 @@ def find_unknown_reference(refused: RefusedEntry) -> UnknownReference | None:
     kind = KIND_BY_CODE.get(refused.code)
     if kind is None:
         return None
-    record = (
-        parse_payload(EntryUpload, refused.entry_payload)
-        if kind in ("worker", "unit")
-        else parse_payload(SessionUpload, refused.session_payload)
-    )
+    record: ApiModel | None
+    if refused.record_kind == "clockEvent":
+        record = parse_payload(ClockEventUpload, refused.entry_payload)
+    elif kind in ("worker", "unit"):
+        record = parse_payload(EntryUpload, refused.entry_payload)
+    else:
+        record = parse_payload(SessionUpload, refused.session_payload)
     return UnknownReference(kind=kind, id=getattr(record, REFERENCES[kind].attribute))
 
 
 def describe_refused_entry(refused: RefusedEntry, uploaded_by_name: str) -> RefusedEntryPublic:
     entry = parse_payload(EntryUpload, refused.entry_payload)
     work_session = parse_payload(SessionUpload, refused.session_payload)
+    clock_event = parse_payload(ClockEventUpload, refused.entry_payload)
+    event_date = clock_event.work_date if clock_event else None
     named = parse_payload(NamedPayload, refused.entry_payload)
     return RefusedEntryPublic(
         **refused.model_dump(),
         uploaded_by_name=uploaded_by_name,
         quantity=entry.quantity if entry else None,
-        work_date=work_session.date if work_session else None,
+        work_date=work_session.date if work_session else event_date,
         known_names=named.known_names if named else KnownNames(),
         unknown_reference=find_unknown_reference(refused),
     )
@@ -101,6 +106,10 @@ def get_refused_entry(session: Session, company_id: UUID, entry_id: UUID) -> Ref
     return refused
 
 
+def load_payloads(rows: Sequence[RefusedEntry], record_kind: RefusedRecordKind) -> list[Any]:
+    return [json.loads(row.entry_payload) for row in rows if row.record_kind == record_kind]
+
+
 def retry_entries(session: Session, refused_entries: Sequence[RefusedEntry]) -> None:
     """Upload the kept payloads again, each as the device that sent it."""
     by_uploader: dict[Uploader, list[RefusedEntry]] = {}
@@ -113,7 +122,8 @@ def retry_entries(session: Session, refused_entries: Sequence[RefusedEntry]) -> 
             session_payloads = dict.fromkeys(row.session_payload for row in batch)
             request = UploadRequest(
                 sessions=[json.loads(payload) for payload in session_payloads if payload],
-                entries=[json.loads(row.entry_payload) for row in batch],
+                entries=load_payloads(batch, "entry"),
+                clock_events=load_payloads(batch, "clockEvent"),
             )
             store_records(session, uploader, request)
 

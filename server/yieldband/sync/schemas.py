@@ -1,10 +1,17 @@
 """The wire format of sync. Phones update late, so a request field added later is optional."""
 
 from dataclasses import dataclass
-from typing import Annotated, Any, Literal, TypeVar
+from datetime import UTC
+from typing import Annotated, Any, Literal, Self, TypeVar
 from uuid import UUID
 
-from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
+from pydantic import (
+    Field,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+    model_validator,
+)
 from typing_extensions import TypedDict
 
 from yieldband.error_handlers import describe_validation_errors
@@ -14,6 +21,7 @@ from yieldband.field_types import (
     ApiModel,
     BoundedDatetime,
     CalendarDate,
+    ClockEventKind,
     Code,
     EntrySource,
     EntryStatus,
@@ -120,6 +128,25 @@ class EntryUpload(RecordUpload):
     known_names: KnownNames | None = None
 
 
+class ClockEventUpload(RecordUpload):
+    """`workDate` is the date of `occurredAt` on the phone."""
+
+    supervisor_id: UUID
+    worker_id: UUID
+    kind: ClockEventKind
+    occurred_at: BoundedDatetime
+    work_date: CalendarDate
+    status: EntryStatus
+    updated_at: BoundedDatetime
+    known_names: KnownNames | None = None
+
+    @model_validator(mode="after")
+    def check_work_date(self) -> Self:
+        if abs((self.occurred_at.astimezone(UTC).date() - self.work_date).days) > 1:
+            raise ValueError("workDate must be the date of occurredAt in some time zone")
+        return self
+
+
 @dataclass(frozen=True)
 class InvalidRecord:
     """Stands in a batch for an item that failed validation."""
@@ -148,6 +175,7 @@ class UploadRequest(ApiModel):
     workers: Batch[WorkerUpload] = Field(default_factory=list)
     sessions: Batch[SessionUpload] = Field(default_factory=list)
     entries: Batch[EntryUpload] = Field(default_factory=list)
+    clock_events: Batch[ClockEventUpload] = Field(default_factory=list)
 
 
 class UploadResult(TypedDict):
@@ -165,3 +193,4 @@ class UploadResponse(ApiModel):
     worker_results: list[UploadResult]
     session_results: list[UploadResult]
     entry_results: list[UploadResult]
+    clock_event_results: list[UploadResult]

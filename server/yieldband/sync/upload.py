@@ -1,7 +1,7 @@
 """Stores one upload.
 
 Invariant: when the transaction commits, each record answered `ok` is stored once, in the uploaded
-version or a newer one, and the summary table equals the entries.
+version or a newer one, and the summary table equals the entries, as do the hours the clock events.
 """
 
 from sqlmodel import Session
@@ -10,9 +10,10 @@ from yieldband.auth.supervisors import PhoneIdentity
 from yieldband.companies.locking import limit_lock_wait, lock_company
 from yieldband.sync.batches import RecordBatch, Uploader
 from yieldband.sync.checkpoints import Checkpoints, advance_checkpoint
+from yieldband.sync.clock_events import store_clock_events
 from yieldband.sync.entries import store_entries
 from yieldband.sync.references import apply_mappings, load_mappings
-from yieldband.sync.refusals import keep_refused_entries
+from yieldband.sync.refusals import keep_refused_records
 from yieldband.sync.schemas import UploadRequest, UploadResponse
 from yieldband.sync.sessions import store_sessions
 from yieldband.sync.workers import store_workers
@@ -24,6 +25,7 @@ def store_records(session: Session, uploader: Uploader, request: UploadRequest) 
     workers = RecordBatch(request.workers)
     sessions = RecordBatch(request.sessions)
     entries = RecordBatch(request.entries)
+    clock_events = RecordBatch(request.clock_events)
 
     workers.refusals |= store_workers(session, uploader, apply_mappings(workers.records, mappings))
     sessions.refusals |= store_sessions(
@@ -32,12 +34,17 @@ def store_records(session: Session, uploader: Uploader, request: UploadRequest) 
     entries.refusals |= store_entries(
         session, uploader, apply_mappings(entries.records, mappings), sessions.refusals
     )
-    keep_refused_entries(session, uploader, entries, sessions)
+    clock_events.refusals |= store_clock_events(
+        session, uploader, apply_mappings(clock_events.records, mappings)
+    )
+    keep_refused_records(session, uploader, "entry", entries, sessions)
+    keep_refused_records(session, uploader, "clockEvent", clock_events, sessions)
 
     return UploadResponse(
         worker_results=workers.build_results(),
         session_results=sessions.build_results(),
         entry_results=entries.build_results(),
+        clock_event_results=clock_events.build_results(),
     )
 
 
