@@ -19,9 +19,12 @@ function describeFailure(error: unknown): string {
 }
 
 const server = await startFaultServer();
+let shutdown: Promise<void> | undefined;
+const stopServer = () => (shutdown ??= server.stop());
 // Ctrl-C sends SIGINT, and the parent then sends SIGTERM. Neither may leave the database behind.
-const stopServer = () => void server.stop().finally(() => process.exit(1));
-process.on('SIGINT', () => undefined).once('SIGTERM', stopServer);
+process
+  .on('SIGINT', () => undefined)
+  .once('SIGTERM', () => stopServer().finally(() => process.exit(1)));
 try {
   await sendMessage('ready');
   for await (const seed of getEachMessage()) {
@@ -31,5 +34,5 @@ try {
     await sendMessage(report);
   }
 } finally {
-  await server.stop();
+  await stopServer();
 }
