@@ -1,8 +1,9 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 from tests.clocking import build_shift, post_clock_events
 from tests.factories import WORK_DATE
+from tests.payroll.office import Office
 from tests.uploads import edit_record, post_upload
 from yieldband.pricing.contractor_history import change_worker_contractor
 
@@ -31,9 +32,25 @@ def create_master_data(factory, label):
     return records
 
 
+def create_payroll_records(factory, label, contractor):
+    """Close the period before WORK_DATE with a bonus in it, and open the period of WORK_DATE."""
+    office = Office(factory)
+    day_before = WORK_DATE - timedelta(days=1)
+    records = {
+        "wageRule": office.create_wage_rule(),
+        "commission": office.create_commission(contractor, "5"),
+        "extraPay": office.add_bonus("5", workDate=day_before, reason=label),
+        "payPeriod": office.create_period((WORK_DATE, WORK_DATE)),
+    }
+    office.close(office.create_period((day_before, day_before)))
+    return {kind: record["id"] for kind, record in records.items()}
+
+
 def populate_company(factory, label):
     """Give the company master data, work and history. Return an id for each kind of record."""
-    ids = {kind: str(record.id) for kind, record in create_master_data(factory, label).items()}
+    records = create_master_data(factory, label)
+    ids = {kind: str(record.id) for kind, record in records.items()}
+    ids |= create_payroll_records(factory, label, records["contractor"])
     phone = factory.create_phone_client(device_id=f"{label}-phone")
     work_session = factory.build_session()
     entry = factory.build_entry(work_session, quantity="12", groupId=uuid4())

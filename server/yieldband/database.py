@@ -30,6 +30,12 @@ def open_session() -> Session:
     return Session(get_engine(), expire_on_commit=False)
 
 
+def begin_snapshot(session: Session) -> None:
+    """End the current transaction, and begin one whose statements all see the same data."""
+    session.commit()
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
 def get_session() -> Iterator[Session]:
     with open_session() as session:
         yield session

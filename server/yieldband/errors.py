@@ -35,6 +35,10 @@ class ErrorCode(StrEnum):
     TOO_MANY_ENTRIES = auto()
     UNIT_MISMATCH = auto()
     REVIEW_REQUIRED = auto()
+    # Payroll
+    PERIOD_OVERLAP = auto()
+    PERIOD_CLOSED = auto()
+    EARLIER_PERIOD_OPEN = auto()
     # Tags
     TAG_IN_USE = auto()
     INVALID_TAG = auto()
@@ -73,6 +77,9 @@ STATUS_BY_CODE = {
     ErrorCode.ENTRY_CHANGED: HTTPStatus.CONFLICT,
     ErrorCode.CORRECTION_EXISTS: HTTPStatus.CONFLICT,
     ErrorCode.REVIEW_REQUIRED: HTTPStatus.CONFLICT,
+    ErrorCode.PERIOD_OVERLAP: HTTPStatus.CONFLICT,
+    ErrorCode.PERIOD_CLOSED: HTTPStatus.CONFLICT,
+    ErrorCode.EARLIER_PERIOD_OPEN: HTTPStatus.CONFLICT,
     ErrorCode.TAG_IN_USE: HTTPStatus.CONFLICT,
     ErrorCode.SERVER_RESTORED: HTTPStatus.CONFLICT,
     ErrorCode.TOO_MANY_ATTEMPTS: HTTPStatus.TOO_MANY_REQUESTS,

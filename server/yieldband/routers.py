@@ -10,6 +10,7 @@ from yieldband.dashboard import router as dashboard_router
 from yieldband.hours import router as hours_router
 from yieldband.live import router as live_router
 from yieldband.master_data import router as master_data_router
+from yieldband.payroll import extra_pay_router, output_router, period_router, terms_router
 from yieldband.payroll_exceptions import router as payroll_exceptions_router
 from yieldband.provisional_workers import router as provisional_workers_router
 from yieldband.rates import router as rates_router
@@ -30,6 +31,10 @@ ROUTERS = [
     corrections_router.router,
     payroll_exceptions_router.router,
     hours_router.router,
+    period_router.router,
+    output_router.router,
+    terms_router.router,
+    extra_pay_router.router,
     master_data_router.router,
     rates_router.router,
     workers_router.router,

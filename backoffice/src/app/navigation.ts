@@ -15,6 +15,7 @@ import {
   IoSettingsOutline,
   IoShieldCheckmarkOutline,
   IoSunnyOutline,
+  IoWalletOutline,
 } from 'react-icons/io5';
 
 export interface NavigationLink {
@@ -33,6 +34,7 @@ export const navigationSections: NavigationSection[] = [
     links: [
       { path: '/today', labelKey: 'navigation.today', icon: IoSunnyOutline },
       { path: '/yield', labelKey: 'navigation.yieldReport', icon: IoBarChartOutline },
+      { path: '/pay', labelKey: 'navigation.payPeriods', icon: IoWalletOutline },
     ],
   },
   {

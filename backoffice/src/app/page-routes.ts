@@ -15,6 +15,8 @@ export const pageRoutes: RouteObject[] = [
   { index: true, loader: () => replace('/today') },
   createPageRoute('today', () => import('../dashboard/DashboardPage'), 'DashboardPage'),
   createPageRoute('yield', () => import('../reports/YieldReportPage'), 'YieldReportPage'),
+  createPageRoute('pay/new?', () => import('../pay/PayPeriodsPage'), 'PayPeriodsPage'),
+  createPageRoute('pay/:periodId/:action?', () => import('../pay/PayPeriodPage'), 'PayPeriodPage'),
   createPageRoute('fields/:recordId?', () => import('../master-data/FieldsPage'), 'FieldsPage'),
   createPageRoute(
     'cost-centers/:recordId?',
@@ -57,10 +59,20 @@ export const pageRoutes: RouteObject[] = [
   ),
   createPageRoute('phones', () => import('../access/DevicesPage'), 'DevicesPage'),
   createPageRoute('activity', () => import('../audit-log/AuditLogPage'), 'AuditLogPage'),
-  createPageRoute('settings', () => import('../settings/SettingsPage'), 'SettingsPage'),
+  createPageRoute(
+    'settings/:section?/:recordId?',
+    () => import('../settings/SettingsPage'),
+    'SettingsPage',
+  ),
 ];
 
 /** Pages that fill the window, without the sidebar. */
 export const printRoutes: RouteObject[] = [
   createPageRoute('cards', () => import('../cards/CardsPage'), 'CardsPage'),
+  createPageRoute('statements/:periodId', () => import('../pay/StatementsPage'), 'StatementsPage'),
+  createPageRoute(
+    'settlements/:periodId',
+    () => import('../pay/SettlementsPage'),
+    'SettlementsPage',
+  ),
 ];

@@ -9,7 +9,17 @@ import { formatAuditValue, type AuditValue } from './format-value';
 export type AuditRecord = Schemas['AuditRecord'];
 
 /** The name of a new record already stands beside its changes. */
-const FIELDS_HIDDEN_ON_CREATION = ['name', 'fullName', 'task', 'active', 'password', 'qrCode'];
+const FIELDS_HIDDEN_ON_CREATION = [
+  'name',
+  'fullName',
+  'task',
+  'active',
+  'password',
+  'qrCode',
+  'worker',
+  'kind',
+  'createdBy',
+];
 const FIELDS_WITHOUT_PREVIOUS_VALUE = ['signedOutDevice', 'contractorValidFrom', 'mappedFrom'];
 
 interface ChangeProps extends Record<'before' | 'after', AuditValue> {

@@ -6,8 +6,15 @@ import type { Format } from '../common/format';
 
 export type AuditValue = Schemas['ValueChange']['before'];
 
-const DATE_FIELDS = ['validFrom', 'validTo', 'contractorValidFrom'];
-const QUANTITY_FIELDS = ['fixedQuantity', 'containerTare', 'minimumQuantity', 'maximumQuantity'];
+const DATE_FIELDS = ['validFrom', 'validTo', 'contractorValidFrom', 'workDate'];
+const PRICE_FIELDS = ['pricePerUnit', 'hourlyMinimum', 'amount'];
+const QUANTITY_FIELDS = [
+  'percentage',
+  'fixedQuantity',
+  'containerTare',
+  'minimumQuantity',
+  'maximumQuantity',
+];
 
 /** What null means for the fields where it is a choice and not a blank. */
 function describeNull(recordType: string, field: string): string {
@@ -28,11 +35,13 @@ export function formatAuditValue(
   if (typeof value === 'number') return format.count(value);
   if (DATE_FIELDS.includes(field)) return format.date(value);
   if (QUANTITY_FIELDS.includes(field)) return format.quantity(value, 0);
-  if (field === 'pricePerUnit') {
+  if (PRICE_FIELDS.includes(field)) {
     const digits = { minimumFractionDigits: 2, maximumFractionDigits: 4 };
     return Number(value).toLocaleString(format.locale, digits);
   }
   if (field === 'language') return languageNames[value as keyof typeof languageNames];
+  if (field === 'testBasis')
+    return i18next.t(`wageRules.bases.${value}`, { ns: 'pay', defaultValue: value });
   if (field === 'captureMode')
     return i18next.t(`tasks.modes.${value}.label`, { ns: 'masterData', defaultValue: value });
   return value;

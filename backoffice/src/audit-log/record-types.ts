@@ -8,6 +8,9 @@ const PAGE_PATH_BY_RECORD_TYPE = {
   task: '/tasks',
   unit: '/units',
   rate: '/rates',
+  wageRule: '/settings/wage-rules',
+  commission: '/settings/commissions',
+  extraPay: '/pay',
   administrator: '/administrators',
   company: '/settings',
 };
@@ -22,5 +25,5 @@ export function isRecordType(name: string): name is RecordType {
 
 export function getRecordPath(recordType: RecordType, recordId: string): string {
   const pagePath = PAGE_PATH_BY_RECORD_TYPE[recordType];
-  return recordType === 'company' ? pagePath : `${pagePath}/${recordId}`;
+  return ['company', 'extraPay'].includes(recordType) ? pagePath : `${pagePath}/${recordId}`;
 }

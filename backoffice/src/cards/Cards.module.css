@@ -17,20 +17,6 @@ body:has(.sheet[data-paper='letter']) {
   page: letter;
 }
 
-.toolbar {
-  position: sticky;
-  top: 0;
-  z-index: 1;
-  padding: 16px 32px;
-  border-bottom: 1px solid var(--color-border);
-  background: var(--color-surface);
-}
-
-.notices {
-  max-width: 210mm;
-  margin: 24px auto;
-}
-
 /* Two columns of five cards, centred on the paper. */
 .sheet {
   display: grid;
@@ -95,13 +81,5 @@ body:has(.sheet[data-paper='letter']) {
     margin: 24px auto;
     box-shadow: 0 2px 12px rgb(0 0 0 / 10%);
     content-visibility: auto;
-  }
-}
-
-@media print {
-  .toolbar,
-  .notices,
-  :global(.mantine-Notifications-root) {
-    display: none;
   }
 }

@@ -1,19 +1,18 @@
-import { Button, Pagination, Stack } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useLocalStorage } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoPrintOutline, IoQrCodeOutline } from 'react-icons/io5';
+import { IoQrCodeOutline } from 'react-icons/io5';
 import { useLocation } from 'react-router';
 
 import { api, type Schemas } from '../api/client';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 import { notifyError } from '../common/notifications';
-import { PageHeader } from '../common/PageHeader';
+import { BatchBanner, PrintPage } from '../common/PrintPage';
 import { QueryState } from '../common/QueryState';
 import { SegmentedPills } from '../common/SegmentedPills';
 import { parseCardSelection, type CardSelection } from './card-selection';
-import classes from './Cards.module.css';
 import { CARDS_PER_SHEET, CardSheets, type Paper } from './CardSheets';
 
 // A browser's print preview stalls on many more sheets than these make.
@@ -76,54 +75,34 @@ export function CardsPage(): ReactNode {
   ].join(' · ');
 
   return (
-    <main>
-      <div className={classes.toolbar}>
-        <PageHeader
-          title={t('title')}
-          description={workers.length > 0 && summary}
-          backPath="/workers"
-        >
-          <SegmentedPills
-            label={t('paper')}
-            options={[
-              { value: 'a4', label: 'A4' },
-              { value: 'letter', label: t('letter') },
-            ]}
-            value={paper}
-            onChange={setPaper}
-          />
-          <Button
-            variant="gradient"
-            disabled={workers.length === 0}
-            leftSection={<IoPrintOutline size={18} aria-hidden />}
-            onClick={() => print()}
-          >
-            {t('print')}
-          </Button>
-        </PageHeader>
-      </div>
-      <Stack className={classes.notices} gap="xs">
-        <QueryState query={query}>
-          {(batch) => <CardNotice batch={batch} selection={selection} />}
-        </QueryState>
-        {batchCount > 1 && (
-          <Banner
-            tone="info"
-            action={
-              <Pagination
-                total={batchCount}
-                value={batchNumber}
-                onChange={setBatchNumber}
-                withControls={false}
-                size="sm"
-              />
-            }
-          >
+    <PrintPage
+      title={t('title')}
+      description={workers.length > 0 && summary}
+      backPath="/workers"
+      canPrint={workers.length > 0}
+      options={
+        <SegmentedPills
+          label={t('paper')}
+          options={[
+            { value: 'a4', label: 'A4' },
+            { value: 'letter', label: t('letter') },
+          ]}
+          value={paper}
+          onChange={setPaper}
+        />
+      }
+      notices={
+        <>
+          <QueryState query={query}>
+            {(batch) => <CardNotice batch={batch} selection={selection} />}
+          </QueryState>
+          <BatchBanner total={batchCount} value={batchNumber} onChange={setBatchNumber}>
             {t('batches', { size: BATCH_SIZE, number: batchNumber, total: batchCount })}
-          </Banner>
-        )}
-      </Stack>
+          </BatchBanner>
+        </>
+      }
+    >
       <CardSheets workers={workers} paper={paper} />
-    </main>
+    </PrintPage>
   );
 }

@@ -6,6 +6,7 @@ import type dashboard from './translations/en/dashboard.json';
 import type errors from './translations/en/errors.json';
 import type live from './translations/en/live.json';
 import type masterData from './translations/en/masterData.json';
+import type pay from './translations/en/pay.json';
 import type rates from './translations/en/rates.json';
 import type records from './translations/en/records.json';
 import type refusedEntries from './translations/en/refusedEntries.json';
@@ -24,6 +25,7 @@ interface Namespaces {
   errors: typeof errors;
   live: typeof live;
   masterData: typeof masterData;
+  pay: typeof pay;
   rates: typeof rates;
   records: typeof records;
   refusedEntries: typeof refusedEntries;

@@ -1,4 +1,4 @@
-import { Anchor, Group, Select } from '@mantine/core';
+import { Anchor, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -6,6 +6,7 @@ import { Link } from 'react-router';
 import type { Schemas } from '../api/client';
 import { ApiError } from '../api/errors';
 import { Banner } from '../common/Banner';
+import { CurrencySelect } from '../common/records/CurrencySelect';
 import { DateField } from '../common/records/DateField';
 import { trimDecimal } from '../common/records/decimal-text';
 import { DecimalInput } from '../common/records/DecimalInput';
@@ -19,8 +20,6 @@ import { useFormat } from '../common/useFormat';
 import { useUrlParameters } from '../common/useUrlParameters';
 import { useRateSave } from './useRateSave';
 import { useRateText, type Rate } from './useRateText';
-
-const CURRENCIES = Intl.supportedValuesOf('currency');
 
 function getOverlappingRate(error: unknown): Rate | undefined {
   if (!(error instanceof ApiError) || error.code !== 'rate_overlap') return undefined;
@@ -102,14 +101,7 @@ export function RateForm({ path, record, onClose }: RecordFormProps<'/admin/rate
           data-autofocus={hasInitialTask || undefined}
           {...getInputProps('pricePerUnit')}
         />
-        <Select
-          w={120}
-          label={t('currency')}
-          data={CURRENCIES}
-          searchable
-          allowDeselect={false}
-          {...getInputProps('currency')}
-        />
+        <CurrencySelect {...getInputProps('currency')} />
       </Group>
       <RecordSelect
         path="/admin/contractors"

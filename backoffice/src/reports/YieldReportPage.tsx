@@ -9,7 +9,7 @@ import { useUrlParameters } from '../common/useUrlParameters';
 import { LiveBadge } from '../live/LiveBadge';
 import { BreakdownCard } from './BreakdownCard';
 import { EntryDrawer } from './EntryDrawer';
-import { ExportMenu } from './ExportMenu';
+import { YieldExportMenu } from './YieldExportMenu';
 import { FilterBar } from './FilterBar';
 import { ENTRY_KINDS, hasRecordFilters, pickRecordFilters, VIEWS } from './filters';
 import { YieldOverview } from './YieldOverview';
@@ -40,7 +40,11 @@ export function YieldReportPage(): ReactNode {
     <>
       <PageHeader title={t('common:navigation.yieldReport')}>
         <LiveBadge />
-        <ExportMenu filters={filters} kind={kind} grouping={view === 'entries' ? 'worker' : view} />
+        <YieldExportMenu
+          filters={filters}
+          kind={kind}
+          grouping={view === 'entries' ? 'worker' : view}
+        />
       </PageHeader>
       <FilterBar filters={filters} onChange={updateParameters} />
       <YieldOverview

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../common/Card';
 import { PageHeader } from '../common/PageHeader';
 import { chooseLanguage } from '../i18n/i18n';
+import { CommissionsCard } from '../pay/CommissionsCard';
+import { WageRulesCard } from '../pay/WageRulesCard';
 import { CompanyForm } from './CompanyForm';
 import { LANGUAGE_OPTIONS } from './options';
 import { PasswordForm } from './PasswordForm';
@@ -35,14 +37,18 @@ export function SettingsPage(): ReactNode {
     <>
       <PageHeader title={t('title')} description={t('description')} />
       <SimpleGrid cols={{ md: 2 }} maw={1200} style={{ alignItems: 'start' }}>
-        <Card title={t('company.title')}>
-          <CompanyForm />
-        </Card>
+        <Stack>
+          <Card title={t('company.title')}>
+            <CompanyForm />
+          </Card>
+          <WageRulesCard />
+        </Stack>
         <Stack>
           <LanguageCard />
           <Card title={t('password.title')}>
             <PasswordForm />
           </Card>
+          <CommissionsCard />
         </Stack>
       </SimpleGrid>
     </>

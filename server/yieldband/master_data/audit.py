@@ -10,14 +10,17 @@ from sqlmodel import Session
 
 from yieldband.models import (
     Administrator,
+    Commission,
     Company,
     Contractor,
     CostCenter,
+    ExtraPay,
     FarmField,
     MasterRecord,
     Rate,
     Task,
     Unit,
+    WageRule,
     Worker,
 )
 
@@ -43,6 +46,12 @@ def get_record_type(record: AuditedRecord) -> str:
 def get_record_name(session: Session, record: AuditedRecord) -> str:
     if isinstance(record, Rate):
         return session.get_one(Task, record.task_id).name
+    if isinstance(record, Commission):
+        return session.get_one(Contractor, record.contractor_id).name
+    if isinstance(record, ExtraPay):
+        return session.get_one(Worker, record.worker_id).full_name
+    if isinstance(record, WageRule):
+        return record.valid_from.isoformat()
     if isinstance(record, Worker):
         return record.full_name
     return str(record.model_dump()["name"])

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import inspect, select
 from sqlmodel import Session, col
 
+from yieldband.database import begin_snapshot
 from yieldband.models import (
     Company,
     Contractor,
@@ -44,8 +45,7 @@ def read_changed_rows(
 
 def download_master_data(session: Session, company_id: UUID, since: datetime | None) -> MasterData:
     """Read the changes and `next_since` from one snapshot, in a transaction of its own."""
-    session.commit()
-    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    begin_snapshot(session)
     company = session.get_one(Company, company_id)
     has_changes = since is None or since < company.master_updated_at
     changes = {

@@ -20,6 +20,8 @@ interface RecordDrawerProps<Path extends RecordPath> {
   Form: ComponentType<RecordFormProps<Path>>;
   /** A last segment that the URL must have, for a record's second form. */
   pathSuffix?: string;
+  /** For a list that is part of another page. */
+  pagePath?: string;
 }
 
 /** Shows `Form` over the list while the URL is `<page path>/new` or `<page path>/<id>`. */
@@ -28,8 +30,8 @@ export function RecordDrawer<Path extends RecordPath>({
   texts,
   Form,
   pathSuffix = '',
+  pagePath = getPagePath(path),
 }: RecordDrawerProps<Path>): ReactNode {
-  const pagePath = getPagePath(path);
   const recordId = useMatch(`${pagePath}/:recordId${pathSuffix}`)?.params.recordId;
   const isNew = recordId === NEW_RECORD_ID;
   const query = useRecord(path, isNew ? undefined : recordId);

@@ -151,7 +151,8 @@ def upgrade() -> None:
         sa.Column("rest_seconds", sa.Integer(), nullable=False),
         sa.Column("amount", sa.Numeric(), nullable=False),
         sa.CheckConstraint(
-            "kind IN ('piece', 'hours', 'minimumWageAdjustment', 'restPay', 'bonus', 'other', 'commission')",
+            "kind IN ('piece', 'hours', 'minimumWageAdjustment', 'restPay', "
+            "'bonus', 'other', 'commission')",
             name=op.f("pay_line_kind_check"),
         ),
         sa.ForeignKeyConstraint(

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../api/client';
+import { Banner } from '../common/Banner';
+import { StatCard, StatGrid } from '../common/StatCard';
+import { listUsedParts, type PaySummary, type PeriodPanelProps, type WorkerPay } from './pay-api';
+import { usePayText } from './usePayText';
+
+const SECONDS_PER_HOUR = 3600;
+
+function TotalCards({ total }: { total: Schemas['PayTotal'] }): ReactNode {
+  const { t } = useTranslation('pay');
+  const { formatAmount } = usePayText();
+  const hours = Math.round(total.paidSeconds / SECONDS_PER_HOUR);
+  const captions = [
+    t('workerCount', { count: total.workerCount }),
+    hours > 0 && t('hourCount', { count: hours }),
+  ];
+  const parts = listUsedParts([total]).slice(0, 3);
+  return (
+    <StatGrid>
+      <StatCard
+        isHighlighted
+        label={t('figures.pay')}
+        value={formatAmount(total.pay, total.currency)}
+        caption={captions.filter(Boolean).join(' · ')}
+      />
+      {parts.map((part) => (
+        <StatCard
+          key={part}
+          label={t(`figures.${part}`)}
+          value={formatAmount(total[part], total.currency)}
+          caption={t(`captions.${part}`)}
+        />
+      ))}
+      {Number(total.commission) !== 0 && (
+        <StatCard
+          label={t('figures.cost')}
+          value={formatAmount(total.cost, total.currency)}
+          caption={t('captions.cost', { amount: formatAmount(total.commission, total.currency) })}
+        />
+      )}
+    </StatGrid>
+  );
+}
+
+/** What would be paid wrongly, or cannot be paid, if the period closed as it is. */
+export function PayWarnings({ summary }: { summary: PaySummary }): ReactNode {
+  const { t } = useTranslation('pay');
+  const countWorkers = (isCounted: (row: WorkerPay) => boolean): number =>
+    new Set(summary.workers.filter(isCounted).map(({ workerId }) => workerId)).size;
+  const warnings = [
+    ['unpriced', countWorkers((row) => row.hasUnpricedWork)],
+    ['negative', countWorkers((row) => Number(row.pay) < 0)],
+    ['otherCurrency', summary.otherCurrencyWorkerCount],
+  ] as const;
+  return warnings.map(
+    ([name, count]) =>
+      count > 0 && (
+        <Banner key={name} tone="warning">
+          {t(`warnings.${name}`, { count })}
+        </Banner>
+      ),
+  );
+}
+
+export function PeriodOverview({ summary }: PeriodPanelProps): ReactNode {
+  return (
+    <>
+      {summary.totals.map((total) => (
+        <TotalCards key={total.currency} total={total} />
+      ))}
+      <PayWarnings summary={summary} />
+    </>
+  );
+}

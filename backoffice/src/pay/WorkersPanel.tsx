@@ -1,0 +1,101 @@
+import { Anchor, Badge, Box, Group } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoPeopleOutline, IoSearch } from 'react-icons/io5';
+import { Link } from 'react-router';
+
+import { EmptyState } from '../common/EmptyState';
+import { Person } from '../common/Person';
+import { SearchInput } from '../common/records/SearchInput';
+import { PagedTable } from './PagedTable';
+import { listUsedParts, type PeriodPanelProps, type WorkerPay } from './pay-api';
+import { useAmountColumn } from './useAmountColumn';
+import { usePayText } from './usePayText';
+
+function normalizeText(text: string): string {
+  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+}
+
+function filterRows(rows: WorkerPay[], search: string): WorkerPay[] {
+  const words = normalizeText(search).split(/\s+/);
+  return rows.filter(({ workerName, employeeCode, contractorName }) => {
+    const text = normalizeText([workerName, employeeCode, contractorName].join(' '));
+    return words.every((word) => text.includes(word));
+  });
+}
+
+function WorkerLink({ row, periodId }: { row: WorkerPay; periodId: string }): ReactNode {
+  const { t } = useTranslation(['pay', 'common']);
+  const caption = [row.employeeCode, row.contractorName ?? t('common:ownWorkers')];
+  return (
+    <Group gap="xs" wrap="nowrap">
+      <Anchor
+        component={Link}
+        to={`/statements/${periodId}?workerId=${row.workerId}`}
+        c="inherit"
+        fw={400}
+      >
+        <Person name={row.workerName} caption={caption.filter(Boolean).join(' · ')} />
+      </Anchor>
+      {row.hasUnpricedWork && (
+        <Badge color="info" flex="none">
+          {t('noRate')}
+        </Badge>
+      )}
+    </Group>
+  );
+}
+
+export function WorkersPanel({ period, summary }: PeriodPanelProps): ReactNode {
+  const { t } = useTranslation(['pay', 'common', 'records']);
+  const { formatHours } = usePayText();
+  const createAmountColumn = useAmountColumn();
+  const [search, setSearch] = useState('');
+  const rows = filterRows(summary.workers, search);
+
+  if (summary.workers.length === 0)
+    return (
+      <EmptyState
+        icon={IoPeopleOutline}
+        title={t('period.emptyTitle')}
+        description={t('period.emptyDescription')}
+      />
+    );
+  return (
+    <>
+      <Box p={8}>
+        <SearchInput label={t('period.search')} value={search} onChange={setSearch} />
+      </Box>
+      {rows.length === 0 ? (
+        <EmptyState
+          icon={IoSearch}
+          tone="info"
+          title={t('common:filters.noMatch')}
+          description={t('records:list.noMatchDescription')}
+        />
+      ) : (
+        <PagedTable
+          key={search}
+          rows={rows}
+          getKey={(row) => [row.workerId, row.contractorId, row.currency].join()}
+          columns={[
+            {
+              accessor: 'workerName',
+              title: t('columns.worker'),
+              render: (row) => <WorkerLink row={row} periodId={period.id} />,
+            },
+            {
+              accessor: 'paidSeconds',
+              title: t('columns.hours'),
+              textAlign: 'right',
+              hidden: !summary.totals.some(({ paidSeconds }) => paidSeconds > 0),
+              render: ({ paidSeconds }) => (paidSeconds ? formatHours(paidSeconds) : '–'),
+            },
+            ...listUsedParts(summary.workers).map((part) => createAmountColumn(part)),
+            createAmountColumn('pay', { isTotal: true }),
+          ]}
+        />
+      )}
+    </>
+  );
+}

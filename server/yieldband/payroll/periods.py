@@ -1,0 +1,69 @@
+"""Pay periods, and the dates between them."""
+
+from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel import Session, col, select
+
+from yieldband.errors import ApiError, ErrorCode
+from yieldband.master_data.writing import build_field_error
+from yieldband.models import PayPeriod
+from yieldband.payroll.lines import group_by
+from yieldband.payroll.schemas import UncoveredDates
+
+MAXIMUM_PERIOD_DAYS = 93
+
+READ_WORK_DATES = text("""
+    SELECT work_date FROM yield_summary
+    WHERE company_id = :company_id AND entry_count > 0 GROUP BY work_date
+    UNION
+    SELECT work_date FROM worked_time WHERE company_id = :company_id GROUP BY work_date
+    UNION
+    SELECT work_date FROM extra_pay WHERE company_id = :company_id AND active
+    ORDER BY work_date
+""")
+
+
+def list_periods(session: Session, company_id: UUID) -> Sequence[PayPeriod]:
+    """Newest first."""
+    statement = select(PayPeriod).where(PayPeriod.company_id == company_id)
+    return session.exec(statement.order_by(col(PayPeriod.date_from).desc())).all()
+
+
+def require_open(period: PayPeriod) -> None:
+    if period.closed_at:
+        raise ApiError(ErrorCode.PERIOD_CLOSED, f"Pay period {period.id} is closed")
+
+
+def validate_dates(session: Session, period: PayPeriod, date_from: date, date_to: date) -> None:
+    """Check the dates that `period` is to have. The caller holds the exclusive company lock."""
+    if date_to < date_from:
+        raise build_field_error("date_to", "before_start", "dateTo must not be before dateFrom")
+    if (date_to - date_from).days >= MAXIMUM_PERIOD_DAYS:
+        message = f"dateFrom to dateTo must span at most {MAXIMUM_PERIOD_DAYS} days"
+        raise build_field_error("date_to", "period_too_long", message)
+    for other in list_periods(session, period.company_id):
+        if other.id != period.id and other.date_from <= date_to and date_from <= other.date_to:
+            code = ErrorCode.PERIOD_OVERLAP
+            field = "date_from" if other.date_from <= date_from else "date_to"
+            message = f"The dates overlap the period from {other.date_from} to {other.date_to}"
+            raise build_field_error(field, code, message, code)
+
+
+def list_uncovered_dates(
+    session: Session, company_id: UUID, periods: Sequence[PayPeriod]
+) -> list[UncoveredDates]:
+    """List the work that no period pays, as one range for each gap around `periods`."""
+    work_dates = session.connection().scalars(READ_WORK_DATES, {"company_id": company_id})
+    uncovered_dates = [
+        day
+        for day in work_dates
+        if not any(period.date_from <= day <= period.date_to for period in periods)
+    ]
+    gaps = group_by(uncovered_dates, lambda day: sum(period.date_to < day for period in periods))
+    return [
+        UncoveredDates(date_from=days[0], date_to=days[-1], day_count=len(days))
+        for days in gaps.values()
+    ]

@@ -1,0 +1,101 @@
+"""One statement per worker."""
+
+from collections.abc import Sequence
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+from sqlmodel import Session
+
+from yieldband.field_types import ApiModel
+from yieldband.master_data.listing import RecordList
+from yieldband.models import PayPeriod
+from yieldband.payroll.correction_notes import CorrectionNote, list_correction_notes
+from yieldband.payroll.directory import AnyRow, Directory
+from yieldband.payroll.lines import PayLine, group_by
+from yieldband.payroll.period_lines import list_period_lines
+from yieldband.payroll.schemas import PayFigures, Statement, StatementNote
+from yieldband.payroll.summary import add_figures, group_by_currency
+from yieldband.reports.filters import OWN_WORKERS
+
+MAXIMUM_PAGE_SIZE = 200
+
+
+class PageQuery(ApiModel):
+    limit: int = Field(default=MAXIMUM_PAGE_SIZE, ge=1, le=MAXIMUM_PAGE_SIZE)
+    offset: int = Field(default=0, ge=0, le=10**9)
+
+
+class StatementQuery(PageQuery):
+    """`contractorId` keeps only that contractor's lines, and `own` those of the company."""
+
+    worker_id: UUID | None = None
+    contractor_id: UUID | Literal["own"] | None = None
+
+
+def list_notes(
+    session: Session, period: PayPeriod, lines: Sequence[PayLine], directory: Directory
+) -> list[CorrectionNote]:
+    """List the corrections made before `period` closed, to its dates or to those it adjusts."""
+    source_by_day = {
+        (line.worker_id, line.work_date): directory.periods[line.source_period_id]
+        for line in lines
+        if line.source_period_id
+    }
+    date_from = min([period.date_from, *(source.date_from for source in source_by_day.values())])
+
+    def is_paid_here(note: CorrectionNote) -> bool:
+        if period.closed_at and note.created_at > period.closed_at:
+            return False
+        source = source_by_day.get((note.worker_id, note.work_date))
+        return note.created_at > source.closed_at if source else note.work_date >= period.date_from
+
+    notes = list_correction_notes(session, period.company_id, date_from, period.date_to)
+    return sorted(filter(is_paid_here, notes), key=lambda note: (note.work_date, note.created_at))
+
+
+def describe_note(note: CorrectionNote, directory: Directory) -> StatementNote:
+    task = directory.tasks.get(note.task_id)
+    return StatementNote(
+        **dict(note),
+        task_name=task.name if task else None,
+        unit_name=task.unit_name if task else None,
+    )
+
+
+def build_statement(
+    worker: AnyRow, lines: Sequence[PayLine], notes: Sequence[CorrectionNote], directory: Directory
+) -> Statement:
+    described_lines = directory.describe_lines(lines)
+    lines_by_currency = group_by_currency(lines, directory.company.currency)
+    return Statement(
+        worker_id=worker.id,
+        worker_name=worker.name,
+        employee_code=worker.employee_code,
+        national_id=worker.national_id,
+        contractor_names=list(dict.fromkeys(line["contractor_name"] for line in described_lines)),
+        totals=[PayFigures(**add_figures(*item)) for item in lines_by_currency.items()],
+        lines=described_lines,
+        notes=[describe_note(note, directory) for note in notes],
+    )
+
+
+def list_statements(
+    session: Session, period: PayPeriod, query: StatementQuery
+) -> RecordList[Statement]:
+    directory = Directory(session, period.company_id)
+    lines = list_period_lines(session, period, query.worker_id)
+    notes = list_notes(session, period, lines, directory)
+    if query.contractor_id:
+        contractor_id = None if query.contractor_id == OWN_WORKERS else query.contractor_id
+        lines = [line for line in lines if line.contractor_id == contractor_id]
+    lines_by_worker = group_by(lines, lambda line: line.worker_id)
+    notes_by_worker = group_by(notes, lambda note: note.worker_id)
+    workers = [worker for worker in directory.workers.values() if worker.id in lines_by_worker]
+    statements = [
+        build_statement(
+            worker, lines_by_worker[worker.id], notes_by_worker.get(worker.id, []), directory
+        )
+        for worker in workers[query.offset : query.offset + query.limit]
+    ]
+    return RecordList(items=statements, total_count=len(workers))
