@@ -30,15 +30,18 @@ export async function requireDevelopmentDatabase(): Promise<void> {
   }
 }
 
-export async function requireRedis(): Promise<void> {
+/** Only imports, mail and live updates need Redis, so its absence is a warning. */
+export async function checkRedis(): Promise<boolean> {
   const { hostname, port } = new URL(REDIS_URL);
   const socket = connect(Number(port || DEFAULT_REDIS_PORT), hostname);
   try {
     await once(socket, 'connect');
+    return true;
   } catch {
-    throw new PrerequisiteError(
-      `Cannot reach Redis at ${hostname}:${port}. Start it, or set REDIS_URL to redis://host:6379/0.`,
+    console.warn(
+      `Cannot reach Redis at ${hostname}:${port}, so imports, mail and live updates are off. Start it, or set REDIS_URL to redis://host:6379/0.`,
     );
+    return false;
   } finally {
     socket.destroy();
   }

@@ -1,7 +1,7 @@
 import { execa } from 'execa';
 import waitOn from 'wait-on';
 
-import { getServerExecutable, ROOT_DIRECTORY } from './paths';
+import { getServerExecutable, resolveFromRoot, ROOT_DIRECTORY } from './paths';
 
 export const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
 
@@ -19,6 +19,23 @@ export function createServerEnvironment(databaseUrl: string): ServerEnvironment 
     LOG_LEVEL: 'WARNING',
     REDIS_URL,
     SECRET_KEY: 'development-only-secret-key-that-is-not-for-production',
+  };
+}
+
+/** The settings of imports and mail. `runName` keeps jobs and files apart from other runs'. */
+export function createJobEnvironment(
+  runName: string,
+  backOfficeUrl: string,
+  smtpPort: number,
+): ServerEnvironment {
+  return {
+    JOB_KEY_PREFIX: `${runName}:`,
+    UPLOAD_DIRECTORY: resolveFromRoot(`.cache/uploads/${runName}`),
+    PUBLIC_URL: backOfficeUrl,
+    MAIL_FROM: 'yieldband@example.com',
+    SMTP_HOST: '127.0.0.1',
+    SMTP_PORT: String(smtpPort),
+    SMTP_SECURITY: 'none',
   };
 }
 
@@ -66,8 +83,17 @@ export function startServerProcess(
   commandArguments: string[],
   env: ServerEnvironment,
 ): RunningProcess {
-  const subprocess = execa(getServerExecutable(executable), commandArguments, {
+  return startProcess(getServerExecutable(executable), commandArguments, env);
+}
+
+export function startProcess(
+  file: string,
+  commandArguments: string[],
+  env: ServerEnvironment = {},
+): RunningProcess {
+  const subprocess = execa(file, commandArguments, {
     env,
+    preferLocal: true,
     cwd: ROOT_DIRECTORY,
     stdout: 'ignore',
     stderr: 'inherit',
@@ -83,6 +109,12 @@ export function startServerProcess(
       await exit;
     },
   };
+}
+
+/** Starts a Celery worker without the schedule. Jobs wait in Redis until it is ready. */
+export function startJobWorker(env: ServerEnvironment): RunningProcess {
+  const options = ['--pool=solo', '--without-mingle', '--without-gossip'];
+  return startServerProcess('celery', ['-A', 'yieldband.celery_app', 'worker', ...options], env);
 }
 
 /** Starts the production API on `port`, and resolves when it answers its health check. */

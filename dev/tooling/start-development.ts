@@ -1,4 +1,5 @@
 /** `npm run dev` and, with `--device`, `npm run dev:device`. */
+import { mkdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
@@ -7,15 +8,21 @@ import { lanNetwork } from 'lan-network';
 import waitOn from 'wait-on';
 
 import logins from '../logins.json';
-import { DATABASE_URL } from './databases';
+import { DATABASE_URL, getDatabaseName } from './databases';
+import { getMailServerArguments } from './mail-server';
 import { resolveFromRoot, ROOT_DIRECTORY } from './paths';
 import {
+  checkRedis,
   PrerequisiteError,
   requireDevelopmentDatabase,
-  requireRedis,
   requireServerPackages,
 } from './prerequisites';
-import { createServerEnvironment, migrateDatabase, seedDemoCompany } from './server-processes';
+import {
+  createJobEnvironment,
+  createServerEnvironment,
+  migrateDatabase,
+  seedDemoCompany,
+} from './server-processes';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
@@ -24,12 +31,18 @@ const ports = {
   api: await getPort({ port: 8000 }),
   backOffice: await getPort({ port: 5173 }),
   phone: await getPort({ port: 8081 }),
+  smtp: await getPort({ port: 1025 }),
+  inbox: await getPort({ port: 1080 }),
 };
 const apiHost = isDeviceMode ? (await lanNetwork()).address : LOOPBACK_ADDRESS;
 const apiUrl = `http://${apiHost}:${ports.api}`;
 const backOfficeUrl = `http://localhost:${ports.backOffice}`;
 const phoneUrl = `http://${isDeviceMode ? apiHost : 'localhost'}:${ports.phone}`;
-const serverEnvironment = createServerEnvironment(DATABASE_URL);
+const inboxUrl = `http://${LOOPBACK_ADDRESS}:${ports.inbox}`;
+const serverEnvironment = {
+  ...createServerEnvironment(DATABASE_URL),
+  ...createJobEnvironment(getDatabaseName(DATABASE_URL), backOfficeUrl, ports.smtp),
+};
 
 const commands: ConcurrentlyCommandInput[] = [
   {
@@ -49,10 +62,17 @@ const commands: ConcurrentlyCommandInput[] = [
     cwd: resolveFromRoot(isDeviceMode ? 'mobile' : 'dev/mobile'),
     env: { EXPO_PUBLIC_API_URL: apiUrl },
   },
+  { name: 'mail', command: `maildev ${getMailServerArguments(ports.smtp, ports.inbox).join(' ')}` },
 ];
+const jobsCommand: ConcurrentlyCommandInput = {
+  name: 'jobs',
+  command:
+    'server/.venv/bin/celery --quiet -A yieldband.celery_app worker --pool solo --beat --schedule .cache/job-schedule',
+  env: serverEnvironment,
+};
 
 async function printAddressesWhenReady(): Promise<void> {
-  const healthUrls = [`${apiUrl}/health`, backOfficeUrl, `${phoneUrl}/status`];
+  const healthUrls = [`${apiUrl}/health`, backOfficeUrl, inboxUrl, `${phoneUrl}/status`];
   await waitOn({ resources: healthUrls.map((url) => url.replace('http:', 'http-get:')) });
   console.log(`
 Yieldband is running. Ctrl-C stops it.
@@ -61,6 +81,7 @@ Yieldband is running. Ctrl-C stops it.
                company ${logins.companyCode}, username ${logins.supervisorUsername}, password ${logins.password}
   Back office  ${backOfficeUrl}
                email ${logins.administratorEmail}, password ${logins.password}
+  Mail inbox   ${inboxUrl}
   API          ${apiUrl}
 `);
 }
@@ -68,15 +89,17 @@ Yieldband is running. Ctrl-C stops it.
 try {
   requireServerPackages();
   await requireDevelopmentDatabase();
-  await requireRedis();
 } catch (error) {
   if (!(error instanceof PrerequisiteError)) throw error;
   console.error(error.message);
   process.exit(1);
 }
 
+if (await checkRedis()) commands.push(jobsCommand);
+await mkdir(resolveFromRoot('.cache'), { recursive: true });
 await migrateDatabase(serverEnvironment);
-await seedDemoCompany(serverEnvironment, logins.companyCode);
+const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+await seedDemoCompany(serverEnvironment, logins.companyCode, timeZone);
 const { result } = concurrently(commands, {
   cwd: ROOT_DIRECTORY,
   prefixColors: 'auto',

@@ -4,6 +4,8 @@ interface Environment {
   /** The API, which also serves the back office. */
   apiUrl: string;
   phoneUrl: string;
+  /** The mail stand-in's web interface and API. */
+  inboxUrl: string;
   serverEnvironment: ServerEnvironment;
 }
 

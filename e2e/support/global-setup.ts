@@ -1,12 +1,21 @@
+import { rm } from 'node:fs/promises';
+
 import getPort from 'get-port';
 import { preview } from 'vite';
 
-import { createTemporaryDatabase, dropDatabase } from '../../dev/tooling/databases';
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+  getDatabaseName,
+} from '../../dev/tooling/databases';
+import { startMailServer } from '../../dev/tooling/mail-server';
 import { resolveFromRoot } from '../../dev/tooling/paths';
 import {
+  createJobEnvironment,
   createServerEnvironment,
   migrateDatabase,
   startApi,
+  startJobWorker,
 } from '../../dev/tooling/server-processes';
 
 /** Serves the phone's built preview, with the phone's API routes on the same origin. */
@@ -19,29 +28,38 @@ function startPhonePreview(port: number, apiUrl: string) {
   });
 }
 
-/** Starts the API on a new database. Tests read the addresses through `environment.ts`. */
+/** Starts the API and a worker on a new database. Tests read the addresses through `environment.ts`. */
 export default async function startServers() {
   const databaseUrl = await createTemporaryDatabase();
+  const [apiPort, phonePort] = [await getPort(), await getPort()];
+  const [smtpPort, inboxPort] = [await getPort(), await getPort()];
+  const apiUrl = `http://127.0.0.1:${apiPort}`;
+  const jobEnvironment = createJobEnvironment(getDatabaseName(databaseUrl), apiUrl, smtpPort);
   const serverEnvironment = {
     ...createServerEnvironment(databaseUrl),
+    ...jobEnvironment,
     BACKOFFICE_DIRECTORY: resolveFromRoot('backoffice/dist'),
   };
   await migrateDatabase(serverEnvironment);
 
-  const [apiPort, phonePort] = [await getPort(), await getPort()];
-  const apiUrl = `http://127.0.0.1:${apiPort}`;
-  const api = await startApi(serverEnvironment, apiPort);
+  const jobWorker = startJobWorker(serverEnvironment);
+  const [api, mailServer] = await Promise.all([
+    startApi(serverEnvironment, apiPort),
+    startMailServer(smtpPort, inboxPort),
+  ]);
   const phonePreview = await startPhonePreview(phonePort, apiUrl);
 
   process.env.E2E_ENVIRONMENT = JSON.stringify({
     apiUrl,
     phoneUrl: `http://127.0.0.1:${phonePort}`,
+    inboxUrl: `http://127.0.0.1:${inboxPort}`,
     serverEnvironment,
   });
 
   return async function stopServers() {
     await phonePreview.close();
-    await api.stop();
+    await Promise.all([api.stop(), jobWorker.stop(), mailServer.stop()]);
+    await rm(jobEnvironment.UPLOAD_DIRECTORY, { recursive: true, force: true });
     await dropDatabase(databaseUrl);
   };
 }

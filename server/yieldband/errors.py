@@ -39,6 +39,13 @@ class ErrorCode(StrEnum):
     PERIOD_OVERLAP = auto()
     PERIOD_CLOSED = auto()
     EARLIER_PERIOD_OPEN = auto()
+    # Imports and mail
+    JOBS_UNAVAILABLE = auto()
+    MAIL_UNAVAILABLE = auto()
+    FILE_TOO_LARGE = auto()
+    IMPORT_NOT_READY = auto()
+    STALE_PREVIEW = auto()
+    INVALID_LINK = auto()
     # Tags
     TAG_IN_USE = auto()
     INVALID_TAG = auto()
@@ -82,8 +89,13 @@ STATUS_BY_CODE = {
     ErrorCode.EARLIER_PERIOD_OPEN: HTTPStatus.CONFLICT,
     ErrorCode.TAG_IN_USE: HTTPStatus.CONFLICT,
     ErrorCode.SERVER_RESTORED: HTTPStatus.CONFLICT,
+    ErrorCode.IMPORT_NOT_READY: HTTPStatus.CONFLICT,
+    ErrorCode.STALE_PREVIEW: HTTPStatus.CONFLICT,
+    ErrorCode.FILE_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.TOO_MANY_ATTEMPTS: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
+    ErrorCode.JOBS_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
+    ErrorCode.MAIL_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
     ErrorCode.SERVER_BUSY: HTTPStatus.SERVICE_UNAVAILABLE,
 }
 

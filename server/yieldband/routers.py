@@ -9,6 +9,7 @@ from yieldband.corrections import router as corrections_router
 from yieldband.dashboard import router as dashboard_router
 from yieldband.hours import router as hours_router
 from yieldband.live import router as live_router
+from yieldband.mail import router as mail_router
 from yieldband.master_data import router as master_data_router
 from yieldband.payroll import extra_pay_router, output_router, period_router, terms_router
 from yieldband.payroll_exceptions import router as payroll_exceptions_router
@@ -18,6 +19,7 @@ from yieldband.refused_entries import router as refused_entries_router
 from yieldband.reports import router as reports_router
 from yieldband.sync import router as sync_router
 from yieldband.tags import router as tags_router
+from yieldband.worker_imports import router as worker_imports_router
 from yieldband.workers import cards_router
 from yieldband.workers import router as workers_router
 
@@ -39,6 +41,8 @@ ROUTERS = [
     rates_router.router,
     workers_router.router,
     cards_router.router,
+    worker_imports_router.router,
+    mail_router.router,
     supervisor_router.router,
     administrator_router.router,
     device_router.router,

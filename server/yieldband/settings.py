@@ -1,9 +1,10 @@
 """Configuration, read from environment variables."""
 
 from functools import cache
+from pathlib import Path
 from typing import Literal
 
-from pydantic import DirectoryPath, Field, SecretStr, field_validator
+from pydantic import DirectoryPath, EmailStr, Field, HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -26,6 +27,19 @@ class Settings(DatabaseSettings):
     redis_url: str = "redis://127.0.0.1:6379/0"
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     backoffice_directory: DirectoryPath | None = None
+
+    # The API and the Celery worker must agree on both.
+    job_key_prefix: str = "yieldband:"
+    upload_directory: Path = Path("uploads")
+
+    # Mail is off until the first three are set. Its links start with `public_url`.
+    public_url: HttpUrl | None = None
+    mail_from: EmailStr | None = None
+    smtp_host: str | None = None
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
 
 
 @cache

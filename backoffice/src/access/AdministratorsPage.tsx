@@ -10,6 +10,7 @@ import { RecordForm } from '../common/records/RecordForm';
 import { RecordsPage } from '../common/records/RecordsPage';
 import { useRecordForm } from '../common/records/useRecordForm';
 import { useAccount } from '../common/useAccount';
+import { InvitationStatus } from './InvitationStatus';
 import { PasswordField } from './PasswordField';
 
 function AdministratorForm(props: RecordFormProps<'/admin/administrators'>): ReactNode {
@@ -38,6 +39,7 @@ function AdministratorForm(props: RecordFormProps<'/admin/administrators'>): Rea
         <PasswordField
           label={t('password.label')}
           description={t('administrators.passwordHint')}
+          placeholder={t('administrators.passwordPlaceholder')}
           {...getInputProps('password')}
         />
       )}
@@ -66,6 +68,11 @@ export function AdministratorsPage(): ReactNode {
           ),
         },
         { accessor: 'email', title: t('administrators.email'), sortable: true },
+        {
+          accessor: 'invitationStatus',
+          title: t('administrators.invitation'),
+          render: (record) => record.invitationStatus && <InvitationStatus {...record} />,
+        },
       ]}
       Form={AdministratorForm}
     />

@@ -32,6 +32,8 @@ export const pageRoutes: RouteObject[] = [
   createPageRoute('tasks/:recordId?', () => import('../master-data/TasksPage'), 'TasksPage'),
   createPageRoute('rates/:recordId?/price?', () => import('../rates/RatesPage'), 'RatesPage'),
   createPageRoute('workers/new?', () => import('../workers/WorkersPage'), 'WorkersPage'),
+  createPageRoute('workers/import', () => import('../imports/UploadPage'), 'UploadPage'),
+  createPageRoute('workers/import/:importId', () => import('../imports/ImportPage'), 'ImportPage'),
   createPageRoute(
     'workers/review',
     () => import('../workers/WorkerReviewPage'),
@@ -63,6 +65,20 @@ export const pageRoutes: RouteObject[] = [
     'settings/:section?/:recordId?',
     () => import('../settings/SettingsPage'),
     'SettingsPage',
+  ),
+];
+
+/** Pages that need no sign-in. */
+export const publicRoutes: RouteObject[] = [
+  createPageRoute(
+    'forgot-password',
+    () => import('../sign-in/ForgotPasswordPage'),
+    'ForgotPasswordPage',
+  ),
+  createPageRoute(
+    'choose-password',
+    () => import('../sign-in/ChoosePasswordPage'),
+    'ChoosePasswordPage',
   ),
 ];
 

@@ -3,7 +3,7 @@ import { createBrowserRouter } from 'react-router';
 import { LoadingPage } from '../common/LoadingState';
 import { SignInPage } from '../sign-in/SignInPage';
 import { CrashPage, NotFoundPage } from './ErrorPages';
-import { pageRoutes, printRoutes } from './page-routes';
+import { pageRoutes, printRoutes, publicRoutes } from './page-routes';
 import { Shell } from './Shell';
 import { SignedInLayout } from './SignedInLayout';
 
@@ -19,6 +19,7 @@ export const router = createBrowserRouter([
     HydrateFallback: LoadingPage,
     children: [
       { path: 'sign-in', Component: SignInPage },
+      ...publicRoutes,
       {
         Component: SignedInLayout,
         children: [{ Component: Shell, children: [shellContentRoute] }, ...printRoutes],

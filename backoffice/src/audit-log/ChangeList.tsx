@@ -7,23 +7,34 @@ import { useFormat } from '../common/useFormat';
 import { formatAuditValue, type AuditValue } from './format-value';
 
 export type AuditRecord = Schemas['AuditRecord'];
+type ChangedRecord = Pick<AuditRecord, 'recordType' | 'action' | 'changes'>;
 
 /** The name of a new record already stands beside its changes. */
 const FIELDS_HIDDEN_ON_CREATION = [
   'name',
   'fullName',
   'task',
-  'active',
   'password',
   'qrCode',
   'worker',
   'kind',
   'createdBy',
 ];
-const FIELDS_WITHOUT_PREVIOUS_VALUE = ['signedOutDevice', 'contractorValidFrom', 'mappedFrom'];
+const FIELDS_WITHOUT_PREVIOUS_VALUE = [
+  'signedOutDevice',
+  'contractorValidFrom',
+  'mappedFrom',
+  'importFile',
+];
+
+/** A new record is active, and has its other switches off, unless the list says otherwise. */
+function isShownOnCreation(field: string, value: AuditValue): boolean {
+  const defaultValue = field === 'active';
+  return value !== defaultValue && !FIELDS_HIDDEN_ON_CREATION.includes(field);
+}
 
 interface ChangeProps extends Record<'before' | 'after', AuditValue> {
-  record: AuditRecord;
+  record: ChangedRecord;
   field: string;
 }
 
@@ -59,20 +70,22 @@ function Change({ record, field, before, after }: ChangeProps): ReactNode {
   );
 }
 
-export function ChangeList({ record }: { record: AuditRecord }): ReactNode {
+interface ChangeListProps {
+  record: ChangedRecord;
+  hasCreationBadge?: boolean;
+}
+
+export function ChangeList({ record, hasCreationBadge = true }: ChangeListProps): ReactNode {
   const { t } = useTranslation('auditLog');
   const isCreation = record.action === 'created';
   // The database returns changes in no useful order, so they follow that of their labels.
   const fieldOrder = Object.keys(t('fields', { returnObjects: true }));
   const changes = Object.entries(record.changes)
-    .filter(
-      ([field, { after }]) =>
-        !isCreation || (after !== false && !FIELDS_HIDDEN_ON_CREATION.includes(field)),
-    )
+    .filter(([field, { after }]) => !isCreation || isShownOnCreation(field, after))
     .sort(([first], [second]) => fieldOrder.indexOf(first) - fieldOrder.indexOf(second));
   return (
     <Group gap="2px 14px">
-      {isCreation && <Badge color="success">{t('created')}</Badge>}
+      {isCreation && hasCreationBadge && <Badge color="success">{t('created')}</Badge>}
       {changes.map(([field, change]) => (
         <Change key={field} record={record} field={field} {...change} />
       ))}

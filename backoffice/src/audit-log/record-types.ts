@@ -1,6 +1,7 @@
 /** The page of each kind of record that the audit log names. */
 const PAGE_PATH_BY_RECORD_TYPE = {
   worker: '/workers',
+  workerImport: '/workers/import',
   contractor: '/contractors',
   supervisor: '/supervisors',
   field: '/fields',

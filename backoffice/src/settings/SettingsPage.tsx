@@ -9,6 +9,7 @@ import { chooseLanguage } from '../i18n/i18n';
 import { CommissionsCard } from '../pay/CommissionsCard';
 import { WageRulesCard } from '../pay/WageRulesCard';
 import { CompanyForm } from './CompanyForm';
+import { DailySummaryCard } from './DailySummaryCard';
 import { LANGUAGE_OPTIONS } from './options';
 import { PasswordForm } from './PasswordForm';
 
@@ -45,6 +46,7 @@ export function SettingsPage(): ReactNode {
         </Stack>
         <Stack>
           <LanguageCard />
+          <DailySummaryCard />
           <Card title={t('password.title')}>
             <PasswordForm />
           </Card>

@@ -1,8 +1,8 @@
-import { Button, PasswordInput, Stack, TextInput } from '@mantine/core';
+import { Anchor, Button, PasswordInput, Stack, TextInput } from '@mantine/core';
 import { isEmail, isNotEmpty, useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocation, useNavigate } from 'react-router';
+import { Link, useLocation, useNavigate } from 'react-router';
 
 import { api, queryClient } from '../api/client';
 import { translateError } from '../api/errors';
@@ -16,7 +16,7 @@ interface RedirectState {
 }
 
 export function SignInPage(): ReactNode {
-  const { t } = useTranslation('signIn');
+  const { t } = useTranslation(['signIn', 'mail']);
   const navigate = useNavigate();
   const { returnPath = '/', hasExpired }: RedirectState = useLocation().state ?? {};
   const form = useForm({
@@ -55,6 +55,9 @@ export function SignInPage(): ReactNode {
           <Button type="submit" variant="gradient" size="md" mt="xs" loading={signIn.isPending}>
             {t('submit')}
           </Button>
+          <Anchor component={Link} to="/forgot-password" fz="sm" mx="auto">
+            {t('mail:forgot.link')}
+          </Anchor>
         </Stack>
       </form>
     </SignedOutLayout>

@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoPrintOutline } from 'react-icons/io5';
+import { IoCloudUploadOutline, IoPrintOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 
 import { getCardsPath } from '../cards/card-selection';
@@ -12,6 +12,8 @@ import { RecordDrawer } from '../common/records/RecordDrawer';
 import { useFilterOptions } from '../common/records/useFilterOptions';
 import { useListState } from '../common/records/useListState';
 import { SelectFilter } from '../common/SelectFilter';
+import { DownloadButton } from '../imports/DownloadButton';
+import { IMPORT_PAGE_PATH } from '../imports/import-api';
 import { ProvisionalWorkersBanner } from './ProvisionalWorkersBanner';
 import type { Worker } from './useWorkerSave';
 import { OWN_WORKERS, WorkerForm } from './WorkerForm';
@@ -20,7 +22,7 @@ import { WorkerTable } from './WorkerTable';
 const MISSING_TAGS = ['nfc', 'qr', 'both'] as const;
 
 export function WorkersPage(): ReactNode {
-  const { t } = useTranslation(['workers', 'common']);
+  const { t } = useTranslation(['workers', 'common', 'imports']);
   const list = useListState('fullName', ['contractorId', 'missingTag']);
   const { contractorId, missingTag } = list.parameters;
   const contractorOptions = useFilterOptions('/admin/contractors');
@@ -31,10 +33,24 @@ export function WorkersPage(): ReactNode {
   return (
     <>
       <PageHeader title={t('title')} description={t('description')}>
-        {count > 0 && (
+        {count > 0 ? (
           <Button variant="subtle" onClick={() => setSelectedWorkers([])}>
             {t('clearSelection')}
           </Button>
+        ) : (
+          <>
+            <Button
+              component={Link}
+              to={IMPORT_PAGE_PATH}
+              variant="default"
+              leftSection={<IoCloudUploadOutline size={18} aria-hidden />}
+            >
+              {t('imports:import')}
+            </Button>
+            <DownloadButton path="/admin/exports/workers.xlsx" filters={list.query}>
+              {t('imports:export')}
+            </DownloadButton>
+          </>
         )}
         <Button
           component={Link}

@@ -19,8 +19,8 @@ SAMPLE_BY_FORMAT = {
     "email": "sample@example.com",
 }
 SAMPLE_BY_TYPE = {"boolean": True, "integer": 1, "number": 1, "object": {}}
-# The first that matches the field's pattern is used: a UID or text, a decimal, a currency.
-SAMPLE_STRINGS = ["04C0FFEE0102", "1", "USD"]
+# The first that matches the field's pattern is used: a UID or text, a decimal, a currency, a token.
+SAMPLE_STRINGS = ["04C0FFEE0102", "1", "USD", "0" * 96]
 
 
 def resolve_schema(schema):

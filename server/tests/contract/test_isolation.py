@@ -10,7 +10,15 @@ from tests.populated_company import populate_company
 from tests.queries import run_query
 from yieldband.application import create_app
 
-PUBLIC_OPERATIONS = {"GET /health", "POST /auth/login", "POST /admin/login", "POST /admin/logout"}
+PUBLIC_OPERATIONS = {
+    "GET /health",
+    "POST /auth/login",
+    "POST /admin/login",
+    "POST /admin/logout",
+    "POST /admin/password-resets",
+    "POST /admin/password-links/check",
+    "POST /admin/password-links/use",
+}
 PROTECTED_OPERATIONS = [item for item in OPERATIONS if str(item) not in PUBLIC_OPERATIONS]
 WEBSOCKET_PATHS = [
     context.path

@@ -1,5 +1,6 @@
 from typing import Literal
 
+from yieldband.auth.schemas import AdministratorPublic
 from yieldband.field_types import (
     ApiModel,
     Email,
@@ -40,7 +41,15 @@ class AdministratorFields(ApiModel):
 
 
 class AdministratorCreate(AdministratorFields):
-    password: NewPassword
+    """Without `password`, the administrator is sent an invitation to choose one."""
+
+    password: NewPassword | None = None
+
+
+class AdministratorDetail(AdministratorPublic):
+    """`invitationStatus` is null for an administrator who has a password."""
+
+    invitation_status: Literal["queued", "sent", "failed", "expired"] | None
 
 
 @make_fields_optional

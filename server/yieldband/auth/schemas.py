@@ -45,6 +45,7 @@ class AdministratorPublic(ApiModel):
     name: str
     email: str
     active: bool
+    receives_daily_summary: bool
     updated_at: Timestamp
 
 

@@ -17,6 +17,8 @@ from yieldband.models.corrections import (
     PayrollExceptionAcceptance,
 )
 from yieldband.models.hours import ClockEvent, HoursCorrection, Shift
+from yieldband.models.imports import ImportStatus, RowOutcome, WorkerImport, WorkerImportRow
+from yieldband.models.mail import MailKind, MailMessage
 from yieldband.models.master_data import (
     Contractor,
     ContractorAssignment,
@@ -57,12 +59,16 @@ __all__ = [
     "ExtraPay",
     "FarmField",
     "HoursCorrection",
+    "ImportStatus",
+    "MailKind",
+    "MailMessage",
     "MasterRecord",
     "PayPeriod",
     "PayrollExceptionAcceptance",
     "Rate",
     "ReferenceMapping",
     "RefusedEntry",
+    "RowOutcome",
     "Shift",
     "SignInAttempt",
     "StoredPayLine",
@@ -74,6 +80,8 @@ __all__ = [
     "WorkSession",
     "WorkedTime",
     "Worker",
+    "WorkerImport",
+    "WorkerImportRow",
     "YieldEntry",
     "YieldEntryVersion",
     "YieldSummary",

@@ -37,6 +37,7 @@ class Administrator(CompanyRecord, table=True):
     email: str = Field(unique=True)
     password_hash: str
     active: bool = True
+    receives_daily_summary: bool = False
     updated_at: datetime = Field(default_factory=get_current_time)
 
 

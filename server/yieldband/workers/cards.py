@@ -11,7 +11,7 @@ from sqlmodel import Session, col, func, select
 from yieldband.companies.locking import begin_master_write
 from yieldband.master_data.listing import ListParameters
 from yieldband.master_data.writing import MasterWrite
-from yieldband.models import Worker
+from yieldband.models import Worker, WorkerImportRow
 from yieldband.tags.linking import unlink_tag
 from yieldband.workers.queries import WORKERS, build_filter_conditions
 from yieldband.workers.schemas import CardBatch, CardSelection, WorkerFilters
@@ -94,6 +94,11 @@ def build_selection_conditions(
     conditions = build_filter_conditions(WorkerFilters(contractor_id=selection.contractor_id))
     if selection.worker_ids is not None:
         conditions.append(col(Worker.id).in_(selection.worker_ids))
+    if selection.import_id is not None:
+        added_ids = select(WorkerImportRow.worker_id).filter_by(
+            import_id=selection.import_id, outcome="new"
+        )
+        conditions.append(col(Worker.id).in_(added_ids))
     return [col(Worker.company_id) == company_id, col(Worker.active).is_(True), *conditions]
 
 

@@ -86,6 +86,7 @@ class CardSelection(ApiModel):
     """The active workers that match every given filter."""
 
     worker_ids: list[UUID] | None = Field(default=None, max_length=MAXIMUM_SELECTION_SIZE)
+    import_id: UUID | None = Field(default=None, description="The workers that this import added.")
     contractor_id: ContractorFilter | None = None
 
 
