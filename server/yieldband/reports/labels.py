@@ -20,7 +20,6 @@ LABELS = {
     "own_workers": ("Own workers", "Trabajadores propios", "Trabalhadores próprios"),
     "field": ("Field", "Campo", "Campo"),
     "costCenter": ("Cost centre", "Centro de costo", "Centro de custo"),
-    "national_id": ("National ID", "Documento de identidad", "Documento de identidade"),
     "payroll": ("Payroll", "Nómina", "Folha de pagamento"),
     "date_from": ("First day", "Primer día", "Primeiro dia"),
     "date_to": ("Last day", "Último día", "Último dia"),
