@@ -17,6 +17,13 @@ export const pageRoutes: RouteObject[] = [
   createPageRoute('yield', () => import('../reports/YieldReportPage'), 'YieldReportPage'),
   createPageRoute('pay/new?', () => import('../pay/PayPeriodsPage'), 'PayPeriodsPage'),
   createPageRoute('pay/:periodId/:action?', () => import('../pay/PayPeriodPage'), 'PayPeriodPage'),
+  createPageRoute('yield/tally', () => import('../corrections/TallyPage'), 'TallyPage'),
+  createPageRoute('yield/review', () => import('../payroll-exceptions/ReviewPage'), 'ReviewPage'),
+  createPageRoute(
+    'corrections/:correctionId',
+    () => import('../corrections/CorrectionPage'),
+    'CorrectionPage',
+  ),
   createPageRoute('fields/:recordId?', () => import('../master-data/FieldsPage'), 'FieldsPage'),
   createPageRoute(
     'cost-centers/:recordId?',

@@ -77,7 +77,7 @@ interface ChangeListProps {
 
 export function ChangeList({ record, hasCreationBadge = true }: ChangeListProps): ReactNode {
   const { t } = useTranslation('auditLog');
-  const isCreation = record.action === 'created';
+  const isCreation = record.action === 'created' && record.recordType !== 'correction';
   // The database returns changes in no useful order, so they follow that of their labels.
   const fieldOrder = Object.keys(t('fields', { returnObjects: true }));
   const changes = Object.entries(record.changes)

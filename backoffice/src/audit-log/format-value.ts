@@ -6,10 +6,11 @@ import type { Format } from '../common/format';
 
 export type AuditValue = Schemas['ValueChange']['before'];
 
-const DATE_FIELDS = ['validFrom', 'validTo', 'contractorValidFrom', 'workDate'];
+const DATE_FIELDS = ['validFrom', 'validTo', 'contractorValidFrom', 'workDate', 'date'];
 const PRICE_FIELDS = ['pricePerUnit', 'hourlyMinimum', 'amount'];
 const QUANTITY_FIELDS = [
   'percentage',
+  'quantity',
   'fixedQuantity',
   'containerTare',
   'minimumQuantity',

@@ -12,6 +12,7 @@ const PAGE_PATH_BY_RECORD_TYPE = {
   wageRule: '/settings/wage-rules',
   commission: '/settings/commissions',
   extraPay: '/pay',
+  correction: '/corrections',
   administrator: '/administrators',
   company: '/settings',
 };

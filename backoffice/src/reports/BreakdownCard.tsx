@@ -17,7 +17,7 @@ import {
   type View,
 } from './filters';
 import { GroupTable } from './GroupTable';
-import { useYieldReport } from './useYieldReport';
+import { countAllEntries, useYieldReport } from './useYieldReport';
 
 interface BreakdownCardProps {
   filters: ReportFilters;
@@ -44,9 +44,10 @@ export function BreakdownCard({ filters, totals, view, kind }: BreakdownCardProp
   const { t } = useTranslation('reports');
   const [, updateParameters] = useUrlParameters();
   const entryCounts = {
-    all: totals.entryCount + totals.voidedEntryCount,
+    all: countAllEntries(totals),
     unpriced: totals.unpricedEntryCount,
     voided: totals.voidedEntryCount,
+    corrected: undefined,
   };
 
   return (

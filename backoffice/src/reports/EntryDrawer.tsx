@@ -8,10 +8,15 @@ import { Banner } from '../common/Banner';
 import { DetailList } from '../common/DetailList';
 import { Person } from '../common/Person';
 import { QueryState } from '../common/QueryState';
+import { createEscapeHandler } from '../common/records/escape-key';
 import { StatCard, StatGrid } from '../common/StatCard';
 import { useFormat } from '../common/useFormat';
 import { useUrlParameters } from '../common/useUrlParameters';
-import { formatEntryAmount, formatEntryQuantity } from './entry-format';
+import { AlternativeEntries } from '../corrections/AlternativeEntries';
+import { CorrectionButtons } from '../corrections/CorrectionButtons';
+import { EntryCorrectionBanner } from '../corrections/EntryCorrectionBanner';
+import { isCorrectable, isCounted, selectEntries } from '../corrections/selection';
+import { formatEntryAmount, formatEntryQuantity, getEntrySource } from './entry-format';
 import { EntryBadges } from './EntryBadges';
 import { EntryHistory } from './EntryHistory';
 
@@ -25,21 +30,24 @@ function EntryFigures({ entry }: { entry: ReportEntry }): ReactNode {
     pricePerUnit && currency
       ? t('entry.price', { price: format.money(pricePerUnit, currency), unit })
       : t('entry.noRate');
-  const isVoided = entry.status === 'voided';
   return (
     <StatGrid>
       <StatCard
         label={t('columns.quantity')}
         value={formatEntryQuantity(format, entry)}
-        caption={t(`sources.${entry.source}`)}
+        caption={t(`sources.${getEntrySource(entry)}`)}
       />
       <StatCard
         label={t('amount')}
         value={
-          isVoided ? <s>{formatEntryAmount(format, entry)}</s> : formatEntryAmount(format, entry)
+          isCounted(entry) ? (
+            formatEntryAmount(format, entry)
+          ) : (
+            <s>{formatEntryAmount(format, entry)}</s>
+          )
         }
         caption={rateCaption}
-        isHighlighted={!isVoided}
+        isHighlighted={isCounted(entry)}
       />
     </StatGrid>
   );
@@ -74,7 +82,7 @@ function GroupShares({ entries }: { entries: ReportEntry[] }): ReactNode {
   return entries.map((entry) => (
     <Group key={entry.id} justify="space-between" wrap="nowrap">
       <Person name={entry.workerName} />
-      <Text size="sm" td={entry.status === 'voided' ? 'line-through' : undefined} flex="none">
+      <Text size="sm" td={isCounted(entry) ? undefined : 'line-through'} flex="none">
         {formatEntryQuantity(format, entry)}
         {entry.payableAmount && <strong> · {formatEntryAmount(format, entry)}</strong>}
       </Text>
@@ -101,7 +109,14 @@ function EntryContent({ detail }: { detail: Schemas['EntryDetail'] }): ReactNode
           <strong>{t('entry.notCounted')}</strong> {entry.voidReason}
         </Banner>
       )}
+      <EntryCorrectionBanner entry={entry} />
       <EntryFigures entry={entry} />
+      <AlternativeEntries detail={detail} />
+      {isCorrectable(entry) && (
+        <Group gap="xs" grow>
+          <CorrectionButtons selection={selectEntries([entry])} />
+        </Group>
+      )}
       <EntryFacts entry={entry} />
       {groupEntries.length > 0 && (
         <Stack gap="xs">
@@ -126,10 +141,13 @@ function EntryLoader({ id }: { id: string }): ReactNode {
 export function EntryDrawer(): ReactNode {
   const { t } = useTranslation(['reports', 'common']);
   const [{ entryId }, updateParameters] = useUrlParameters();
+  const close = () => updateParameters({ entryId: null });
   return (
     <Drawer
       opened={entryId !== undefined}
-      onClose={() => updateParameters({ entryId: null })}
+      onClose={close}
+      closeOnEscape={false}
+      onKeyDown={createEscapeHandler(close)}
       title={t('entry.title')}
       size={480}
       closeButtonProps={{ 'aria-label': t('common:actions.close') }}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../api/client';
 import { useFormat } from '../common/useFormat';
 import { formatEntryQuantity } from './entry-format';
-import { buildHistory, type EntryChange } from './entry-history';
+import { buildHistory, interleaveEvents, type EntryChange } from './entry-history';
 
 export function EntryHistory({ detail }: { detail: Schemas['EntryDetail'] }): ReactNode {
   const { t } = useTranslation('reports');
@@ -23,7 +23,7 @@ export function EntryHistory({ detail }: { detail: Schemas['EntryDetail'] }): Re
   }
 
   const quantity = formatEntryQuantity(format, entry, original.quantity);
-  const events = [
+  const phoneEvents = [
     {
       timestamp: entry.capturedAt,
       lines: [t('history.recorded', { quantity, worker: original.workerName })],
@@ -34,6 +34,13 @@ export function EntryHistory({ detail }: { detail: Schemas['EntryDetail'] }): Re
     })),
     { timestamp: entry.receivedAt, lines: [t('history.received')] },
   ];
+  const officeEvents = detail.corrections.map(
+    ({ action, administratorName, reason, createdAt }) => ({
+      timestamp: createdAt,
+      lines: [t(`history.office.${action}`, { name: administratorName, reason })],
+    }),
+  );
+  const events = entry.isOfficeEntry ? officeEvents : interleaveEvents(phoneEvents, officeEvents);
 
   return (
     <Timeline active={events.length} color="success" bulletSize={12} lineWidth={2}>

@@ -8,15 +8,17 @@ import { api } from '../api/client';
 import { EmptyState } from '../common/EmptyState';
 import { QueryState } from '../common/QueryState';
 import { useUrlParameters } from '../common/useUrlParameters';
+import { EMPTY_SELECTION } from '../corrections/selection';
+import { SelectionBar } from '../corrections/SelectionBar';
 import { EntryTable } from './EntryTable';
-import type { EntryKind, ReportFilters } from './filters';
+import type { EntryFilters, EntryKind } from './filters';
 
 const PAGE_SIZE = 25;
 
 interface EntryListProps {
-  filters: ReportFilters;
+  filters: EntryFilters;
   kind: EntryKind;
-  totalCount: number;
+  totalCount?: number;
 }
 
 /** Holds the cursors of its pages, so it needs a new `key` when `filters` or `kind` change. */
@@ -24,6 +26,7 @@ export function EntryList({ filters, kind, totalCount }: EntryListProps): ReactN
   const { t } = useTranslation(['reports', 'common']);
   const [, updateParameters] = useUrlParameters();
   const [cursors, setCursors] = useState<string[]>([]);
+  const [selection, setSelection] = useState(EMPTY_SELECTION);
   const query = api.useQuery(
     'get',
     '/admin/reports/yield/entries',
@@ -45,14 +48,33 @@ export function EntryList({ filters, kind, totalCount }: EntryListProps): ReactN
     <QueryState query={query}>
       {({ items, nextCursor }) => (
         <>
-          <EntryTable entries={items} onOpenEntry={(entryId) => updateParameters({ entryId })} />
-          <Group gap="xs" px={10} pt="sm" pb={4}>
+          <EntryTable
+            entries={items}
+            selection={selection}
+            onSelectionChange={setSelection}
+            onOpenEntry={(entryId) => updateParameters({ entryId })}
+          />
+          <SelectionBar
+            selection={selection}
+            onChange={setSelection}
+            filters={filters}
+            kind={kind}
+            hasSeveralPages={offset > 0 || nextCursor !== null}
+          />
+          <Group
+            gap="xs"
+            px={10}
+            pt="sm"
+            pb={4}
+            display={offset > 0 || nextCursor || totalCount ? undefined : 'none'}
+          >
             <Text size="sm" c="dimmed" flex={1}>
-              {t('common:table.range', {
-                from: offset + 1,
-                to: offset + items.length,
-                totalRecords: totalCount,
-              })}
+              {totalCount !== undefined &&
+                t('common:table.range', {
+                  from: offset + 1,
+                  to: offset + items.length,
+                  totalRecords: totalCount,
+                })}
             </Text>
             <Button
               variant="default"

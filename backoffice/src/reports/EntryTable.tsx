@@ -2,18 +2,33 @@ import { Anchor, Group, Text, VisuallyHidden } from '@mantine/core';
 import { DataTable, type DataTableColumn } from 'mantine-datatable';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoKeypadOutline, IoScaleOutline } from 'react-icons/io5';
+import { IoBusinessOutline, IoKeypadOutline, IoScaleOutline } from 'react-icons/io5';
 
 import type { Schemas } from '../api/client';
 import { Person } from '../common/Person';
 import { useFormat } from '../common/useFormat';
-import { formatEntryAmount, formatEntryQuantity } from './entry-format';
+import {
+  isCorrectable,
+  isCounted,
+  listSelectedIds,
+  selectEntries,
+  type EntrySelection,
+} from '../corrections/selection';
+import { formatEntryAmount, formatEntryQuantity, getEntrySource } from './entry-format';
 import { EntryBadges } from './EntryBadges';
 
 type ReportEntry = Schemas['ReportEntry'];
 
+const ICON_BY_SOURCE = {
+  manual: IoKeypadOutline,
+  scale: IoScaleOutline,
+  office: IoBusinessOutline,
+};
+
 interface EntryTableProps {
   entries: ReportEntry[];
+  selection: EntrySelection;
+  onSelectionChange: (selection: EntrySelection) => void;
   onOpenEntry: (entryId: string) => void;
 }
 
@@ -28,13 +43,41 @@ function TwoLines({ text, caption }: { text: string; caption: string }): ReactNo
   );
 }
 
-function getFigureStyle({ status }: ReportEntry, fontWeight?: number) {
-  if (status === 'active') return { fontWeight };
+function EntrySource({ entry }: { entry: ReportEntry }): ReactNode {
+  const { t } = useTranslation('reports');
+  const source = getEntrySource(entry);
+  const Icon = ICON_BY_SOURCE[source];
+  return (
+    <Group gap={6} c="dimmed" wrap="nowrap">
+      <Icon aria-hidden />
+      {t(`sources.${source}`)}
+    </Group>
+  );
+}
+
+function EntryStatus({ entry }: { entry: ReportEntry }): ReactNode {
+  const { correctedBy, correctionReason, isExcluded, isOfficeEntry } = entry;
+  return (
+    <>
+      <EntryBadges entry={entry} />
+      {(isExcluded || isOfficeEntry) && (
+        <Text size="xs" c="dimmed" maw={220} lineClamp={isExcluded ? 1 : 2}>
+          {correctedBy}: {correctionReason}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function getFigureStyle(entry: ReportEntry, fontWeight?: number) {
+  if (isCounted(entry)) return { fontWeight };
   return { color: 'var(--color-text-muted)', textDecoration: 'line-through' };
 }
 
-export function EntryTable({ entries, onOpenEntry }: EntryTableProps): ReactNode {
-  const { t } = useTranslation(['reports', 'common']);
+export function EntryTable(props: EntryTableProps): ReactNode {
+  const { entries, selection, onSelectionChange, onOpenEntry } = props;
+  const selectedIds = new Set(listSelectedIds(selection));
+  const { t } = useTranslation(['reports', 'common', 'corrections']);
   const format = useFormat();
 
   const columns: DataTableColumn<ReportEntry>[] = [
@@ -64,17 +107,12 @@ export function EntryTable({ entries, onOpenEntry }: EntryTableProps): ReactNode
     {
       accessor: 'source',
       title: t('columns.source'),
-      render: ({ source }) => (
-        <Group gap={6} c="dimmed" wrap="nowrap">
-          {source === 'scale' ? <IoScaleOutline aria-hidden /> : <IoKeypadOutline aria-hidden />}
-          {t(`sources.${source}`)}
-        </Group>
-      ),
+      render: (entry) => <EntrySource entry={entry} />,
     },
     {
       accessor: 'status',
       title: <VisuallyHidden>{t('columns.status')}</VisuallyHidden>,
-      render: (entry) => <EntryBadges entry={entry} />,
+      render: (entry) => <EntryStatus entry={entry} />,
     },
     {
       accessor: 'quantity',
@@ -99,6 +137,19 @@ export function EntryTable({ entries, onOpenEntry }: EntryTableProps): ReactNode
       columns={columns}
       records={entries}
       highlightOnHover
+      selectionTrigger="cell"
+      isRecordSelectable={isCorrectable}
+      selectedRecords={entries.filter(({ id }) => selectedIds.has(id))}
+      onSelectedRecordsChange={(chosen) =>
+        onSelectionChange(selectEntries(chosen, entries, selection))
+      }
+      allRecordsSelectionCheckboxProps={{ 'aria-label': t('corrections:selection.page') }}
+      getRecordSelectionCheckboxProps={(entry) => ({
+        'aria-label': t('corrections:selection.entry', {
+          worker: entry.workerName,
+          quantity: formatEntryQuantity(format, entry),
+        }),
+      })}
       verticalSpacing={6}
       onRowClick={({ record }) => onOpenEntry(record.id)}
     />

@@ -10,7 +10,7 @@ import { Card } from '../common/Card';
 import { QueryState } from '../common/QueryState';
 import { useFormat } from '../common/useFormat';
 import { buildPath } from '../common/useUrlParameters';
-import { getReportPath, type ReportFilters } from './filters';
+import { getReportPath, type EntryFilters, type ReportFilters } from './filters';
 
 function MissingRateCard({ missingRate }: { missingRate: Schemas['MissingRate'] }): ReactNode {
   const { taskId, taskName, entryCount, dateFrom, dateTo, latestValidTo } = missingRate;
@@ -43,7 +43,7 @@ function MissingRateCard({ missingRate }: { missingRate: Schemas['MissingRate'] 
   );
 }
 
-function MissingRateList({ filters }: { filters: ReportFilters }): ReactNode {
+export function MissingRateList({ filters }: { filters: EntryFilters }): ReactNode {
   const query = api.useQuery('get', '/admin/reports/yield/missing-rates', {
     params: { query: filters },
   });

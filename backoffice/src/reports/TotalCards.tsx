@@ -56,7 +56,14 @@ export function TotalCards({ report, filters }: TotalCardsProps): ReactNode {
       ))}
       <StatCard
         {...getCardProps(entryCount)}
-        caption={t('voidedCount', { count: totals.voidedEntryCount })}
+        caption={
+          totals.excludedEntryCount > 0
+            ? [
+                t('voidedShort', { count: totals.voidedEntryCount }),
+                t('excludedCount', { count: totals.excludedEntryCount }),
+              ].join(', ')
+            : t('voidedCount', { count: totals.voidedEntryCount })
+        }
       />
     </StatGrid>
   );

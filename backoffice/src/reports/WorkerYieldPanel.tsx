@@ -11,6 +11,7 @@ import { useUrlDateRange } from '../common/useUrlDateRange';
 import { EntryDrawer } from './EntryDrawer';
 import { EntryList } from './EntryList';
 import { getReportPath } from './filters';
+import { countAllEntries } from './useYieldReport';
 import { YieldOverview } from './YieldOverview';
 
 export function WorkerYieldPanel({ workerId }: { workerId: string }): ReactNode {
@@ -46,7 +47,7 @@ export function WorkerYieldPanel({ workerId }: { workerId: string }): ReactNode 
               key={JSON.stringify(filters)}
               filters={filters}
               kind="all"
-              totalCount={totals.entryCount + totals.voidedEntryCount}
+              totalCount={countAllEntries(totals)}
             />
           </Card>
         )}

@@ -1,12 +1,15 @@
+import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoBasketOutline, IoFunnelOutline } from 'react-icons/io5';
+import { IoAdd, IoBasketOutline, IoFunnelOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
 
 import { EmptyState } from '../common/EmptyState';
 import { PageHeader } from '../common/PageHeader';
 import { useUrlDateRange } from '../common/useUrlDateRange';
 import { useUrlParameters } from '../common/useUrlParameters';
 import { LiveBadge } from '../live/LiveBadge';
+import { CorrectionConflictBanner } from '../payroll-exceptions/CorrectionConflictBanner';
 import { BreakdownCard } from './BreakdownCard';
 import { EntryDrawer } from './EntryDrawer';
 import { YieldExportMenu } from './YieldExportMenu';
@@ -40,13 +43,18 @@ export function YieldReportPage(): ReactNode {
     <>
       <PageHeader title={t('common:navigation.yieldReport')}>
         <LiveBadge />
-        <YieldExportMenu
-          filters={filters}
-          kind={kind}
-          grouping={view === 'entries' ? 'worker' : view}
-        />
+        <Button
+          component={Link}
+          to="/yield/tally"
+          variant="default"
+          leftSection={<IoAdd size={20} aria-hidden />}
+        >
+          {t('addEntries')}
+        </Button>
+        <YieldExportMenu filters={filters} kind={kind} grouping={view === 'entries' ? 'worker' : view} />
       </PageHeader>
       <FilterBar filters={filters} onChange={updateParameters} />
+      <CorrectionConflictBanner dates={dateRange} />
       <YieldOverview
         filters={filters}
         emptyState={emptyState}

@@ -12,6 +12,13 @@ export function formatEntryQuantity(
   return `${format.quantity(quantity, entry.unitDecimals)} ${entry.unitName}`;
 }
 
+export function getEntrySource({
+  isOfficeEntry,
+  source,
+}: ReportEntry): ReportEntry['source'] | 'office' {
+  return isOfficeEntry ? 'office' : source;
+}
+
 export function formatEntryAmount(
   format: Format,
   { payableAmount, currency }: ReportEntry,

@@ -51,3 +51,16 @@ export function buildHistory({ entry, earlierVersions }: Schemas['EntryDetail'])
   }));
   return { original, edits: edits.filter(({ changes }) => changes.length > 0) };
 }
+
+/** Merges by time, but keeps the order of `phoneEvents`, whose clock may have been wrong. */
+export function interleaveEvents<Event extends { timestamp: string }>(
+  phoneEvents: Event[],
+  officeEvents: Event[],
+): Event[] {
+  const events = [...phoneEvents];
+  for (const event of officeEvents) {
+    const index = events.findLastIndex(({ timestamp }) => timestamp <= event.timestamp);
+    events.splice(Math.max(index + 1, 1), 0, event);
+  }
+  return events;
+}

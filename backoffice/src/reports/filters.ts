@@ -1,3 +1,5 @@
+import type { paths } from '@yieldband/shared/schema';
+
 import type { DateRange } from '../common/date-range';
 import { buildPath, type ParameterChanges } from '../common/useUrlParameters';
 
@@ -13,7 +15,7 @@ export const VIEWS = [
 export type View = (typeof VIEWS)[number];
 export type Grouping = Exclude<View, 'entries'>;
 
-export const ENTRY_KINDS = ['all', 'unpriced', 'voided'] as const;
+export const ENTRY_KINDS = ['all', 'unpriced', 'voided', 'corrected'] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 /** The `contractorId` that selects the company's own workers. */
@@ -29,6 +31,10 @@ const RECORD_FILTER_NAMES = [
 
 type RecordFilters = Partial<Record<(typeof RECORD_FILTER_NAMES)[number], string>>;
 export type ReportFilters = DateRange & RecordFilters;
+export type EntryFilters = Omit<
+  NonNullable<paths['/admin/reports/yield/entry-ids']['get']['parameters']['query']>,
+  'kind'
+>;
 
 export function hasRecordFilters(filters: RecordFilters): boolean {
   return RECORD_FILTER_NAMES.some((name) => filters[name]);

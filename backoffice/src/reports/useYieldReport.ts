@@ -18,6 +18,11 @@ export function useYieldReport(
   );
 }
 
+/** Includes voided and excluded entries. */
+export function countAllEntries(totals: Schemas['YieldTotals']): number {
+  return totals.entryCount + totals.voidedEntryCount + totals.excludedEntryCount;
+}
+
 export function hasEntries({ totals }: YieldReport): boolean {
-  return totals.entryCount + totals.voidedEntryCount > 0;
+  return countAllEntries(totals) > 0;
 }

@@ -142,7 +142,7 @@ def test_task_with_another_unit_needs_a_quantity(factory, admin_client, entry):
 
     response = post_correction(admin_client, "replacements", [entry], changes=changes)
 
-    assert response.json()["fields"] == {"taskId": "unit_mismatch"}
+    assert response.json()["fields"] == {"changes.taskId": "unit_mismatch"}
 
 
 def test_entry_cannot_be_replaced_twice(admin_client, entry, replace, get_amounts):
@@ -195,6 +195,24 @@ def test_corrected_filter_lists_only_corrected_entries(entry, replace, record_en
     record_entry()
 
     assert set(get_report("/entry-ids", kind="corrected")) == {entry["id"], replacement["id"]}
+
+
+def test_correction_filter_lists_only_its_entries(admin_client, entry, record_entry, get_report):
+    correction_id = uuid4()
+    post_correction(admin_client, "exclusions", [entry], id=correction_id)
+    post_correction(admin_client, "exclusions", [record_entry()])
+
+    assert get_report("/entry-ids", correctionId=correction_id) == [entry["id"]]
+
+
+def test_correction_offers_only_unchanged_entries_for_undoing(admin_client, entry, record_entry):
+    correction_id, restored = uuid4(), record_entry()
+    post_correction(admin_client, "exclusions", [entry, restored], id=correction_id)
+    post_correction(admin_client, "restorations", [restored])
+
+    detail = admin_client.get(f"/admin/corrections/{correction_id}").json()
+
+    assert (detail["excludedEntryIds"], detail["countedEntryIds"]) == ([entry["id"]], [])
 
 
 def test_csv_shows_both_sides_of_a_replacement(factory, admin_client, entry, export_rows):

@@ -1,11 +1,18 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from fastapi import APIRouter
 from sqlmodel import Session
 
 from yieldband.auth.dependencies import CurrentAdministrator
 from yieldband.corrections import service
-from yieldband.corrections.schemas import AdditionRequest, ReplacementRequest, SelectionRequest
+from yieldband.corrections.queries import read_correction
+from yieldband.corrections.schemas import (
+    AdditionRequest,
+    CorrectionDetail,
+    ReplacementRequest,
+    SelectionRequest,
+)
 from yieldband.database import DatabaseSession
 from yieldband.live.publisher import publish_change
 from yieldband.models import Administrator
@@ -16,6 +23,13 @@ router = APIRouter(prefix="/admin/corrections", tags=["corrections"])
 def commit_correction(session: Session, administrator: Administrator) -> None:
     session.commit()
     publish_change(administrator.company_id)
+
+
+@router.get("/{id}")
+def get_correction(
+    id: UUID, administrator: CurrentAdministrator, session: DatabaseSession
+) -> CorrectionDetail:
+    return read_correction(session, administrator.company_id, id)
 
 
 @router.post("/additions", status_code=HTTPStatus.NO_CONTENT)

@@ -6,7 +6,9 @@ from pydantic import Field, model_validator
 from yieldband.field_types import (
     ApiModel,
     CalendarDate,
+    CorrectionKind,
     Quantity,
+    Timestamp,
     constrain_text,
 )
 
@@ -60,3 +62,14 @@ class EntryChanges(ApiModel):
 
 class ReplacementRequest(SelectionRequest):
     changes: EntryChanges
+
+
+class CorrectionDetail(ApiModel):
+    kind: CorrectionKind
+    reason: str
+    administrator_name: str
+    created_at: Timestamp
+    entry_count: int
+    # Its entries that no later correction has changed.
+    counted_entry_ids: list[UUID]
+    excluded_entry_ids: list[UUID]

@@ -22,7 +22,6 @@ from yieldband.corrections.schemas import (
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.field_types import CorrectionKind
 from yieldband.master_data.audit import describe_changes
-from yieldband.master_data.writing import build_field_error
 from yieldband.models import Administrator, AuditLog, Correction, Task
 
 RequestT = TypeVar("RequestT", bound=CorrectionRequest)
@@ -81,7 +80,7 @@ def check_unit(session: Session, rows: EntryRows, request: ReplacementRequest) -
     if any(row.unit_id != unit_id for row in rows):
         code = ErrorCode.UNIT_MISMATCH
         message = "changes.quantity is required when changes.taskId has another unit"
-        raise build_field_error("task_id", code, message, code)
+        raise ApiError(code, message, fields={"changes.taskId": code})
 
 
 def replace_entries(

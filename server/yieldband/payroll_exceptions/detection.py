@@ -119,9 +119,14 @@ TWO_DEVICES = f"""
 # Only a tag's previous holder can be credited by a phone that has not heard of the move.
 MOVED_TAG = f"""
     WITH lost_tag AS (
-        SELECT DISTINCT coalesce(merged_into_id, worker.id) AS worker_id, kind, value
-        FROM tag_link JOIN worker ON worker.id = previous_worker_id
-        WHERE tag_link.company_id = :company_id
+        SELECT coalesce(merged_into_id, worker.id) AS worker_id, kind, value,
+            min(taken.linked_at) AS taken_at
+        FROM tag_link AS lost
+        JOIN tag_link AS taken USING (company_id, kind, value)
+        JOIN worker ON worker.id = lost.previous_worker_id
+        WHERE lost.company_id = :company_id
+            AND taken.worker_id <> worker.id AND taken.linked_at >= lost.linked_at
+        GROUP BY 1, kind, value
     )
     SELECT entry.id AS entry_id, entry.worker_id, work_date AS date, entry.task_id, entry.quantity,
         captured_at AS occurred_at, holder.id AS other_worker_id
@@ -137,7 +142,8 @@ MOVED_TAG = f"""
         LIMIT 1
     ) AS holder
     WHERE {IS_IN_PERIOD} AND {IS_COUNTED}
-        AND entry.tag_value = lost_tag.value AND holder.id <> entry.worker_id
+        AND entry.tag_value = lost_tag.value AND captured_at >= taken_at
+        AND holder.id <> entry.worker_id
 """
 
 EDITED_WEIGHT = f"""

@@ -73,6 +73,7 @@ class PayrollException(ApiModel):
     unit_name: str | None
     unit_decimals: int | None
     device_id: str | None
+    device_short_id: str | None
     supervisor_name: str | None
     entry_id: UUID | None
     entry_count: int | None

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import Row, text
 from sqlmodel import Session, col, delete
 
+from yieldband.access.devices import SHORT_ID_LENGTH
 from yieldband.auth.tokens import TOKEN_LIFETIME
 from yieldband.clock import get_start_of_day
 from yieldband.errors import ApiError, ErrorCode
@@ -48,6 +49,7 @@ LIST_EXCEPTIONS = f"""
         administrator.name AS accepted_by, supervisor.name AS supervisor_name,
         worker.full_name AS worker_name, other_worker.full_name AS other_worker_name,
         task.name AS task_name, unit.name AS unit_name, unit.decimals AS unit_decimals,
+        upper(right(fact.device_id, {SHORT_ID_LENGTH})) AS device_short_id,
         count(*) OVER () AS total_count
     FROM exception
     CROSS JOIN jsonb_to_record(facts) AS fact({FACT_COLUMNS})
@@ -92,6 +94,8 @@ def run_statement(
         "two_devices_window": TWO_DEVICES_WINDOW,
         **values,
     }
+    # PostgreSQL overestimates these queries, and would compile for longer than they run.
+    session.connection().execute(text("SET LOCAL jit = off"))
     sql = WITH_EXCEPTION.format(query=QUERY_BY_KIND[kind]) + statement
     return session.connection().execute(text(sql), parameters).all()
 

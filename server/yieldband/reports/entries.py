@@ -11,7 +11,11 @@ from sqlmodel import Session
 from yieldband.corrections.queries import find_alternatives, list_entry_corrections
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.field_types import CalendarDate, Timestamp
-from yieldband.reports.filters import EntryFilters, build_entry_condition, build_summary_condition
+from yieldband.reports.filters import (
+    EntryFilters,
+    build_entry_condition,
+    build_entry_summary_condition,
+)
 from yieldband.reports.schemas import EntryDetail, EntryPage, EntryState, ReportEntry
 from yieldband.reports.tables import (
     administrator,
@@ -113,8 +117,8 @@ def build_entry_page(session: Session, company_id: UUID, query: EntryPageQuery) 
     """Walk the summary's date index backwards, so a page costs one day and not the season."""
     statement = (
         select(*SORT_COLUMNS)
-        .join_from(summary, entry, build_entry_condition(summary, query.kind))
-        .where(build_summary_condition(company_id, query, query.kind))
+        .join_from(summary, entry, build_entry_condition(summary, query))
+        .where(build_entry_summary_condition(company_id, query))
         .order_by(*(column.desc() for column in SORT_COLUMNS))
         .limit(query.limit + 1)
     )
@@ -136,8 +140,8 @@ def list_entry_ids(
 ) -> list[UUID]:
     statement = (
         select(entry.c.id)
-        .join_from(summary, entry, build_entry_condition(summary, filters.kind))
-        .where(build_summary_condition(company_id, filters, filters.kind))
+        .join_from(summary, entry, build_entry_condition(summary, filters))
+        .where(build_entry_summary_condition(company_id, filters))
         .limit(limit + 1)
     )
     entry_ids = list(session.connection().scalars(statement))

@@ -15,7 +15,7 @@ from yieldband.reports.filters import (
     IS_COUNTED,
     EntryFilters,
     build_entry_condition,
-    build_summary_condition,
+    build_entry_summary_condition,
 )
 from yieldband.reports.labels import get_labels
 from yieldband.reports.tables import administrator, correction, entry, rate, summary, work_session
@@ -131,13 +131,13 @@ def write_entries(
     """Join and sort the summary rows, then look up each one's entries: no step sorts them all."""
     shared = (
         select_shared_columns(company.id, csv_format)
-        .where(build_summary_condition(company.id, filters, filters.kind))
+        .where(build_entry_summary_condition(company.id, filters))
         .order_by("day", "worker")
         .subquery()
     )
     entries = (
         select_entry_columns(csv_format)
-        .where(build_entry_condition(shared, filters.kind))
+        .where(build_entry_condition(shared, filters))
         .order_by(entry.c.captured_at)
         .lateral()
     )

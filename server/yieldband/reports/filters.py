@@ -2,7 +2,7 @@ from typing import Literal, Self
 from uuid import UUID
 
 from pydantic import model_validator
-from sqlalchemy import ColumnElement, FromClause, and_, select, true, tuple_
+from sqlalchemy import ColumnElement, FromClause, and_, exists, select, true, tuple_
 
 from yieldband.field_types import ApiModel, CalendarDate, Name
 from yieldband.reports.tables import correction_item, entry, summary, work_session
@@ -18,11 +18,7 @@ SUMMARY_CONDITIONS: dict[EntryKind, ColumnElement[bool]] = {
     "unpriced": summary.c.unpriced_entry_count > 0,
     "voided": summary.c.voided_entry_count > 0,
     "counted": summary.c.entry_count > 0,
-    "corrected": tuple_(summary.c.session_id, summary.c.worker_id).in_(
-        select(entry.c.session_id, entry.c.worker_id)
-        .join_from(correction_item, entry, entry.c.id == correction_item.c.entry_id)
-        .correlate(None)
-    ),
+    "corrected": (summary.c.excluded_entry_count > 0) | summary.c.session_id.in_(select(work_session.c.id).where(work_session.c.device_id.is_(None)).correlate(None)),
 }
 # The entries of one summary row share their rate, so all its counted entries are unpriced or none.
 ENTRY_CONDITIONS: dict[EntryKind, ColumnElement[bool]] = {
@@ -30,7 +26,7 @@ ENTRY_CONDITIONS: dict[EntryKind, ColumnElement[bool]] = {
     "unpriced": IS_COUNTED,
     "voided": (entry.c.status == "voided") & ~entry.c.is_excluded,
     "counted": IS_COUNTED,
-    "corrected": entry.c.correction_id.is_not(None),
+    "corrected": entry.c.is_excluded | entry.c.device_id.is_(None),
 }
 
 
@@ -55,6 +51,7 @@ class YieldFilters(ApiModel):
 
 class EntryFilters(YieldFilters):
     kind: EntryKind = "all"
+    correction_id: UUID | None = None
 
 
 def build_summary_condition(
@@ -77,10 +74,29 @@ def build_summary_condition(
     return and_(*conditions)
 
 
-def build_entry_condition(summary_rows: FromClause, kind: EntryKind) -> ColumnElement[bool]:
-    """Select the entries of `kind` that belong to a row of `summary_rows`."""
-    return and_(
+def build_entry_summary_condition(company_id: UUID, filters: EntryFilters) -> ColumnElement[bool]:
+    """Select the summary rows that hold an entry which matches `filters`."""
+    condition = build_summary_condition(company_id, filters, filters.kind)
+    if filters.correction_id:
+        condition &= tuple_(summary.c.session_id, summary.c.worker_id).in_(
+            select(entry.c.session_id, entry.c.worker_id)
+            .join_from(correction_item, entry, entry.c.id == correction_item.c.entry_id)
+            .where(correction_item.c.company_id == company_id, correction_item.c.correction_id == filters.correction_id)
+            .correlate(None)
+        )
+    return condition
+
+
+def build_entry_condition(summary_rows: FromClause, filters: EntryFilters) -> ColumnElement[bool]:
+    """Select the entries that match `filters` and belong to a row of `summary_rows`."""
+    condition = and_(
         entry.c.session_id == summary_rows.c.session_id,
         entry.c.worker_id == summary_rows.c.worker_id,
-        ENTRY_CONDITIONS[kind],
+        ENTRY_CONDITIONS[filters.kind],
     )
+    if filters.correction_id:
+        condition &= exists().where(
+            correction_item.c.entry_id == entry.c.id,
+            correction_item.c.correction_id == filters.correction_id,
+        )
+    return condition

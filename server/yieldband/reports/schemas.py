@@ -111,6 +111,7 @@ class ReportEntry(EntryState):
     is_excluded: bool
     is_office_entry: bool
     # Of the latest correction of the entry.
+    correction_id: UUID | None
     correction_reason: str | None
     corrected_by: str | None
     captured_at: Timestamp

@@ -1,0 +1,13 @@
+/* The actions stay in view while a long page of entries scrolls. */
+.bar {
+  position: sticky;
+  bottom: 16px;
+  z-index: 3;
+  width: fit-content;
+  margin: 12px auto 0;
+  padding: 8px 8px 8px 20px;
+  border: 1px solid var(--color-border);
+  border-radius: var(--mantine-radius-xl);
+  background: var(--color-surface);
+  box-shadow: var(--mantine-shadow-lg);
+}
