@@ -1,4 +1,4 @@
-import { Group, Tabs } from '@mantine/core';
+import { Box, Group, Tabs } from '@mantine/core';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
@@ -9,6 +9,8 @@ import { QueryState } from '../common/QueryState';
 import { useCloseForm } from '../common/records/useCloseForm';
 import { useFormat } from '../common/useFormat';
 import { useUrlParameters } from '../common/useUrlParameters';
+import { OpenExceptionBadge } from '../payroll-exceptions/OpenExceptionNotices';
+import { PayrollExceptionsPanel } from '../payroll-exceptions/PayrollExceptionsPanel';
 import { AdjustmentsPanel } from './AdjustmentsPanel';
 import { CostsPanel } from './CostsPanel';
 import { ExtraPayForm } from './ExtraPayForm';
@@ -21,8 +23,17 @@ import { PeriodStatus } from './PeriodStatus';
 import { SettlementsPanel } from './SettlementsPanel';
 import { WorkersPanel } from './WorkersPanel';
 
+function ReviewPanel({ period }: PeriodPanelProps): ReactNode {
+  return (
+    <Box p={8}>
+      <PayrollExceptionsPanel period={period} />
+    </Box>
+  );
+}
+
 const PERIOD_TABS = {
   workers: WorkersPanel,
+  review: ReviewPanel,
   contractors: SettlementsPanel,
   costs: CostsPanel,
   extraPay: ExtraPayPanel,
@@ -51,6 +62,7 @@ function PeriodTabs({ period, summary }: PeriodPanelProps): ReactNode {
           {tabs.map((name) => (
             <Tabs.Tab key={name} value={name}>
               {t(`tabs.${name}`)}
+              {name === 'review' && !period.closedAt && <OpenExceptionBadge dates={period} />}
             </Tabs.Tab>
           ))}
         </Tabs.List>

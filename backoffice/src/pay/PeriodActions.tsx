@@ -20,6 +20,7 @@ import { ConfirmDialog } from '../common/records/ConfirmDialog';
 import { MenuLink } from '../common/records/MenuLink';
 import { RowMenu } from '../common/records/RowMenu';
 import { useFormat } from '../common/useFormat';
+import { OpenExceptionBanner } from '../payroll-exceptions/OpenExceptionNotices';
 import type { PayPeriod, PeriodPanelProps } from './pay-api';
 import { PayWarnings } from './PeriodOverview';
 import { usePayText } from './usePayText';
@@ -56,6 +57,7 @@ function CloseDialog({ period, summary, onDone }: DialogProps): ReactNode {
       <Text size="sm">{t('close.description')}</Text>
       {period.dateTo >= format.getToday() && <Banner tone="warning">{t('close.notEnded')}</Banner>}
       <PayWarnings summary={summary} />
+      <OpenExceptionBanner dates={period} path={`/pay/${period.id}?tab=review`} onFollow={onDone} />
     </ConfirmDialog>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCheckmarkCircle, IoCheckmarkDoneOutline } from 'react-icons/io5';
 
-import { api, type Schemas } from '../api/client';
+import { type Schemas } from '../api/client';
 import { Card } from '../common/Card';
 import type { DateRange } from '../common/date-range';
 import { EmptyState } from '../common/EmptyState';
@@ -11,6 +11,7 @@ import { QueryState } from '../common/QueryState';
 import { SegmentedPills } from '../common/SegmentedPills';
 import { EntryDrawer } from '../reports/EntryDrawer';
 import { ExceptionCard } from './ExceptionCard';
+import { useExceptionCounts } from './useExceptionCounts';
 
 const STATES = ['open', 'accepted'] as const;
 
@@ -36,7 +37,13 @@ function PassedChecks({ counts }: { counts: ExceptionCounts }): ReactNode {
   );
 }
 
-function ExceptionCards({ counts, dates }: { counts: ExceptionCounts; dates: DateRange }) {
+function ExceptionCards({
+  counts,
+  dates,
+}: {
+  counts: ExceptionCounts;
+  dates: DateRange;
+}): ReactNode {
   const { t } = useTranslation('payrollExceptions');
   const [state, setState] = useState<(typeof STATES)[number]>('open');
   const listedCounts = counts.filter((count) => count[`${state}Count`] > 0);
@@ -76,9 +83,7 @@ function ExceptionCards({ counts, dates }: { counts: ExceptionCounts; dates: Dat
 /** The review list of a pay period, or of any range of work dates. */
 export function PayrollExceptionsPanel({ period }: { period: DateRange }): ReactNode {
   const dates = { dateFrom: period.dateFrom, dateTo: period.dateTo };
-  const query = api.useQuery('get', '/admin/payroll-exceptions/counts', {
-    params: { query: dates },
-  });
+  const query = useExceptionCounts(dates);
   return (
     <>
       <QueryState query={query}>

@@ -17,7 +17,9 @@ function formatDuration(seconds: number, locale: string): string {
   });
 }
 
-function getVariant({ kind, isVoided, entryCount, seconds }: PayrollException): string | undefined {
+function getVariant(exception: PayrollException): string | undefined {
+  const { kind, isVoided, lacksClockIn, entryCount, seconds } = exception;
+  if (lacksClockIn) return 'noClockIn';
   if (isVoided) return 'voided';
   if (kind === 'unsyncedDevice' && entryCount) return 'pending';
   if (kind === 'wrongClock' && Number(seconds) < 0) return 'behind';

@@ -4,6 +4,7 @@ import {
   IoCloudOfflineOutline,
   IoCopyOutline,
   IoGitCompareOutline,
+  IoLogOutOutline,
   IoPhonePortraitOutline,
   IoPricetagsOutline,
   IoScaleOutline,
@@ -24,6 +25,7 @@ export const ICON_BY_KIND: Record<ExceptionKind, IconType> = {
   changedAfterCorrection: IoGitCompareOutline,
   unsyncedDevice: IoCloudOfflineOutline,
   noRate: IoPricetagsOutline,
+  missingClockOut: IoLogOutOutline,
   yieldWithoutHours: IoTimeOutline,
   twoDevices: IoPhonePortraitOutline,
   movedTag: IoWatchOutline,
@@ -52,8 +54,9 @@ export function getFix(exception: PayrollException, dates: DateRange): Fix {
       return { type: 'rates', filters: { ...dates, taskId } };
     case 'unsyncedDevice':
       return { type: 'page', path: buildPath('/phones', { search: deviceId }) };
+    case 'missingClockOut':
     case 'yieldWithoutHours':
-      return { type: 'page', path: buildPath('/hours', { date, workerId }) };
+      return { type: 'page', path: buildPath('/hours', workerDay) };
     case 'changedAfterCorrection':
     case 'movedTag':
     case 'editedWeight':

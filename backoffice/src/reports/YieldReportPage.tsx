@@ -51,7 +51,11 @@ export function YieldReportPage(): ReactNode {
         >
           {t('addEntries')}
         </Button>
-        <YieldExportMenu filters={filters} kind={kind} grouping={view === 'entries' ? 'worker' : view} />
+        <YieldExportMenu
+          filters={filters}
+          kind={kind}
+          grouping={view === 'entries' ? 'worker' : view}
+        />
       </PageHeader>
       <FilterBar filters={filters} onChange={updateParameters} />
       <CorrectionConflictBanner dates={dateRange} />

@@ -64,13 +64,13 @@ READ_SHIFTS = text(f"""
     SELECT * FROM ({DAY_ROWS}) AS day JOIN shift USING (worker_id, work_date)
     ORDER BY coalesce(started_at, ended_at)
 """)
-READ_INCOMPLETE_SHIFTS = text(f"""
+INCOMPLETE_SHIFTS = f"""
     SELECT * FROM shift
     WHERE {IS_IN_RANGE} AND {IS_INCOMPLETE} AND (worker_id, work_date) NOT IN (
         SELECT worker_id, work_date FROM ({CORRECTIONS_IN_FORCE}) AS corrected
     )
-    ORDER BY work_date, id
-""")
+"""
+READ_INCOMPLETE_SHIFTS = text(f"{INCOMPLETE_SHIFTS} ORDER BY work_date, id")
 READ_CORRECTIONS = text(f"""
     SELECT corrected.*, administrator.name AS administrator_name
     FROM ({CORRECTIONS_IN_FORCE}) AS corrected

@@ -4,12 +4,13 @@ Each selects some of `FACT_COLUMNS`. The selected values identify the exception,
 lapses when one of them changes. None reads a period's entries without narrowing them first.
 """
 
+from yieldband.hours.queries import INCOMPLETE_SHIFTS
 from yieldband.payroll_exceptions.schemas import ExceptionKind
 
 FACT_COLUMNS = """
     date date, worker_id uuid, task_id uuid, device_id text, entry_id uuid, entry_count int,
     is_voided boolean, occurred_at timestamptz, quantity numeric, other_quantity numeric,
-    other_worker_id uuid, seconds bigint
+    other_worker_id uuid, seconds bigint, lacks_clock_in boolean
 """
 IS_IN_PERIOD = "summary.company_id = :company_id AND work_date BETWEEN :date_from AND :date_to"
 IS_COUNTED = "entry.status = 'active' AND NOT entry.is_excluded"
@@ -73,6 +74,12 @@ NO_RATE = f"""
     GROUP BY task_id
 """
 
+MISSING_CLOCK_OUT = f"""
+    SELECT worker_id, work_date AS date, coalesce(started_at, ended_at) AS occurred_at,
+        started_at IS NULL AS lacks_clock_in
+    FROM ({INCOMPLETE_SHIFTS}) AS shift
+"""
+
 # Hours are expected under a wage rule, and on a date on which other workers have them.
 YIELD_WITHOUT_HOURS = f"""
     SELECT worker_id, work_date AS date, sum(entry_count) AS entry_count
@@ -92,6 +99,7 @@ YIELD_WITHOUT_HOURS = f"""
             WHERE (worker_id, work_date) = (summary.worker_id, summary.work_date)
                 AND paid_seconds > 0
         )
+        AND (worker_id, work_date) NOT IN (SELECT worker_id, date FROM ({MISSING_CLOCK_OUT}) AS day)
     GROUP BY worker_id, work_date
 """
 
@@ -174,6 +182,7 @@ QUERY_BY_KIND: dict[ExceptionKind, str] = {
     "changedAfterCorrection": CHANGED_AFTER_CORRECTION,
     "unsyncedDevice": UNSYNCED_DEVICE,
     "noRate": NO_RATE,
+    "missingClockOut": MISSING_CLOCK_OUT,
     "yieldWithoutHours": YIELD_WITHOUT_HOURS,
     "twoDevices": TWO_DEVICES,
     "movedTag": MOVED_TAG,

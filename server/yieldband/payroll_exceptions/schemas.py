@@ -14,6 +14,7 @@ ExceptionKind = Literal[
     "changedAfterCorrection",
     "unsyncedDevice",
     "noRate",
+    "missingClockOut",
     "yieldWithoutHours",
     "twoDevices",
     "movedTag",
@@ -77,6 +78,7 @@ class PayrollException(ApiModel):
     supervisor_name: str | None
     entry_id: UUID | None
     entry_count: int | None
+    lacks_clock_in: bool | None
     is_voided: bool | None
     occurred_at: Timestamp | None
     quantity: DecimalString | None

@@ -9,16 +9,18 @@ import { Banner } from '../Banner';
 interface ReviewBannerProps {
   tone: Tone;
   path: string;
+  onFollow?: () => void;
   children: ReactNode;
 }
 
 /** Announces records that wait for a decision, and links to their page. */
-export function ReviewBanner({ tone, path, children }: ReviewBannerProps): ReactNode {
+export function ReviewBanner({ tone, path, onFollow, children }: ReviewBannerProps): ReactNode {
   const { t } = useTranslation('records');
   const action = (
     <Button
       component={Link}
       to={path}
+      onClick={onFollow}
       variant="transparent"
       color={tone}
       size="compact-sm"
