@@ -3,11 +3,12 @@ from uuid import uuid4
 
 import pytest
 
+from tests.clocking import build_clock_event, correct_hours, post_clock_events
 from tests.correcting import build_tally_row, post_correction, post_tally
 from tests.factories import WORK_DATE
 from tests.uploads import edit_record, post_upload
 from yieldband.clock import get_current_time
-from yieldband.models import Device, WageRule, WorkedTime
+from yieldband.models import Device, WageRule
 
 WRISTBAND = "04A9DBA2"
 
@@ -165,6 +166,30 @@ def test_phone_that_has_not_synced_since_the_period_ended(
     assert len(list_exceptions("unsyncedDevice")) == expected_count
 
 
+class TestMissingClockOut:
+    @pytest.fixture(autouse=True)
+    def clock_in(self, factory, phone_client):
+        post_clock_events(phone_client, [build_clock_event(factory, "clockIn", 6)])
+
+    def test_shift_is_listed_with_its_start(self, list_exceptions):
+        items = list_exceptions("missingClockOut")
+
+        assert pick(items, "occurredAt", "lacksClockIn") == [("2026-03-10T06:00:00.000Z", False)]
+
+    def test_hours_correction_resolves_it(self, factory, admin_client, list_exceptions):
+        correct_hours(admin_client, factory.worker, 8)
+
+        assert list_exceptions("missingClockOut") == []
+
+    def test_day_is_not_also_listed_as_without_hours(
+        self, factory, admin_client, record_entry, list_exceptions
+    ):
+        correct_hours(admin_client, factory.create_worker(), 8)
+        record_entry()
+
+        assert list_exceptions("yieldWithoutHours") == []
+
+
 class TestYieldWithoutHours:
     def test_wage_rule_expects_hours(self, factory, record_entry, list_exceptions):
         rule = {"valid_from": WORK_DATE, "hourly_minimum": 10, "currency": "USD"}
@@ -173,10 +198,11 @@ class TestYieldWithoutHours:
 
         assert pick(list_exceptions("yieldWithoutHours"), "date") == [(str(WORK_DATE),)]
 
-    def test_worker_is_left_out_of_a_clocked_day(self, factory, record_entry, list_exceptions):
+    def test_worker_is_left_out_of_a_clocked_day(
+        self, factory, admin_client, record_entry, list_exceptions
+    ):
         clocked = factory.create_worker()
-        time = {"worker_id": clocked.id, "work_date": WORK_DATE, "paid_seconds": 3600}
-        factory.save(WorkedTime(company_id=factory.company.id, **time))
+        correct_hours(admin_client, clocked, 8)
         record_entry(workerId=clocked.id)
         record_entry()
 

@@ -12,7 +12,6 @@ from yieldband.hours.schemas import (
     ClockEventPublic,
     HoursCorrectionPublic,
     HoursFilter,
-    IncompleteShift,
     WorkedDay,
     WorkedDayHistory,
     WorkedDayList,
@@ -70,7 +69,6 @@ INCOMPLETE_SHIFTS = f"""
         SELECT worker_id, work_date FROM ({CORRECTIONS_IN_FORCE}) AS corrected
     )
 """
-READ_INCOMPLETE_SHIFTS = text(f"{INCOMPLETE_SHIFTS} ORDER BY work_date, id")
 READ_CORRECTIONS = text(f"""
     SELECT corrected.*, administrator.name AS administrator_name
     FROM ({CORRECTIONS_IN_FORCE}) AS corrected
@@ -144,14 +142,6 @@ def get_day_history(session: Session, day: WorkerDay) -> WorkedDayHistory:
         for correction, name in rows
     ]
     return WorkedDayHistory(events=list_day_events(session, day), corrections=corrections)
-
-
-def list_incomplete_shifts(
-    session: Session, company_id: UUID, date_from: date, date_to: date
-) -> list[IncompleteShift]:
-    parameters = {"company_id": company_id, "date_from": date_from, "date_to": date_to}
-    rows = session.connection().execute(READ_INCOMPLETE_SHIFTS, parameters)
-    return [IncompleteShift.model_validate(row) for row in rows]
 
 
 def list_hours_corrections(

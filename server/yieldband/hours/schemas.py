@@ -36,16 +36,6 @@ class ShiftPublic(ApiModel):
     meal_seconds: int
 
 
-class IncompleteShift(ApiModel):
-    """A shift without a clock-out or a clock-in, on a date that the office has not corrected."""
-
-    id: UUID
-    worker_id: UUID
-    work_date: date
-    started_at: Timestamp | None
-    ended_at: Timestamp | None
-
-
 class HoursCorrectionPublic(ApiModel):
     paid_seconds: int | None
     rest_seconds: int

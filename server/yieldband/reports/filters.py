@@ -18,7 +18,10 @@ SUMMARY_CONDITIONS: dict[EntryKind, ColumnElement[bool]] = {
     "unpriced": summary.c.unpriced_entry_count > 0,
     "voided": summary.c.voided_entry_count > 0,
     "counted": summary.c.entry_count > 0,
-    "corrected": (summary.c.excluded_entry_count > 0) | summary.c.session_id.in_(select(work_session.c.id).where(work_session.c.device_id.is_(None)).correlate(None)),
+    "corrected": (summary.c.excluded_entry_count > 0)
+    | summary.c.session_id.in_(
+        select(work_session.c.id).where(work_session.c.device_id.is_(None)).correlate(None)
+    ),
 }
 # The entries of one summary row share their rate, so all its counted entries are unpriced or none.
 ENTRY_CONDITIONS: dict[EntryKind, ColumnElement[bool]] = {
@@ -81,7 +84,10 @@ def build_entry_summary_condition(company_id: UUID, filters: EntryFilters) -> Co
         condition &= tuple_(summary.c.session_id, summary.c.worker_id).in_(
             select(entry.c.session_id, entry.c.worker_id)
             .join_from(correction_item, entry, entry.c.id == correction_item.c.entry_id)
-            .where(correction_item.c.company_id == company_id, correction_item.c.correction_id == filters.correction_id)
+            .where(
+                correction_item.c.company_id == company_id,
+                correction_item.c.correction_id == filters.correction_id,
+            )
             .correlate(None)
         )
     return condition
