@@ -19,6 +19,7 @@ from dev.server.seed.master_data import (
     create_rates,
     create_recent_changes,
 )
+from dev.server.seed.payroll import create_bonuses, create_pay_terms, create_periods
 from yieldband.clock import get_current_date
 from yieldband.companies.creation import CompanyCreate, create_company
 from yieldband.database import open_session
@@ -50,11 +51,19 @@ def create_demo_company(session: Session, code: str, time_zone: str) -> None:
     setup.timestamp -= timedelta(days=farm.DAY_COUNT + 1)
     catalog = create_catalog(setup)
     crews = create_crews(setup, catalog, administrator.password_hash)
-    create_rates(setup, catalog, get_current_date(time_zone))
+    today = get_current_date(time_zone)
+    create_rates(setup, catalog, today)
+    create_pay_terms(setup, catalog, today)
     create_recent_changes(MasterWrite(session, administrator), crews, email_domain)
 
-    for crew in crews:
-        CrewSimulator(session, catalog, crew).record_season(time_zone)
+    simulators = [CrewSimulator(session, catalog, crew) for crew in crews]
+    for simulator in simulators:
+        simulator.record_season(time_zone)
+
+    payroll = MasterWrite(session, administrator)
+    create_bonuses(payroll, crews[0], today)
+    create_periods(payroll, today)
+    simulators[0].record_late_entries(time_zone)
 
 
 def seed_database(code: str = LOGINS["companyCode"], time_zone: str = "UTC") -> None:

@@ -24,6 +24,8 @@ MINIMUM_ELAPSED_TIME = timedelta(hours=6)
 SATURDAY_SHIFT_FRACTION = 0.6
 ATTENDANCE_PROBABILITY = 0.93
 CORRECTION_PROBABILITY = 0.008
+LATE_DAY_OFFSET = -9
+LATE_WORKER_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -82,6 +84,17 @@ class CrewSimulator:
         self.upload(work_session, entries)
         self.upload(work_session, corrections)
         self.upload_clock_events(shift, {entry.worker_id for entry in entries})
+
+    def record_late_entries(self, time_zone: str) -> None:
+        """Upload a few entries for a day whose pay period is already closed."""
+        shift = plan_shift(LATE_DAY_OFFSET, time_zone)
+        task_name = self.crew.plan.tasks[0]
+        work_session = self.build_session(task_name, shift)
+        workers = self.crew.workers[-LATE_WORKER_COUNT:]
+        entries = [
+            self.build_entry(work_session, task_name, worker, shift.end) for worker in workers
+        ]
+        self.upload(work_session, entries)
 
     def build_session(self, task_name: str, shift: Shift) -> SessionUpload:
         plan = farm.TASKS[task_name]

@@ -1,0 +1,131 @@
+import { readFile } from 'node:fs/promises';
+
+import { findSeriousViolations } from '../support/accessibility';
+import { uploadEntry } from '../support/farm';
+import { expect, test } from '../support/fixtures';
+import { openLoadedPage } from '../support/office-loading';
+import { createPayPeriod, findDemoPayRecords, FIRST_WEEK, SECOND_WEEK } from '../support/pay';
+
+const date = FIRST_WEEK.dateFrom;
+
+test('a late entry appears in the next period', async ({ office, farm, adminApi }) => {
+  const grossPay = office.getByRole('group', { name: 'Gross pay' });
+  await uploadEntry(farm, { quantity: '12', date });
+  const firstId = await createPayPeriod(adminApi, FIRST_WEEK);
+  await office.goto(`/pay/${firstId}`);
+  await office.getByRole('button', { name: 'Close period' }).click();
+  await office.getByRole('dialog').getByRole('button', { name: 'Close period' }).click();
+  await expect(office.getByText('Period closed')).toBeVisible();
+
+  await uploadEntry(farm, { quantity: '5', date });
+
+  await office.reload();
+  await expect(grossPay).toContainText('$12.00');
+  await office.getByRole('link', { name: 'Pay periods' }).click();
+  await expect(office.getByText('Pay for a closed period has changed.')).toBeVisible();
+  await office.getByRole('link', { name: 'Add period' }).click();
+  await office.getByRole('button', { name: 'Save' }).click();
+  await expect(office.getByRole('heading', { name: 'Mar 16, 2026 – Mar 22, 2026' })).toBeVisible();
+  await expect(grossPay).toContainText('$5.00');
+  await office.getByRole('link', { name: 'Rosa Quispe' }).click();
+  await expect(
+    office.getByRole('row', { name: 'Late change for Mar 9, 2026 – Mar 15, 2026' }),
+  ).toContainText(/5 box.*\$5\.00/);
+});
+
+test('a bonus reaches the statement with its reason', async ({ office, farm, adminApi }) => {
+  await uploadEntry(farm, { quantity: '12', date });
+  await office.goto(`/pay/${await createPayPeriod(adminApi, FIRST_WEEK)}?tab=extraPay`);
+
+  await office.getByRole('link', { name: 'Add bonus or amount' }).click();
+  const form = office.getByRole('dialog');
+  await form.getByRole('combobox', { name: 'Worker' }).click();
+  await office.getByRole('option', { name: 'Rosa Quispe' }).click();
+  await form.getByRole('textbox', { name: 'Amount' }).fill('7.5');
+  await form.getByLabel('Reason').fill('Cleanest bins');
+  await form.getByRole('button', { name: 'Save' }).click();
+  await office.getByRole('link', { name: 'Statements' }).click();
+
+  const statement = office.getByRole('article', { name: 'Rosa Quispe' });
+  await expect(statement.getByRole('row', { name: 'Cleanest bins' })).toContainText('$7.50');
+  await expect(statement).toContainText('Gross pay$19.50');
+});
+
+test('a wage rule is added in the settings', async ({ office }) => {
+  await office.goto('/settings');
+
+  await office.getByRole('link', { name: 'Add wage rule' }).click();
+  await office.getByLabel('Minimum per hour').fill('16.9');
+  await office.getByRole('radio', { name: 'Each pay period' }).check();
+  await office.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+
+  const card = office.getByRole('region', { name: 'Hourly minimum' });
+  await expect(card).toContainText(/\$16\.90\/h.*Each pay period/);
+});
+
+test('overlapping dates are refused at their field', async ({ office, adminApi }) => {
+  await createPayPeriod(adminApi, SECOND_WEEK);
+  await office.goto(`/pay/new?dateFrom=${date}&dateTo=${SECOND_WEEK.dateFrom}`);
+
+  await office.getByRole('button', { name: 'Save' }).click();
+
+  await expect(office.getByText('This overlaps another period.')).toBeVisible();
+});
+
+test('deleting a period leaves its work waiting for one', async ({ office, farm, adminApi }) => {
+  await uploadEntry(farm, { quantity: '12', date });
+  await createPayPeriod(adminApi, SECOND_WEEK);
+  await office.goto(`/pay/${await createPayPeriod(adminApi, FIRST_WEEK)}`);
+
+  await office.getByRole('button', { name: 'Actions for' }).click();
+  await office.getByRole('menuitem', { name: 'Delete period' }).click();
+  await office.getByRole('button', { name: 'Delete period' }).click();
+
+  await expect(office.getByText('1 day with work that no period pays')).toBeVisible();
+});
+
+test('the payroll file downloads', async ({ office, farm, adminApi }) => {
+  await uploadEntry(farm, { quantity: '12', date });
+  await office.goto(`/pay/${await createPayPeriod(adminApi, FIRST_WEEK)}`);
+
+  await office.getByRole('button', { name: 'Export' }).click();
+  const downloadEvent = office.waitForEvent('download');
+  await office.getByRole('menuitem', { name: 'Payroll as CSV' }).click();
+  const download = await downloadEvent;
+
+  expect(download.suggestedFilename()).toBe('payroll_2026-03-09_2026-03-15.csv');
+  expect(await readFile(await download.path(), 'utf8')).toMatch(/Rosa Quispe.*,12\.00,USD/);
+});
+
+test('each statement prints on a page of its own', async ({ office, farm, adminApi }) => {
+  for (const worker of Object.values(farm.workers))
+    await uploadEntry(farm, { quantity: '12', date, worker });
+  await office.goto(`/statements/${await createPayPeriod(adminApi, FIRST_WEEK)}`);
+  await expect(office.getByRole('article')).toHaveCount(3);
+
+  const pdf = await office.pdf({ format: 'A4' });
+
+  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(3);
+});
+
+test.describe('with the demo farm', () => {
+  test.use({ companyKind: 'demo', contextOptions: { reducedMotion: 'reduce' } });
+
+  test('pay pages have no serious accessibility violation', async ({ office, adminApi }) => {
+    test.slow();
+    const { openId, workerId, contractorId } = await findDemoPayRecords(adminApi);
+    const tabs = ['workers', 'contractors', 'costs', 'extraPay', 'adjustments'];
+    for (const path of [
+      '/pay/new',
+      ...tabs.map((tab) => `/pay/${openId}?tab=${tab}`),
+      `/pay/${openId}/extra-pay`,
+      `/statements/${openId}?workerId=${workerId}`,
+      `/settlements/${openId}?contractorId=${contractorId}`,
+      '/settings/wage-rules/new',
+      '/settings/commissions/new',
+    ]) {
+      await openLoadedPage(office, path);
+      expect.soft(await findSeriousViolations(office), path).toEqual([]);
+    }
+  });
+});
