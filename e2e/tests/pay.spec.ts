@@ -25,11 +25,11 @@ test('a late entry appears in the next period', async ({ office, farm, adminApi 
   await expect(office.getByText('Pay for a closed period has changed.')).toBeVisible();
   await office.getByRole('link', { name: 'Add period' }).click();
   await office.getByRole('button', { name: 'Save' }).click();
-  await expect(office.getByRole('heading', { name: 'Mar 16, 2026 – Mar 22, 2026' })).toBeVisible();
+  await expect(office.getByRole('heading', { name: '16 Mar 2026 – 22 Mar 2026' })).toBeVisible();
   await expect(grossPay).toContainText('$5.00');
   await office.getByRole('link', { name: 'Rosa Quispe' }).click();
   await expect(
-    office.getByRole('row', { name: 'Late change for Mar 9, 2026 – Mar 15, 2026' }),
+    office.getByRole('row', { name: 'Late change for 9 Mar 2026 – 15 Mar 2026' }),
   ).toContainText(/5 box.*\$5\.00/);
 });
 

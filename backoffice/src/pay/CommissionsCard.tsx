@@ -33,6 +33,7 @@ function CommissionForm(props: RecordFormProps<'/admin/commissions'>): ReactNode
       <RecordSelect
         path="/admin/contractors"
         getLabel={getName}
+        data-autofocus
         label={t('columns.contractor')}
         {...getInputProps('contractorId')}
       />

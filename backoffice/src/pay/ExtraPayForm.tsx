@@ -45,7 +45,7 @@ export function ExtraPayForm(props: { period: PayPeriod; onClose: () => void }):
           withItemsBorders={false}
           {...getInputProps('kind')}
         />
-        <WorkerSelect label={t('columns.worker')} {...getInputProps('workerId')} />
+        <WorkerSelect data-autofocus label={t('columns.worker')} {...getInputProps('workerId')} />
         <Group align="flex-start" gap="sm">
           <DecimalInput
             flex={1}

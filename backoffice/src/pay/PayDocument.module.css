@@ -54,6 +54,11 @@ body:has(.sheet) {
   overflow-wrap: anywhere;
 }
 
+/* Tabular figures also widen the hyphens of a description. */
+.lines td:not(.number) {
+  font-variant-numeric: normal;
+}
+
 .number {
   text-align: right;
   white-space: nowrap;
@@ -83,7 +88,6 @@ body:has(.sheet) {
 .totals {
   width: 80mm;
   margin: 0;
-  font-variant-numeric: tabular-nums;
 
   div {
     display: flex;
@@ -94,6 +98,7 @@ body:has(.sheet) {
 
   dd {
     margin: 0;
+    font-variant-numeric: tabular-nums;
   }
 
   div:last-child {

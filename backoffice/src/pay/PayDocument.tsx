@@ -1,4 +1,4 @@
-import { Badge, Box, Stack, Text, Title } from '@mantine/core';
+import { Box, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,9 +44,9 @@ export function PayDocument(props: PayDocumentProps): ReactNode {
           </Text>
           <div>{`${format.date(period.dateFrom)} – ${format.date(period.dateTo)}`}</div>
           {!period.closedAt && (
-            <Badge color="warning" mt={4}>
+            <Text inherit c="var(--color-warning)" fw={700}>
               {t('statement.draft')}
-            </Badge>
+            </Text>
           )}
         </Box>
       </header>

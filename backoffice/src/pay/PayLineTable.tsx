@@ -47,20 +47,20 @@ export function PayLineTable({ lines, showsPayee }: PayLineTableProps): ReactNod
     const { workDate, sourcePeriod: source } = line;
     const dates = source && format.dateRange(source.dateFrom, source.dateTo);
     const caption = [detail, dates && t('adjustments.label', { dates })].filter(Boolean);
-    const repeatsDate = isSameDay(line, rows[index - 1]?.line);
+    const repeatsDate = !showsPayee && isSameDay(line, rows[index - 1]?.line);
     return (
       <Table.Tr key={index}>
         {showsPayee && <Table.Td fw={600}>{line.workerName ?? line.contractorName}</Table.Td>}
         {hasDates && (
           <Table.Td className={classes.date}>
-            {workDate && !repeatsDate && formatDay(workDate)}
+            {!repeatsDate && (workDate ? formatDay(workDate) : t('wholePeriod'))}
           </Table.Td>
         )}
         {hasHours && <Table.Td>{hours && formatHours(hours.paidSeconds)}</Table.Td>}
         <Table.Td>
-          {title}{' '}
+          {title}
           <Text span inherit c="dimmed">
-            {caption.join(' · ')}
+            {caption.map((text) => ` · ${text}`).join('')}
           </Text>
         </Table.Td>
         <Table.Td className={classes.number}>{line !== hours && quantity}</Table.Td>
@@ -73,7 +73,7 @@ export function PayLineTable({ lines, showsPayee }: PayLineTableProps): ReactNod
   }
 
   return (
-    <Table>
+    <Table verticalSpacing="sm" className={classes.lines}>
       <Table.Thead>
         <Table.Tr>
           {showsPayee && <Table.Th>{t('columns.payee')}</Table.Th>}

@@ -56,8 +56,8 @@ function CloseDialog({ period, summary, onDone }: DialogProps): ReactNode {
       />
       <Text size="sm">{t('close.description')}</Text>
       {period.dateTo >= format.getToday() && <Banner tone="warning">{t('close.notEnded')}</Banner>}
-      <PayWarnings summary={summary} />
       <OpenExceptionBanner dates={period} path={`/pay/${period.id}?tab=review`} onFollow={onDone} />
+      <PayWarnings period={period} summary={summary} />
     </ConfirmDialog>
   );
 }

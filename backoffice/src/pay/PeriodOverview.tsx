@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../api/client';
 import { Banner } from '../common/Banner';
 import { StatCard, StatGrid } from '../common/StatCard';
-import { listUsedParts, type PaySummary, type PeriodPanelProps, type WorkerPay } from './pay-api';
+import { listUsedParts, type PeriodPanelProps, type WorkerPay } from './pay-api';
 import { usePayText } from './usePayText';
 
 const SECONDS_PER_HOUR = 3600;
@@ -17,7 +17,9 @@ function TotalCards({ total }: { total: Schemas['PayTotal'] }): ReactNode {
     t('workerCount', { count: total.workerCount }),
     hours > 0 && t('hourCount', { count: hours }),
   ];
-  const parts = listUsedParts([total]).slice(0, 3);
+  const hasCommission = Number(total.commission) !== 0;
+  // Four cards fit a row; the table has every part.
+  const parts = listUsedParts([total]).slice(0, hasCommission ? 2 : 3);
   return (
     <StatGrid>
       <StatCard
@@ -34,7 +36,7 @@ function TotalCards({ total }: { total: Schemas['PayTotal'] }): ReactNode {
           caption={t(`captions.${part}`)}
         />
       ))}
-      {Number(total.commission) !== 0 && (
+      {hasCommission && (
         <StatCard
           label={t('figures.cost')}
           value={formatAmount(total.cost, total.currency)}
@@ -46,12 +48,12 @@ function TotalCards({ total }: { total: Schemas['PayTotal'] }): ReactNode {
 }
 
 /** What would be paid wrongly, or cannot be paid, if the period closed as it is. */
-export function PayWarnings({ summary }: { summary: PaySummary }): ReactNode {
+export function PayWarnings({ period, summary }: PeriodPanelProps): ReactNode {
   const { t } = useTranslation('pay');
   const countWorkers = (isCounted: (row: WorkerPay) => boolean): number =>
     new Set(summary.workers.filter(isCounted).map(({ workerId }) => workerId)).size;
   const warnings = [
-    ['unpriced', countWorkers((row) => row.hasUnpricedWork)],
+    ['unpriced', period.closedAt ? 0 : countWorkers((row) => row.hasUnpricedWork)],
     ['negative', countWorkers((row) => Number(row.pay) < 0)],
     ['otherCurrency', summary.otherCurrencyWorkerCount],
   ] as const;
@@ -65,13 +67,13 @@ export function PayWarnings({ summary }: { summary: PaySummary }): ReactNode {
   );
 }
 
-export function PeriodOverview({ summary }: PeriodPanelProps): ReactNode {
+export function PeriodOverview({ period, summary }: PeriodPanelProps): ReactNode {
   return (
     <>
       {summary.totals.map((total) => (
         <TotalCards key={total.currency} total={total} />
       ))}
-      <PayWarnings summary={summary} />
+      <PayWarnings period={period} summary={summary} />
     </>
   );
 }

@@ -17,7 +17,7 @@ function NoteTable({ notes }: Pick<Statement, 'notes'>): ReactNode {
   const format = useFormat();
   const { formatDay } = usePayText();
   return (
-    <Table>
+    <Table className={classes.lines}>
       <Table.Tbody>
         {notes.map((note, index) => (
           <Table.Tr key={index}>
@@ -26,9 +26,9 @@ function NoteTable({ notes }: Pick<Statement, 'notes'>): ReactNode {
               {t(`notes.${note.kind}`, {
                 task: note.taskName,
                 quantity: `${format.quantity(note.quantity ?? '0', 0)} ${note.unitName}`,
-              })}{' '}
+              })}
               <Text span inherit c="dimmed">
-                {`${note.reason} · ${note.administratorName}`}
+                {` · ${note.reason} · ${note.administratorName}`}
               </Text>
             </Table.Td>
           </Table.Tr>

@@ -39,9 +39,13 @@ def list_source_periods(session: Session, period: PayPeriod) -> list[PayPeriod]:
 
 
 def calculate_adjustments(
-    session: Session, periods: Sequence[PayPeriod], terms: PayTerms, worker_id: UUID | None = None
+    session: Session,
+    periods: Sequence[PayPeriod],
+    terms: PayTerms,
+    digests: dict[UUID, str],
+    worker_id: UUID | None = None,
 ) -> list[PayLine]:
-    digests = compute_input_digests(session, periods, terms)
+    """`digests` are those of the periods' current inputs."""
     return [
         line._replace(source_period_id=period.id)
         for period in periods
@@ -53,15 +57,24 @@ def calculate_adjustments(
     ]
 
 
+def has_waiting_adjustments(session: Session, company_id: UUID) -> bool:
+    """Tell whether a closed period has changed that no open period follows."""
+    periods = take_closed_periods(list_periods(session, company_id))
+    terms = load_terms(session, company_id)
+    digests = compute_input_digests(session, periods, terms)
+    return bool(calculate_adjustments(session, periods, terms, digests))
+
+
 def list_period_lines(
     session: Session, period: PayPeriod, worker_id: UUID | None = None
 ) -> list[PayLine]:
-    """The caller reads from one snapshot, or holds the exclusive company lock."""
+    """The caller reads from one snapshot."""
     if period.closed_at:
         return load_paid_lines(session, period, worker_id)
     terms = load_terms(session, period.company_id)
     source_periods = list_source_periods(session, period)
+    digests = compute_input_digests(session, source_periods, terms)
     return [
         *calculate_period(session, period, terms, worker_id),
-        *calculate_adjustments(session, source_periods, terms, worker_id),
+        *calculate_adjustments(session, source_periods, terms, digests, worker_id),
     ]

@@ -13,12 +13,11 @@ from yieldband.companies.records import get_company_record
 from yieldband.database import DatabaseSession, begin_snapshot
 from yieldband.models import Administrator, PayPeriod
 from yieldband.payroll.finalization import close_period
-from yieldband.payroll.inputs import load_terms
-from yieldband.payroll.period_lines import calculate_adjustments, take_closed_periods
+from yieldband.payroll.period_lines import has_waiting_adjustments
 from yieldband.payroll.periods import (
     list_periods,
     list_uncovered_dates,
-    require_open,
+    lock_open_period,
     validate_dates,
 )
 from yieldband.payroll.schemas import PayPeriodDates, PayPeriodList, PayPeriodPublic
@@ -36,13 +35,6 @@ def describe_period(session: Session, period: PayPeriod) -> PayPeriodPublic:
     )
 
 
-def lock_open_period(session: Session, company_id: UUID, period_id: UUID) -> PayPeriod:
-    lock_company(session, company_id)
-    period = get_company_record(session, PayPeriod, company_id, period_id)
-    require_open(period)
-    return period
-
-
 @router.get("")
 def list_pay_periods(
     administrator: CurrentAdministrator, session: DatabaseSession
@@ -50,12 +42,10 @@ def list_pay_periods(
     begin_snapshot(session)
     company_id = administrator.company_id
     periods = list_periods(session, company_id)
-    terms = load_terms(session, company_id)
-    waiting_adjustments = calculate_adjustments(session, take_closed_periods(periods), terms)
     return PayPeriodList(
         items=[describe_period(session, period) for period in periods],
         uncovered_dates=list_uncovered_dates(session, company_id, periods),
-        has_waiting_adjustments=bool(waiting_adjustments),
+        has_waiting_adjustments=has_waiting_adjustments(session, company_id),
     )
 
 

@@ -7,6 +7,8 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import Session, col, select
 
+from yieldband.companies.locking import lock_company
+from yieldband.companies.records import get_company_record
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.master_data.writing import build_field_error
 from yieldband.models import PayPeriod
@@ -32,9 +34,13 @@ def list_periods(session: Session, company_id: UUID) -> Sequence[PayPeriod]:
     return session.exec(statement.order_by(col(PayPeriod.date_from).desc())).all()
 
 
-def require_open(period: PayPeriod) -> None:
+def lock_open_period(session: Session, company_id: UUID, period_id: UUID) -> PayPeriod:
+    """Take the exclusive company lock, and refuse a period that is closed."""
+    lock_company(session, company_id)
+    period = get_company_record(session, PayPeriod, company_id, period_id)
     if period.closed_at:
         raise ApiError(ErrorCode.PERIOD_CLOSED, f"Pay period {period.id} is closed")
+    return period
 
 
 def validate_dates(session: Session, period: PayPeriod, date_from: date, date_to: date) -> None:
