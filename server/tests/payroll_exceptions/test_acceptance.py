@@ -4,7 +4,7 @@ from tests.correcting import build_tally_row, post_tally
 from tests.factories import WORK_DATE
 from yieldband.errors import ApiError
 from yieldband.models import PayPeriod
-from yieldband.payroll.closing import require_closable
+from yieldband.payroll_exceptions.service import require_reviewed
 
 KIND = "handEnteredDuplicate"
 
@@ -68,8 +68,8 @@ def test_reopened_exception_is_open_again(admin_client, accept, list_exceptions)
 def test_duplicate_blocks_closing_until_it_is_accepted(factory, session, accept):
     period = PayPeriod(company_id=factory.company.id, date_from=WORK_DATE, date_to=WORK_DATE)
     with pytest.raises(ApiError, match=KIND):
-        require_closable(session, period)
+        require_reviewed(session, period)
 
     accept(KIND)
 
-    require_closable(session, period)
+    require_reviewed(session, period)
