@@ -55,28 +55,6 @@ export async function seedDemoCompany(
   });
 }
 
-export interface NewCompany {
-  code: string;
-  name: string;
-  administratorEmail: string;
-  password: string;
-}
-
-export async function createCompany(env: ServerEnvironment, company: NewCompany): Promise<void> {
-  const options = [
-    ['--code', company.code],
-    ['--name', company.name],
-    ['--time-zone', 'UTC'],
-    ['--currency', 'USD'],
-    ['--admin-email', company.administratorEmail],
-  ];
-  await execa(
-    getServerExecutable('yieldband'),
-    ['create-company', ...options.flat(), '--password-stdin'],
-    { env, input: company.password },
-  );
-}
-
 /** Starts an executable of the server's virtual environment, printing only its standard error. */
 export function startServerProcess(
   executable: string,
@@ -117,11 +95,15 @@ export function startJobWorker(env: ServerEnvironment): RunningProcess {
   return startServerProcess('celery', ['-A', 'yieldband.celery_app', 'worker', ...options], env);
 }
 
-/** Starts the production API on `port`, and resolves when it answers its health check. */
-export async function startApi(env: ServerEnvironment, port: number): Promise<RunningProcess> {
+/** Starts the API on `port`, and resolves when it answers its health check. */
+export async function startApi(
+  env: ServerEnvironment,
+  port: number,
+  entryPoint = 'yieldband.main:app',
+): Promise<RunningProcess> {
   const api = startServerProcess(
     'uvicorn',
-    ['yieldband.main:app', '--port', String(port), '--log-level', 'warning'],
+    [entryPoint, '--port', String(port), '--log-level', 'warning'],
     env,
   );
   await waitOn({

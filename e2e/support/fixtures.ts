@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { test as base, type Page } from '@playwright/test';
+import { test as base, type APIRequestContext, type Page } from '@playwright/test';
 
 import demoLogins from '../../dev/logins.json' with { type: 'json' };
-import { createCompany, seedDemoCompany } from '../../dev/tooling/server-processes';
+import { seedDemoCompany } from '../../dev/tooling/server-processes';
 import { createAdministratorClient, type ApiClient, type Logins } from './api-clients';
 import { getEnvironment } from './environment';
 import { createFarm, type Farm } from './farm';
@@ -43,13 +43,17 @@ async function createDemoCompany(): Promise<Logins> {
   return logins;
 }
 
-async function createEmptyCompany(): Promise<Logins> {
+async function createEmptyCompany(request: APIRequestContext): Promise<Logins> {
   const logins = generateLogins();
-  await createCompany(getEnvironment().serverEnvironment, {
-    ...logins,
+  const data = {
     code: logins.companyCode,
     name: 'Fundo El Roble',
-  });
+    timeZone: 'UTC',
+    currency: 'USD',
+    adminEmail: logins.administratorEmail,
+    adminPassword: logins.password,
+  };
+  await request.post('/e2e/companies', { data, failOnStatusCode: true });
   return logins;
 }
 
@@ -57,9 +61,9 @@ export const test = base.extend<Options & Fixtures>({
   companyKind: ['empty', { option: true }],
   phoneViewport: [{ width: 1100, height: 900 }, { option: true }],
   baseURL: ({}, use) => use(getEnvironment().apiUrl),
-  logins: async ({ companyKind }, use) => {
+  logins: async ({ companyKind, request }, use) => {
     const isDemo = companyKind === 'demo';
-    await use(await (isDemo ? (demoCompany ??= createDemoCompany()) : createEmptyCompany()));
+    await use(await (isDemo ? (demoCompany ??= createDemoCompany()) : createEmptyCompany(request)));
   },
   adminApi: async ({ logins }, use) => use(await createAdministratorClient(logins)),
   farm: async ({ adminApi, logins }, use) => use(await createFarm(adminApi, logins)),

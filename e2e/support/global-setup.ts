@@ -44,7 +44,7 @@ export default async function startServers() {
 
   const jobWorker = startJobWorker(serverEnvironment);
   const [api, mailServer] = await Promise.all([
-    startApi(serverEnvironment, apiPort),
+    startApi(serverEnvironment, apiPort, 'dev.server.e2e_api:app'),
     startMailServer(smtpPort, inboxPort),
   ]);
   const phonePreview = await startPhonePreview(phonePort, apiUrl);
