@@ -1,3 +1,5 @@
+from fastapi.testclient import TestClient
+
 from tests.factories import PASSWORD
 from yieldband.auth import administrators
 from yieldband.auth.throttling import MAXIMUM_ATTEMPT_COUNT
@@ -45,6 +47,14 @@ def test_repeated_failures_are_throttled(factory, client):
         log_in(client, factory.administrator.email, "wrong")
 
     assert log_in(client, factory.administrator.email).status_code == 429
+
+
+def test_failures_from_one_address_do_not_lock_out_another(app, factory, client):
+    other_client = TestClient(app, client=("192.0.2.1", 1))
+    for _ in range(MAXIMUM_ATTEMPT_COUNT):
+        log_in(other_client, factory.administrator.email, "wrong")
+
+    assert log_in(client, factory.administrator.email).status_code == 200
 
 
 def test_logout_revokes_a_copy_of_the_cookie(admin_client, client):

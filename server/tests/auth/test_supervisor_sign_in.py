@@ -1,6 +1,7 @@
 from datetime import datetime, timedelta
 
 import pytest
+from fastapi.testclient import TestClient
 
 from tests.queries import read_only_row
 from yieldband.auth import throttling, tokens
@@ -79,6 +80,21 @@ def test_throttling_spares_other_supervisors(factory, client):
     fail_sign_ins(client, factory)
 
     assert log_in(client, factory, supervisor=factory.create_supervisor()).status_code == 200
+
+
+def test_failures_from_one_address_do_not_lock_out_another(app, factory, client, monkeypatch):
+    monkeypatch.setattr(throttling, "MAXIMUM_ACCOUNT_ATTEMPT_COUNT", 12)
+    fail_sign_ins(TestClient(app, client=("192.0.2.1", 1)), factory, attempt_count=13)
+
+    assert log_in(client, factory).status_code == 200
+
+
+def test_failures_from_many_addresses_add_up(app, factory, client, monkeypatch):
+    monkeypatch.setattr(throttling, "MAXIMUM_ACCOUNT_ATTEMPT_COUNT", 4)
+    for address in ["192.0.2.1", "192.0.2.2"]:
+        fail_sign_ins(TestClient(app, client=(address, 1)), factory, attempt_count=2)
+
+    assert log_in(client, factory).status_code == 429
 
 
 def test_successful_sign_in_resets_the_count(factory, client):

@@ -58,10 +58,11 @@ def test_workers_are_filtered_by_missing_tags(factory, admin_client):
     assert list_names(admin_client, missingTag="both") == ["Rosa"]
 
 
-def test_a_national_id_in_use_is_refused(factory, patch_worker):
-    factory.create_worker(national_id="1-9")
+@pytest.mark.parametrize("national_id", ["12.345.678-K", "12345678k", "12 345 678/K"])
+def test_a_national_id_in_use_is_refused_however_it_is_written(factory, patch_worker, national_id):
+    factory.create_worker(national_id="12.345.678-K")
 
-    response = patch_worker(factory.worker, nationalId="1-9")
+    response = patch_worker(factory.worker, nationalId=national_id)
 
     assert response.json()["fields"] == {"nationalId": "duplicate_value"}
 

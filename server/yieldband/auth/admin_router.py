@@ -13,6 +13,7 @@ from yieldband.auth.administrators import (
 )
 from yieldband.auth.dependencies import CurrentAdministrator
 from yieldband.auth.schemas import AdministratorLogin, AdministratorProfile
+from yieldband.auth.throttling import ClientAddress
 from yieldband.database import DatabaseSession
 from yieldband.models import Administrator, Company
 
@@ -26,9 +27,13 @@ def build_profile(session: Session, administrator: Administrator) -> Administrat
 
 @router.post("/login", dependencies=[Depends(check_origin)])
 def log_in_administrator(
-    login: AdministratorLogin, session: DatabaseSession, request: Request, response: Response
+    login: AdministratorLogin,
+    client_address: ClientAddress,
+    session: DatabaseSession,
+    request: Request,
+    response: Response,
 ) -> AdministratorProfile:
-    administrator = sign_in_administrator(session, login)
+    administrator = sign_in_administrator(session, login, client_address)
     token = start_administrator_session(session, administrator)
     session.commit()
     response.set_cookie(

@@ -37,9 +37,11 @@ def check_origin(connection: HTTPConnection) -> None:
         raise ApiError(ErrorCode.CROSS_ORIGIN_REQUEST, "The Origin header does not match Host")
 
 
-def sign_in_administrator(session: Session, login: AdministratorLogin) -> Administrator:
+def sign_in_administrator(
+    session: Session, login: AdministratorLogin, client_address: str
+) -> Administrator:
     account_name = f"administrator:{login.email}"
-    count_attempt(session, account_name)
+    count_attempt(session, account_name, client_address)
     administrator = session.exec(
         select(Administrator).where(Administrator.email == login.email, Administrator.active)
     ).first()

@@ -3,6 +3,7 @@ from fastapi import APIRouter
 from yieldband.auth.dependencies import CurrentSupervisor
 from yieldband.auth.schemas import DeviceReport, SupervisorLogin, SupervisorToken
 from yieldband.auth.supervisors import record_contact, record_report, sign_in_supervisor
+from yieldband.auth.throttling import ClientAddress
 from yieldband.auth.tokens import issue_token
 from yieldband.database import DatabaseSession
 from yieldband.live.publisher import publish_change
@@ -12,8 +13,10 @@ router = APIRouter(prefix="/auth", tags=["phone"])
 
 
 @router.post("/login")
-def log_in_supervisor(login: SupervisorLogin, session: DatabaseSession) -> SupervisorToken:
-    identity = sign_in_supervisor(session, login)
+def log_in_supervisor(
+    login: SupervisorLogin, client_address: ClientAddress, session: DatabaseSession
+) -> SupervisorToken:
+    identity = sign_in_supervisor(session, login, client_address)
     token, expires_at = issue_token(identity.supervisor, identity.device)
     session.commit()
     publish_change(identity.company_id)

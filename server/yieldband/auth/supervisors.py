@@ -72,9 +72,11 @@ def get_account_name(company_code: str, username: str) -> str:
     return f"supervisor:{company_code}:{username}"
 
 
-def sign_in_supervisor(session: Session, login: SupervisorLogin) -> PhoneIdentity:
+def sign_in_supervisor(
+    session: Session, login: SupervisorLogin, client_address: str
+) -> PhoneIdentity:
     account_name = get_account_name(login.company_code, login.username)
-    count_attempt(session, account_name)
+    count_attempt(session, account_name, client_address)
     supervisor = session.exec(
         select(Supervisor)
         .join(Company)

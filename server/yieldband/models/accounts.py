@@ -88,10 +88,11 @@ class Device(SQLModel, table=True):
 
 
 class SignInAttempt(SQLModel, table=True):
-    """Counts the attempts on one account name since its last successful sign-in."""
+    """Counts the attempts from one address on one account name since its last sign-in."""
 
     __tablename__ = "sign_in_attempt"
 
     account_hash: str = Field(primary_key=True)
+    client_address: str = Field(primary_key=True)
     attempt_count: int
     expires_at: datetime = Field(index=True)

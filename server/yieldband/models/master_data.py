@@ -53,7 +53,8 @@ class Worker(MasterRecord, table=True):
         Index(
             "worker_national_id_key",
             "company_id",
-            "national_id",
+            # 12.345.678-k and 12345678K are one person.
+            text("upper(translate(national_id, '.-/ ', ''))"),
             unique=True,
             postgresql_where=text("NOT provisional AND merged_into_id IS NULL"),
         ),

@@ -27,9 +27,12 @@ def upgrade() -> None:
     op.create_table(
         "sign_in_attempt",
         sa.Column("account_hash", sqlmodel.AutoString(), nullable=False),
+        sa.Column("client_address", sqlmodel.AutoString(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=False),
-        sa.PrimaryKeyConstraint("account_hash", name=op.f("sign_in_attempt_pkey")),
+        sa.PrimaryKeyConstraint(
+            "account_hash", "client_address", name=op.f("sign_in_attempt_pkey")
+        ),
     )
     op.create_index(
         op.f("sign_in_attempt_expires_at_idx"), "sign_in_attempt", ["expires_at"], unique=False
@@ -345,7 +348,7 @@ def upgrade() -> None:
     op.create_index(
         "worker_national_id_key",
         "worker",
-        ["company_id", "national_id"],
+        ["company_id", sa.text("upper(translate(national_id, '.-/ ', ''))")],
         unique=True,
         postgresql_where=sa.text("NOT provisional AND merged_into_id IS NULL"),
     )
