@@ -47,12 +47,28 @@ def test_sending_a_worker_again_does_not_undo_the_approval(factory, phone_client
     assert read_only_row(Worker).provisional is False
 
 
-def test_adding_a_worker_needs_the_linking_permission(factory, phone_client):
-    factory.update(factory.supervisor, can_link_tags=False)
+def test_supervisor_who_never_had_the_linking_permission_cannot_add_a_worker(factory, phone_client):
+    supervisor = factory.create_supervisor(can_link_tags=False)
+    worker = build_worker_upload(factory, supervisorId=str(supervisor.id))
 
-    response = post_upload(phone_client, workers=[build_worker_upload(factory)])
+    response = post_upload(phone_client, workers=[worker])
 
     assert get_codes(response, "workerResults") == ["permission_denied"]
+
+
+def test_work_is_stored_after_the_supervisor_lost_the_linking_permission(
+    factory, phone_client, admin_client, work_session
+):
+    worker = build_worker_upload(factory)
+    entry = factory.build_entry(work_session, workerId=worker["id"])
+    change = {"canLinkTags": False, "updatedAt": factory.supervisor.updated_at.isoformat()}
+    admin_client.patch(
+        f"/admin/supervisors/{factory.supervisor.id}", json=change
+    ).raise_for_status()
+
+    response = post_upload(phone_client, [work_session], [entry], [worker])
+
+    assert get_codes(response, "workerResults") == get_codes(response) == [None]
 
 
 def test_worker_of_an_unknown_contractor_is_refused(factory, phone_client):

@@ -1,15 +1,28 @@
 """Stores workers that were added in the field. From then on the office owns them."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, exists, select
 
 from yieldband.companies.locking import begin_master_write
 from yieldband.errors import ErrorCode
-from yieldband.models import Contractor, Supervisor, Worker
+from yieldband.models import AuditLog, Contractor, Supervisor, Worker
 from yieldband.sync.batches import Refusal, Refusals, Uploader
 from yieldband.sync.references import find_known_ids
 from yieldband.sync.schemas import WorkerUpload
+
+
+def find_permitted_supervisor_ids(session: Session, company_id: UUID) -> set[UUID]:
+    """Include those who lost `can_link_tags`: a phone that was offline could not know."""
+    had_permission = exists().where(
+        col(AuditLog.record_id) == Supervisor.id,
+        col(AuditLog.changes).contains({"canLinkTags": {"before": True}}),
+    )
+    statement = select(Supervisor.id).where(
+        Supervisor.company_id == company_id, col(Supervisor.can_link_tags) | had_permission
+    )
+    return set(session.exec(statement))
 
 
 def store_workers(
@@ -26,9 +39,7 @@ def store_workers(
     contractor_ids = find_known_ids(
         session, Contractor, company_id, {upload.contractor_id for upload in uploads}
     )
-    permitted_ids = session.exec(
-        select(Supervisor.id).where(Supervisor.company_id == company_id, Supervisor.can_link_tags)
-    ).all()
+    permitted_ids = find_permitted_supervisor_ids(session, company_id)
 
     refusals: Refusals = {}
     for upload in uploads:
