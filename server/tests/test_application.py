@@ -23,6 +23,13 @@ def backoffice_client(tmp_path):
 
 
 @pytest.fixture
+def failing_client(app, monkeypatch):
+    """`GET /health` raises a TypeError."""
+    monkeypatch.setattr(health, "select", None)
+    return TestClient(app, raise_server_exceptions=False)
+
+
+@pytest.fixture
 def read_log(capsys, monkeypatch):
     """Undoes `configure_logging` afterwards. Calling the result returns the lines written."""
     monkeypatch.setattr(logging.root, "handlers", [])
@@ -80,10 +87,14 @@ def test_api_responses_are_not_cached(admin_client):
     assert admin_client.get("/admin/me").headers["Cache-Control"] == "no-store"
 
 
-def test_body_past_the_limit_gets_413(client):
+@pytest.mark.parametrize("is_chunked", [False, True])
+def test_body_past_the_limit_gets_413_with_the_error_body(client, is_chunked):
     body = b" " * (MAXIMUM_BODY_BYTES + 1)
+    content = iter([body]) if is_chunked else body
 
-    assert client.post("/auth/login", content=body, headers=JSON_HEADERS).status_code == 413
+    response = client.post("/auth/login", content=content, headers=JSON_HEADERS)
+
+    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
 
 
 def test_validation_error_does_not_echo_the_input(client):
@@ -104,12 +115,19 @@ def test_malformed_body_gets_the_error_body(client, body):
     assert response.json()["code"] == "invalid_request"
 
 
-def test_unexpected_error_gets_the_error_body(app, monkeypatch):
-    monkeypatch.setattr(health, "select", None)
-
-    response = TestClient(app, raise_server_exceptions=False).get("/health")
+def test_unexpected_error_gets_the_error_body(failing_client):
+    response = failing_client.get("/health")
 
     assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+
+
+def test_unexpected_error_has_the_request_id_of_its_log_line(failing_client, read_log):
+    configure_logging("INFO")
+
+    response = failing_client.get("/health")
+
+    (line,) = read_log()
+    assert line["request_id"] == response.headers["X-Request-Id"]
 
 
 def test_request_is_logged_with_the_id_of_its_response(client, read_log):

@@ -12,6 +12,7 @@ class ErrorCode(StrEnum):
     INVALID_REQUEST = auto()
     NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
+    BODY_TOO_LARGE = auto()
     SERVER_BUSY = auto()
     INTERNAL_ERROR = auto()
     # Sign-in and permissions
@@ -58,6 +59,7 @@ class ErrorCode(StrEnum):
     OWNED_BY_OTHER_DEVICE = auto()
     SESSION_CHANGED = auto()
     TASK_MISMATCH = auto()
+    TASK_UNIT_DIFFERS = auto()
     UNKNOWN_SESSION = auto()
     UNKNOWN_WORKER = auto()
     UNKNOWN_FIELD = auto()
@@ -92,6 +94,7 @@ STATUS_BY_CODE = {
     ErrorCode.IMPORT_NOT_READY: HTTPStatus.CONFLICT,
     ErrorCode.STALE_PREVIEW: HTTPStatus.CONFLICT,
     ErrorCode.FILE_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    ErrorCode.BODY_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.TOO_MANY_ATTEMPTS: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
     ErrorCode.JOBS_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,

@@ -3,8 +3,11 @@ from time import perf_counter
 from uuid import uuid4
 
 import structlog
-from starlette.datastructures import MutableHeaders
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from yieldband.error_handlers import build_error_response
+from yieldband.errors import ApiError, ErrorCode
 
 logger = structlog.get_logger()
 
@@ -21,6 +24,30 @@ SECURITY_HEADERS = {
 }
 # The back office's build puts a content hash in the name of each file under this path.
 HASHED_ASSET_PREFIX = "/assets/"
+
+
+def is_plain_text(response_start: Message) -> bool:
+    return Headers(scope=response_start).get("content-type", "").startswith("text/plain")
+
+
+def replace_body_limit_response(app: ASGIApp) -> ASGIApp:
+    """Starlette's body limit answers in plain text, whatever the exception handlers."""
+    error = ApiError(ErrorCode.BODY_TOO_LARGE, "The request body exceeds the route's size limit")
+
+    async def handle_request(scope: Scope, receive: Receive, send: Send) -> None:
+        is_replaced = False
+
+        async def send_or_replace(message: Message) -> None:
+            nonlocal is_replaced
+            if message.get("status") == error.status and is_plain_text(message):
+                is_replaced = True
+                await build_error_response(error)(scope, receive, send)
+            elif not is_replaced:
+                await send(message)
+
+        await app(scope, receive, send_or_replace)
+
+    return handle_request
 
 
 def add_response_headers(app: ASGIApp) -> ASGIApp:

@@ -109,6 +109,25 @@ def test_record_that_exists_cannot_be_mapped(factory, phone_client, admin_client
     assert map_entry(admin_client, entry, factory.unit).status_code == 409
 
 
+def test_task_cannot_be_mapped_to_one_in_another_unit(factory, phone_client, admin_client):
+    work_session = factory.build_session(taskId=uuid4())
+    entry = factory.build_entry(work_session)
+    post_upload(phone_client, [work_session], [entry])
+    target = factory.create_task(unit_id=factory.create_unit(name="kg").id)
+
+    assert map_entry(admin_client, entry, target).json()["code"] == "task_unit_differs"
+
+
+def test_task_is_mapped_to_one_in_the_same_unit(factory, phone_client, admin_client):
+    work_session = factory.build_session(taskId=uuid4())
+    entry = factory.build_entry(work_session)
+    post_upload(phone_client, [work_session], [entry])
+
+    map_entry(admin_client, entry, factory.task)
+
+    assert read_only_row(YieldEntry).task_id == factory.task.id
+
+
 def test_target_must_be_of_the_same_kind(factory, phone_client, admin_client, work_session):
     entry = factory.build_entry(work_session, workerId=uuid4())
     post_upload(phone_client, [work_session], [entry])
@@ -125,3 +144,13 @@ def test_dismissed_entry_leaves_the_list(factory, phone_client, admin_client, wo
     admin_client.delete(f"/admin/refused-entries/{entry['id']}")
 
     assert list_refused(admin_client) == []
+
+
+def test_dismissal_is_audited(factory, phone_client, admin_client, work_session):
+    entry = factory.build_entry(work_session, quantity="0", knownNames={"worker": "Ana Paz"})
+    post_upload(phone_client, [work_session], [entry])
+
+    admin_client.delete(f"/admin/refused-entries/{entry['id']}")
+
+    (record,) = admin_client.get("/admin/audit-log").json()["items"]
+    assert record["changes"]["dismissedRecord"]["after"] == f"Ana Paz ({entry['id']})"

@@ -46,5 +46,5 @@ def dismiss_refused_entry(
     id: UUID, administrator: CurrentAdministrator, session: DatabaseSession
 ) -> None:
     """The phone keeps its copy, and the entry is listed again if it is sent and refused again."""
-    session.delete(service.get_refused_entry(session, administrator.company_id, id))
+    service.dismiss_entry(MasterWrite(session, administrator), id)
     session.commit()

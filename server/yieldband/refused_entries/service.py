@@ -12,7 +12,7 @@ from yieldband.errors import ApiError, ErrorCode
 from yieldband.field_types import ApiModel, RefusedRecordKind
 from yieldband.master_data.listing import RecordList
 from yieldband.master_data.writing import MasterWrite, build_field_error
-from yieldband.models import ReferenceMapping, RefusedEntry, Supervisor
+from yieldband.models import ReferenceMapping, RefusedEntry, Supervisor, Task, Unit
 from yieldband.refused_entries.schemas import (
     ReferenceMappingResult,
     RefusedEntryPublic,
@@ -140,6 +140,16 @@ def check_mapping(write: MasterWrite, reference: UnknownReference, target_id: UU
         raise build_field_error("target_id", code, f"No {reference.kind} has this id", code)
 
 
+def check_task_unit(write: MasterWrite, refused: RefusedEntry, task_id: UUID) -> None:
+    """A mapping is permanent, and a task in another unit could never take the entries."""
+    entry = parse_payload(EntryUpload, refused.entry_payload)
+    if entry is None or entry.unit_id == write.session.get_one(Task, task_id).unit_id:
+        return
+    if find_known_ids(write.session, Unit, write.company_id, {entry.unit_id}):
+        message = f"The unit of task {task_id} is not the entry's unit {entry.unit_id}"
+        raise ApiError(ErrorCode.TASK_UNIT_DIFFERS, message)
+
+
 def map_reference(write: MasterWrite, entry_id: UUID, target_id: UUID) -> ReferenceMappingResult:
     """Map the entry's unknown record to the target, for every entry that refers to it."""
     session, company_id = write.session, write.company_id
@@ -148,6 +158,8 @@ def map_reference(write: MasterWrite, entry_id: UUID, target_id: UUID) -> Refere
     if reference is None:
         raise ApiError(ErrorCode.INVALID_REQUEST, f"Mapping cannot resolve {refused.code}")
     check_mapping(write, reference, target_id)
+    if reference.kind == "task":
+        check_task_unit(write, refused, target_id)
     session.merge(
         ReferenceMapping(
             company_id=company_id, kind=reference.kind, source_id=reference.id, target_id=target_id
@@ -165,3 +177,14 @@ def map_reference(write: MasterWrite, entry_id: UUID, target_id: UUID) -> Refere
     return ReferenceMappingResult(
         stored_count=initial_count - remaining_count, remaining_count=remaining_count
     )
+
+
+def dismiss_entry(write: MasterWrite, entry_id: UUID) -> None:
+    """The work stays unpaid, so the audit log keeps who decided that, under the uploader's name."""
+    refused = get_refused_entry(write.session, write.company_id, entry_id)
+    named = parse_payload(NamedPayload, refused.entry_payload)
+    worker_name = named.known_names.worker if named else None
+    description = f"{worker_name} ({entry_id})" if worker_name else str(entry_id)
+    uploader = write.session.get_one(Supervisor, refused.uploaded_by)
+    write.log(uploader, "updated", {"dismissedRecord": {"before": None, "after": description}})
+    write.session.delete(refused)
