@@ -2,11 +2,20 @@ import type { Page } from '@playwright/test';
 
 import { findSeriousViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { fillFields, pressDialogButton, saveForm } from '../support/master-data';
 
 async function submitSignIn(page: Page, email: string, password: string) {
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password').fill(password);
   await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+async function renewSignIn(office: Page, password: string) {
+  await expect(office.getByText('You were signed out')).toBeVisible();
+  await expect(office.getByLabel('Password', { exact: true })).toBeFocused();
+  await office.keyboard.type(password);
+  await office.keyboard.press('Enter');
+  await office.getByRole('dialog', { name: 'Sign in' }).waitFor({ state: 'detached' });
 }
 
 test('signing in opens the address that was asked for', async ({ page, logins }) => {
@@ -42,10 +51,21 @@ test('an expired sign-in resumes on the same page', async ({ office, logins }) =
   await office.context().clearCookies();
 
   await office.getByRole('link', { name: 'Fields' }).click();
-  await expect(office.getByText('You were signed out')).toBeVisible();
-  await submitSignIn(office, logins.administratorEmail, logins.password);
+  await renewSignIn(office, logins.password);
 
-  await expect(office.getByRole('heading', { name: 'Fields' })).toBeVisible();
+  await expect(office.getByText('No active fields')).toBeVisible();
+});
+
+test('a form keeps its text when the sign-in expires', async ({ office, logins }) => {
+  await office.goto('/fields/new');
+  await fillFields(office, { Name: 'Block 5', Code: 'B5' });
+  await office.context().clearCookies();
+
+  await pressDialogButton(office, 'Save');
+  await renewSignIn(office, logins.password);
+  await saveForm(office);
+
+  await expect(office.getByRole('row', { name: 'Block 5 B5' })).toBeVisible();
 });
 
 test('the chosen language survives a reload', async ({ page }) => {

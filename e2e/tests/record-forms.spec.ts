@@ -1,3 +1,4 @@
+import { readData } from '../support/api-clients';
 import { expect, test } from '../support/fixtures';
 import {
   chooseAction,
@@ -46,6 +47,19 @@ test("a stale edit is saved only on top of the colleague's", async ({ office, fa
   await saveForm(office);
 
   await expect(office.getByRole('row', { name: 'River block R1' })).toBeVisible();
+});
+
+test('a stale edit of the settings keeps the typed text', async ({ office, adminApi }) => {
+  const { updatedAt } = (await readData(adminApi.GET('/admin/me'))).company;
+  await office.goto('/settings');
+  await office.getByLabel('Company name').fill('Fundo Los Aromos');
+  await adminApi.PATCH('/admin/company', { body: { currency: 'EUR', updatedAt } });
+
+  await office.getByRole('button', { name: 'Save' }).click();
+  await office.getByRole('button', { name: 'Load their changes' }).click();
+
+  await expect(office.getByRole('combobox', { name: 'Currency' })).toHaveValue(/EUR/);
+  await expect(office.getByLabel('Company name')).toHaveValue('Fundo Los Aromos');
 });
 
 test('search and sort survive a reload', async ({ office, farm }) => {

@@ -1,6 +1,7 @@
 import { findSeriousViolations } from '../support/accessibility';
 import { getToday, uploadEntry } from '../support/farm';
 import { test as base, expect } from '../support/fixtures';
+import { uploadRefusedEntry } from '../support/master-data';
 import { YieldReport } from '../support/yield-report';
 
 const YESTERDAY = new Date(Date.parse(getToday()) - 86_400_000).toISOString().slice(0, 10);
@@ -127,6 +128,15 @@ test('a report that failed to load can be tried again', async ({ report, office 
   await office.getByRole('button', { name: 'Try again' }).click();
 
   await expect(report.getTotal('Amount')).toContainText('$16.00');
+});
+
+test('the report warns of refused entries, which its totals lack', async ({ office, farm }) => {
+  await uploadRefusedEntry(farm, 'Rosita');
+  await office.goto('/yield');
+
+  await office.getByRole('link', { name: 'Review' }).click();
+
+  await expect(office.getByRole('link', { name: 'Rosita' })).toBeVisible();
 });
 
 test('the report has no serious accessibility violation', async ({ report, office }) => {

@@ -22,7 +22,7 @@ export const api = createQueryHooks(fetchClient);
 
 export const accountQuery = api.queryOptions('get', '/admin/me');
 
-/** After a 401 the account query fails too, and SignedInLayout then opens the sign-in page. */
+/** After a 401 the account query fails too, and SignedInLayout then asks for the password. */
 function recheckAccount(error: unknown): void {
   if (hasStatus(error, 401))
     void queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });

@@ -8,6 +8,7 @@ import { ErrorState } from '../common/ErrorState';
 import { LoadingPage } from '../common/LoadingState';
 import { AccountContext } from '../common/useAccount';
 import { applyDefaultLanguage } from '../i18n/i18n';
+import { SignInDialog } from '../sign-in/SignInDialog';
 
 export function SignedInLayout(): ReactNode {
   const { pathname, search } = useLocation();
@@ -18,16 +19,16 @@ export function SignedInLayout(): ReactNode {
     if (companyLanguage) applyDefaultLanguage(companyLanguage);
   }, [companyLanguage]);
 
-  if (hasStatus(error, 401)) {
-    const state = { returnPath: pathname + search, hasExpired: account !== undefined };
-    return <Navigate to="/sign-in" state={state} replace />;
-  }
+  const isSignedOut = hasStatus(error, 401);
   if (account)
     return (
       <AccountContext value={account}>
         <Outlet />
+        {isSignedOut && <SignInDialog email={account.administrator.email} />}
       </AccountContext>
     );
+  if (isSignedOut)
+    return <Navigate to="/sign-in" state={{ returnPath: pathname + search }} replace />;
   if (!error) return <LoadingPage />;
   return (
     <main>

@@ -24,6 +24,7 @@ const FIELDS_WITHOUT_PREVIOUS_VALUE = [
   'signedOutDevice',
   'contractorValidFrom',
   'mappedFrom',
+  'dismissedRecord',
   'importFile',
 ];
 

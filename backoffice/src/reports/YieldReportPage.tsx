@@ -10,6 +10,7 @@ import { useUrlDateRange } from '../common/useUrlDateRange';
 import { useUrlParameters } from '../common/useUrlParameters';
 import { LiveBadge } from '../live/LiveBadge';
 import { CorrectionConflictBanner } from '../payroll-exceptions/CorrectionConflictBanner';
+import { RefusedEntriesBanner } from '../refused-entries/RefusedEntriesBanner';
 import { BreakdownCard } from './BreakdownCard';
 import { EntryDrawer } from './EntryDrawer';
 import { YieldExportMenu } from './YieldExportMenu';
@@ -59,6 +60,7 @@ export function YieldReportPage(): ReactNode {
       </PageHeader>
       <FilterBar filters={filters} onChange={updateParameters} />
       <CorrectionConflictBanner dates={dateRange} />
+      <RefusedEntriesBanner />
       <YieldOverview
         filters={filters}
         emptyState={emptyState}

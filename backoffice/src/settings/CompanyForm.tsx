@@ -9,6 +9,7 @@ import { accountQuery, api, type Schemas } from '../api/client';
 import { hasStatus } from '../api/errors';
 import { notifyError, notifySuccess } from '../common/notifications';
 import { showFieldErrors } from '../common/records/field-errors';
+import { rebaseForm } from '../common/records/rebase-form';
 import { UnsavedChangesGuard } from '../common/records/UnsavedChangesGuard';
 import { useAccount } from '../common/useAccount';
 import { useFormat } from '../common/useFormat';
@@ -27,22 +28,18 @@ export function CompanyForm(): ReactNode {
   const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone]);
   const currencyOptions = useMemo(() => listCurrencyOptions(currency, locale), [currency, locale]);
 
-  function showSaved(saved: Company): void {
-    form.setInitialValues(saved);
-    form.reset();
-  }
-
   const save = api.useMutation('patch', '/admin/company', {
     onError: (error) => showFieldErrors(form, error),
     onSuccess(saved) {
-      showSaved(saved);
+      form.setInitialValues(saved);
+      form.reset();
       notifySuccess(t('records:saved'));
     },
   });
 
   function loadLatest(): void {
     queryClient.fetchQuery(accountQuery).then((account) => {
-      showSaved(account.company);
+      rebaseForm(form, account.company);
       save.reset();
     }, notifyError);
   }

@@ -12,20 +12,19 @@ import { SignedOutLayout } from './SignedOutLayout';
 /** Set by SignedInLayout when it redirects here. */
 interface RedirectState {
   returnPath?: string;
-  hasExpired?: boolean;
 }
 
 export function SignInPage(): ReactNode {
   const { t } = useTranslation(['signIn', 'mail']);
   const navigate = useNavigate();
-  const { returnPath = '/', hasExpired }: RedirectState = useLocation().state ?? {};
+  const { returnPath = '/' }: RedirectState = useLocation().state ?? {};
   const form = useForm({
     initialValues: { email: '', password: '' },
     validate: { email: isEmail(t('emailInvalid')), password: isNotEmpty(t('passwordMissing')) },
   });
   const signIn = api.useMutation('post', '/admin/login', {
     async onSuccess() {
-      // The cache may hold another company's data from a sign-in that expired.
+      // The cache may hold the 401 that led here, or the previous account's data.
       queryClient.removeQueries();
       await navigate(returnPath, { replace: true });
     },
@@ -36,7 +35,6 @@ export function SignInPage(): ReactNode {
       <form noValidate onSubmit={form.onSubmit((body) => signIn.mutate({ body }))}>
         <Stack>
           {signIn.isError && <Banner tone="danger">{translateError(signIn.error)}</Banner>}
-          {signIn.isIdle && hasExpired && <Banner tone="info">{t('expired')}</Banner>}
           <TextInput
             label={t('email')}
             type="email"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { notifyError, notifySuccess } from '../notifications';
 import { showFieldErrors } from './field-errors';
+import { rebaseForm } from './rebase-form';
 import { fetchRecord, saveRecord, type RecordOf, type RecordPath } from './record-api';
 
 interface RecordFormOptions<Path extends RecordPath, Values> {
@@ -54,9 +55,7 @@ export function useRecordForm<Path extends RecordPath, Values extends Record<str
   });
 
   function rebase(latestRecord: RecordOf<Path>): void {
-    const changedEntries = Object.entries(form.getValues()).filter(([name]) => form.isDirty(name));
-    form.setInitialValues(getValues(latestRecord));
-    form.setValues({ ...getValues(latestRecord), ...Object.fromEntries(changedEntries) });
+    rebaseForm(form, getValues(latestRecord));
     setBaseRecord(latestRecord);
     setIsReloaded(true);
     mutation.reset();
