@@ -1,10 +1,11 @@
 """The worker's entry point: `celery -A yieldband.celery_app worker --beat`."""
 
+import gc
 from uuid import UUID
 
 from celery import Task
 from celery.schedules import crontab
-from celery.signals import setup_logging
+from celery.signals import setup_logging, worker_init
 
 from yieldband.clock import get_current_time
 from yieldband.field_types import Language
@@ -28,6 +29,12 @@ app.conf.beat_schedule = {
 @setup_logging.connect
 def configure_worker_logging(**_: object) -> None:
     configure_logging(get_settings().log_level)
+
+
+@worker_init.connect
+def reduce_garbage_collection(**_: object) -> None:
+    """An import keeps several objects per row, which the default threshold scans repeatedly."""
+    gc.set_threshold(50_000)
 
 
 @app.task(name="prepare_import")

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable
+from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID, uuid5
 
@@ -78,6 +79,7 @@ class Planner:
         self.import_id = import_id
         self.roster = roster
         self.file_contractor = file_contractor
+        self.find_contractor_id = cache(roster.find_contractor_id)
         self.row_number_by_key: dict[tuple[str, str], int] = {}
 
     def plan_rows(self, rows: Iterable[tuple[int, Cells]]) -> list[PlannedRow]:
@@ -129,7 +131,7 @@ class Planner:
         if self.file_contractor:
             contractor_id = None if self.file_contractor == "own" else str(self.file_contractor)
         elif values.contractor:
-            contractor_id = self.roster.find_contractor_id(values.contractor)
+            contractor_id = self.find_contractor_id(values.contractor)
         else:
             return {}
         return {} if contractor_id == worker.contractor_id else {"contractor_id": contractor_id}
