@@ -1,10 +1,11 @@
 /** `npm run dev` and, with `--device`, `npm run dev:device`. */
 import { mkdir } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
 
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 import getPort from 'get-port';
-import { lanNetwork } from 'lan-network';
+import type * as LanNetwork from 'lan-network';
 import waitOn from 'wait-on';
 
 import logins from '../logins.json';
@@ -23,6 +24,9 @@ import {
   migrateDatabase,
   seedDemoCompany,
 } from './server-processes';
+
+// The package exports only to `require`.
+const { lanNetwork }: typeof LanNetwork = createRequire(import.meta.url)('lan-network');
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 

@@ -9,6 +9,7 @@ test('5,000 imported workers reach a phone on its next sync', async ({
   logins,
   farm,
 }) => {
+  test.slow();
   await phone.signIn(logins);
   await phone.controls.changeSettings({ isNetworkOff: true });
 
@@ -17,8 +18,11 @@ test('5,000 imported workers reach a phone on its next sync', async ({
   await expect(office.getByText('5,000 workers imported')).toBeVisible();
 
   const download = phone.page.waitForResponse(/\/sync\/master/);
+  // A sync renews the token once it has stored the download.
+  const syncEnd = phone.page.waitForResponse(/\/auth\/refresh/, { timeout: 180_000 });
   await phone.controls.changeSettings({ isNetworkOff: false });
   expect((await (await download).json()).workers).toHaveLength(5000);
+  await syncEnd;
   await phone.startSession({ field: farm.field.name });
   await findWorker(phone, 'Picker 5000');
   await expect(phone.findButton('common:actions.save')).toBeVisible();
@@ -51,7 +55,7 @@ test('an import offers the cards of its new workers only', async ({ office, farm
   await office.getByRole('link', { name: /Print cards/ }).click();
   await office.getByRole('button', { name: /Create 2/ }).click();
 
-  await expect(office.getByText('Lucía Tapia')).toBeVisible();
+  await expect(office.getByText('Lucía Tapia', { exact: true })).toBeVisible();
   await expect(office.getByText(farm.workers.mateo.fullName)).toBeHidden();
 });
 
