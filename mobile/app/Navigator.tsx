@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CaptureScreen } from '../components/capture/CaptureScreen';
+import { CrewClockScreen } from '../components/crew-clock/CrewClockScreen';
 import { EditEntryScreen } from '../components/entries/EditEntryScreen';
 import { MoveEntriesScreen } from '../components/entries/MoveEntriesScreen';
 import { SessionEntriesScreen } from '../components/entries/SessionEntriesScreen';
@@ -44,6 +45,7 @@ export function Navigator(): ReactNode {
             <Stack.Screen name="SessionEntries" component={SessionEntriesScreen} />
             <Stack.Screen name="EditEntry" component={EditEntryScreen} />
             <Stack.Screen name="MoveEntries" component={MoveEntriesScreen} />
+            <Stack.Screen name="CrewClock" component={CrewClockScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="SyncCenter" component={SyncCenterScreen} />
             <Stack.Screen name="ScalePairing" component={ScalePairingScreen} />

@@ -8,6 +8,7 @@ export type RouteParameters = {
   SessionEntries: { sessionId: string };
   EditEntry: { entryId: string };
   MoveEntries: { sessionId: string };
+  CrewClock: undefined;
   History: undefined;
   SyncCenter: undefined;
   Settings: undefined;

@@ -13,6 +13,9 @@ export type RuleErrorCode =
   | 'worker_name_required'
   | 'tag_in_use'
   | 'tag_linking_not_allowed'
+  | 'clock_time_in_future'
+  | 'clock_time_out_of_order'
+  | 'shift_too_long'
   | 'sign_in_expired';
 
 /** A write that a business rule refuses. Screens translate `code`. */

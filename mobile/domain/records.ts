@@ -16,6 +16,7 @@ export interface Company {
   id: string;
   name: string;
   currency: string;
+  usesCrewClock: boolean;
 }
 
 interface NamedRecord {

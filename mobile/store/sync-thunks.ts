@@ -12,7 +12,7 @@ import { lastSyncLoaded, syncFinished, syncStarted, type SyncErrorCode } from '.
 import type { AppThunk } from './thunk';
 
 const TAGS_BY_CHANGE: Record<ChangedData, (typeof TAG_TYPES)[number][]> = {
-  records: ['Entry', 'Session'],
+  records: ['Entry', 'Session', 'ClockEvent'],
   tagLinks: ['TagLink', 'Worker'],
   masterData: [...TAG_TYPES],
 };

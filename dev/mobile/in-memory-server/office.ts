@@ -95,13 +95,18 @@ export class Office {
     Object.assign(row, changes, { updatedAt: beginMasterWrite(this.state) });
   }
 
-  /** The target takes over the worker's entries and wristband. */
+  enableCrewClock(): void {
+    this.state.company.usesCrewClock = true;
+    beginMasterWrite(this.state);
+  }
+
+  /** The target takes over the worker's work and wristband. */
   mergeWorker(workerId: string, targetId: string): void {
     const nfcUid = findRow(this.state, 'workers', workerId)?.nfcUid;
     this.update('workers', workerId, { mergedIntoId: targetId, active: false, nfcUid: null });
     if (nfcUid) this.update('workers', targetId, { nfcUid });
-    for (const entry of Object.values(this.state.entries)) {
-      if (entry.workerId === workerId) entry.workerId = targetId;
+    for (const record of Object.values({ ...this.state.entries, ...this.state.clockEvents })) {
+      if (record.workerId === workerId) record.workerId = targetId;
     }
   }
 

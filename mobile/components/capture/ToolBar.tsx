@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CaptureMode } from '../../domain/records';
 import type { IconName } from '../common/Icon';
+import { useIsCrewClockEnabled } from '../crew-clock/useCrewClock';
 import { Tool } from './Tool';
 import { useCaptureEvents, useCaptureState } from './useCapture';
 
@@ -21,7 +23,9 @@ interface ToolBarProps {
 }
 
 export function ToolBar({ onChangeMode, onChangeWork, onAddWorker }: ToolBarProps): ReactNode {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation(['capture', 'crewClock']);
+  const navigation = useNavigation();
+  const isCrewClockEnabled = useIsCrewClockEnabled();
   const { mode } = useCaptureState('settings');
   const { teamStarted, workerCheckStarted } = useCaptureEvents();
 
@@ -51,6 +55,14 @@ export function ToolBar({ onChangeMode, onChangeWork, onAddWorker }: ToolBarProp
         title={t('check.title')}
         onPress={workerCheckStarted}
       />
+      {isCrewClockEnabled && (
+        <Tool
+          icon="stopwatch-outline"
+          label={t('crewClock:tool')}
+          title={t('crewClock:title')}
+          onPress={() => navigation.navigate('CrewClock')}
+        />
+      )}
       {onAddWorker && (
         <Tool
           icon="person-add-outline"

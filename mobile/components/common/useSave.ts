@@ -7,16 +7,24 @@ function getErrorCode(error: unknown): string {
   return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
 }
 
+/** Returns a function that says what to do about a rejected mutation or thunk. */
+export function useSaveErrorMessage(): (error: unknown) => string {
+  const { t } = useTranslation();
+  return (error) => {
+    const messages: Record<string, string> = t('saveError.rules', { returnObjects: true });
+    return messages[getErrorCode(error)] ?? t('saveError.message');
+  };
+}
+
 /** Returns a function that runs `save` and shows a toast if it rejects. */
 export function useSave(): (save: () => Promise<void>) => Promise<void> {
   const { t } = useTranslation();
+  const getMessage = useSaveErrorMessage();
   return async (save) => {
     try {
       await save();
     } catch (error) {
-      const messages: Record<string, string> = t('saveError.rules', { returnObjects: true });
-      const message = messages[getErrorCode(error)] ?? t('saveError.message');
-      showToast({ tone: 'danger', title: t('saveError.title'), message });
+      showToast({ tone: 'danger', title: t('saveError.title'), message: getMessage(error) });
     }
   };
 }

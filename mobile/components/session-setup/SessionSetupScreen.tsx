@@ -9,6 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { Button } from '../common/Button';
 import { QueryContent } from '../common/QueryContent';
 import { Screen } from '../common/Screen';
+import { CrewClockCard } from '../crew-clock/CrewClockCard';
 import { SignInExpiredState, SignInExpiryWarning } from '../sign-in/SignInExpiry';
 import { HomeHeader } from './HomeHeader';
 import { HomeTiles } from './HomeTiles';
@@ -25,6 +26,7 @@ export function SessionSetupScreen({ navigation }: ScreenProps<'SessionSetup'>):
   const { t } = useTranslation('sessions');
   const isExpired = useAppSelector((state) => state.auth.validity === 'expired');
   const masterDataQuery = useGetMasterDataQuery();
+  const usesCrewClock = masterDataQuery.data?.company?.usesCrewClock;
   const { data: openSessions = [] } = useListSessionsQuery({ status: 'open' });
   const [latestSession, ...otherSessions] = openSessions;
 
@@ -35,7 +37,7 @@ export function SessionSetupScreen({ navigation }: ScreenProps<'SessionSetup'>):
     }
     return (
       <>
-        {openSessions.length === 0 && <NewSessionBanner />}
+        {openSessions.length === 0 && !usesCrewClock && <NewSessionBanner />}
         <NewSessionForm masterData={masterData} openSessions={openSessions} />
       </>
     );
@@ -58,6 +60,7 @@ export function SessionSetupScreen({ navigation }: ScreenProps<'SessionSetup'>):
           onPress={() => navigation.navigate('History')}
         />
       )}
+      {usesCrewClock && <CrewClockCard />}
       <QueryContent query={masterDataQuery}>{renderContent}</QueryContent>
       <HomeTiles />
     </Screen>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../app/routes';
+import { useListRefusedClockEventsQuery } from '../../store/api/crew-clock';
 import {
   useCountEntriesSyncedTodayQuery,
   useGetSyncCountsQuery,
@@ -23,13 +24,14 @@ import { SyncNowButton } from './SyncNowButton';
 import { useRefusalMessage } from './useRefusalMessage';
 
 export function SyncCenterScreen({ navigation }: ScreenProps<'SyncCenter'>): ReactNode {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'crewClock']);
   const { formatDayAndTime } = useFormatters();
   const getRefusalMessage = useRefusalMessage();
   const { isConnected, isSyncing, errorCode } = useAppSelector((state) => state.sync);
   const countsQuery = useGetSyncCountsQuery();
   const { data: refusedLinks = [] } = useListRefusedTagLinksQuery();
   const { data: refusedEntries = [] } = useListRefusedEntriesQuery();
+  const { data: refusedEvents = [] } = useListRefusedClockEventsQuery();
   // Being offline is the normal state in a field, not an error.
   const isErrorVisible =
     !isSyncing && errorCode !== null && (isConnected || errorCode !== 'unreachable');
@@ -49,7 +51,9 @@ export function SyncCenterScreen({ navigation }: ScreenProps<'SyncCenter'>): Rea
           message={t(`errors.${errorCode}.message`)}
         />
       )}
-      {refusedLinks.length + refusedEntries.length > 0 && <SectionTitle title={t('attention')} />}
+      {refusedLinks.length + refusedEntries.length + refusedEvents.length > 0 && (
+        <SectionTitle title={t('attention')} />
+      )}
       {refusedLinks.map((link) => (
         <RefusedTagLinkCard key={link.id} link={link} />
       ))}
@@ -59,6 +63,14 @@ export function SyncCenterScreen({ navigation }: ScreenProps<'SyncCenter'>): Rea
           title={`${workerName} · ${formatDayAndTime(capturedAt)}`}
           message={getRefusalMessage(syncError)}
           onPress={() => navigation.navigate('EditEntry', { entryId: id })}
+        />
+      ))}
+      {refusedEvents.map(({ workerId, workerName, syncError, eventCount }) => (
+        <AttentionCard
+          key={`${workerId} ${syncError}`}
+          title={t('crewClock:refused.title', { workerName, count: eventCount })}
+          message={t('otherRefusal', { code: syncError })}
+          onPress={() => navigation.navigate('CrewClock')}
         />
       ))}
       <SyncDetails />

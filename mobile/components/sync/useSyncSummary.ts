@@ -3,9 +3,9 @@ import { useAppSelector } from '../../store/hooks';
 
 interface SyncSummary {
   pendingEntryCount: number;
-  /** Entries, tag links and new workers that are waiting to be uploaded. */
+  /** Entries, clock events, tag links and new workers that are waiting to be uploaded. */
   pendingCount: number;
-  /** Entries and tag links that the server refused. */
+  /** Entries, clock events and tag links that the server refused. */
   refusedCount: number;
 }
 
@@ -17,7 +17,11 @@ export function useSyncSummary(): SyncSummary {
   }
   return {
     pendingEntryCount: counts.pendingCount,
-    pendingCount: counts.pendingCount + counts.pendingTagLinkCount + counts.pendingWorkerCount,
-    refusedCount: counts.errorCount + counts.refusedTagLinkCount,
+    pendingCount:
+      counts.pendingCount +
+      counts.pendingClockEventCount +
+      counts.pendingTagLinkCount +
+      counts.pendingWorkerCount,
+    refusedCount: counts.errorCount + counts.refusedClockEventCount + counts.refusedTagLinkCount,
   };
 }

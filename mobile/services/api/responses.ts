@@ -25,6 +25,7 @@ export const uploadSchema = z.object({
   workerResults: resultsSchema,
   sessionResults: resultsSchema,
   entryResults: resultsSchema,
+  clockEventResults: resultsSchema,
 });
 
 export const tagLinkSchema = z.object({ id: z.string() });

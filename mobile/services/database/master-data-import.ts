@@ -6,6 +6,7 @@ import type { Worker } from '../../domain/records';
 import { getWorkerSearchText } from '../../domain/search';
 import type { Queries } from './database';
 import {
+  clockEvents,
   type companies,
   contractors,
   costCenters,
@@ -80,6 +81,7 @@ export async function upsertWorkers(db: Queries, serverWorkers: Worker[]): Promi
 export async function followWorkerMerge(db: Queries, mergedWorkerId: string): Promise<void> {
   const { id: workerId } = await getWorker(db, mergedWorkerId);
   await db.update(yieldEntries).set({ workerId }).where(eq(yieldEntries.workerId, mergedWorkerId));
+  await db.update(clockEvents).set({ workerId }).where(eq(clockEvents.workerId, mergedWorkerId));
   await db
     .update(tagLinks)
     .set({ workerId })

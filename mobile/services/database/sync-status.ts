@@ -2,13 +2,15 @@ import { eq, gte, ne } from 'drizzle-orm';
 
 import type { SyncState } from '../../domain/records';
 import type { Queries } from './database';
-import { provisionalWorkers, syncStateCounts, tagLinks, yieldEntries } from './schema';
+import { clockEvents, provisionalWorkers, syncStateCounts, tagLinks, yieldEntries } from './schema';
 
 export interface SyncCounts {
   /** Entries that are waiting to be uploaded. */
   pendingCount: number;
   /** Entries that the server refused. */
   errorCount: number;
+  pendingClockEventCount: number;
+  refusedClockEventCount: number;
   pendingTagLinkCount: number;
   /** Tag links that need the supervisor's decision. */
   refusedTagLinkCount: number;
@@ -23,6 +25,8 @@ export async function getSyncCounts(db: Queries): Promise<SyncCounts> {
   return {
     pendingCount: getEntryCount('pending'),
     errorCount: getEntryCount('error'),
+    pendingClockEventCount: await db.$count(clockEvents, eq(clockEvents.syncState, 'pending')),
+    refusedClockEventCount: await db.$count(clockEvents, eq(clockEvents.syncState, 'error')),
     pendingTagLinkCount: await db.$count(tagLinks, eq(tagLinks.syncState, 'pending')),
     refusedTagLinkCount: await db.$count(tagLinks, eq(tagLinks.syncState, 'error')),
     pendingWorkerCount: await db.$count(

@@ -4,6 +4,7 @@ import type { SyncState } from '../../domain/records';
 import type { Schemas } from '../api/client';
 import type { Queries } from './database';
 import {
+  clockEvents,
   costCenters,
   fields,
   provisionalWorkers,
@@ -24,6 +25,7 @@ export const RECORD_KINDS = {
   workers: { table: provisionalWorkers, resultsName: 'workerResults' },
   sessions: { table: workSessions, resultsName: 'sessionResults' },
   entries: { table: yieldEntries, resultsName: 'entryResults' },
+  clockEvents: { table: clockEvents, resultsName: 'clockEventResults' },
 } as const;
 
 export type RecordKind = keyof typeof RECORD_KINDS;
@@ -35,7 +37,7 @@ export type UploadRecords = {
 /** The last `sequence` that has been sent, for each kind. */
 export type UploadCursor = Record<RecordKind, number>;
 
-export const FIRST_CURSOR: UploadCursor = { workers: 0, sessions: 0, entries: 0 };
+export const FIRST_CURSOR: UploadCursor = { workers: 0, sessions: 0, entries: 0, clockEvents: 0 };
 
 export interface UploadBatch {
   records: UploadRecords;
@@ -92,6 +94,22 @@ function selectEntries(db: Queries, condition: SQL | undefined, limit: number) {
     .limit(limit);
 }
 
+async function selectClockEvents(db: Queries, condition: SQL | undefined, limit: number) {
+  const rows = await db
+    .select({
+      event: getSentColumns(clockEvents),
+      worker: workers.fullName,
+      supervisor: supervisors.name,
+    })
+    .from(clockEvents)
+    .leftJoin(workers, eq(workers.id, clockEvents.workerId))
+    .leftJoin(supervisors, eq(supervisors.id, clockEvents.supervisorId))
+    .where(condition)
+    .orderBy(clockEvents.sequence)
+    .limit(limit);
+  return rows.map(({ event, ...knownNames }) => ({ ...event, knownNames }));
+}
+
 /** Reads the next records in `syncState`. Sync rule 3: every entry travels with its session. */
 export async function readUploadBatch(
   db: Queries,
@@ -104,13 +122,14 @@ export async function readUploadBatch(
     .where(matchQueued(provisionalWorkers, syncState, cursor.workers))
     .orderBy(provisionalWorkers.sequence)
     .limit(BATCH_SIZE);
-  // An entry must not arrive before its worker, who could be in the next batch.
-  const entryLimit = newWorkers.length < BATCH_SIZE ? BATCH_SIZE : 0;
+  // An entry or event must not arrive before its worker, who could be in the next batch.
+  const limit = newWorkers.length < BATCH_SIZE ? BATCH_SIZE : 0;
   const select = syncState === 'error' ? selectEntriesWithNames : selectEntries;
-  const entries = await select(
+  const entries = await select(db, matchQueued(yieldEntries, syncState, cursor.entries), limit);
+  const events = await selectClockEvents(
     db,
-    matchQueued(yieldEntries, syncState, cursor.entries),
-    entryLimit,
+    matchQueued(clockEvents, syncState, cursor.clockEvents),
+    limit,
   );
 
   const sessionIds = [...new Set(entries.map(({ sessionId }) => sessionId))];
@@ -124,12 +143,18 @@ export async function readUploadBatch(
     BATCH_SIZE - entrySessions.length,
   );
 
-  const records = { workers: newWorkers, sessions: [...entrySessions, ...otherSessions], entries };
+  const records = {
+    workers: newWorkers,
+    sessions: [...entrySessions, ...otherSessions],
+    entries,
+    clockEvents: events,
+  };
   const isLastBatch = Object.values(records).every((rows) => rows.length < BATCH_SIZE);
   const nextCursor = {
     workers: newWorkers.at(-1)?.sequence ?? cursor.workers,
     sessions: otherSessions.at(-1)?.sequence ?? cursor.sessions,
     entries: entries.at(-1)?.sequence ?? cursor.entries,
+    clockEvents: events.at(-1)?.sequence ?? cursor.clockEvents,
   };
   return { records, nextCursor: isLastBatch ? null : nextCursor };
 }

@@ -3,11 +3,17 @@ import { and, eq, gt, inArray, lt, notExists, sql, type SQL } from 'drizzle-orm'
 
 import type { SyncState } from '../../domain/records';
 import { CHUNK_SIZE, type Queries } from './database';
-import { provisionalWorkers, tagLinks, workSessions, yieldEntries } from './schema';
+import { clockEvents, provisionalWorkers, tagLinks, workSessions, yieldEntries } from './schema';
 import { PENDING } from './versions';
 
 /** Entries come before sessions, so that a session is pruned after its entries. */
-export const UPLOAD_TABLES = [provisionalWorkers, tagLinks, yieldEntries, workSessions];
+export const UPLOAD_TABLES = [
+  provisionalWorkers,
+  tagLinks,
+  clockEvents,
+  yieldEntries,
+  workSessions,
+];
 
 export type UploadTable = (typeof UPLOAD_TABLES)[number];
 

@@ -35,9 +35,10 @@ export async function synchronize(
     await prepareRecovery(context);
     await exchangeData(context, { retryRefused: true });
   }
+  const counts = await database.read(getSyncCounts);
   const response = await client.refreshToken({
     appVersion: system.appVersion,
-    pendingCount: (await database.read(getSyncCounts)).pendingCount,
+    pendingCount: counts.pendingCount + counts.pendingClockEventCount,
     deviceTime: toTimestamp(system.getTime()),
   });
   await pruneExpiredRows(context, response.expiresAt);

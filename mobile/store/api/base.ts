@@ -11,7 +11,14 @@ export interface DataError {
   message: string;
 }
 
-export const TAG_TYPES = ['MasterData', 'Worker', 'Session', 'Entry', 'TagLink'] as const;
+export const TAG_TYPES = [
+  'MasterData',
+  'Worker',
+  'Session',
+  'Entry',
+  'TagLink',
+  'ClockEvent',
+] as const;
 
 /** A disposable cache over SQLite. Each feature injects its endpoints. */
 export const api = createApi({

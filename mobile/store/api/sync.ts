@@ -14,7 +14,7 @@ export const syncApi = api.injectEndpoints({
     /** Also works while signed out, for the company that signed in last. */
     getSyncCounts: build.query<SyncCounts, void>({
       queryFn: createRead(getSyncCounts),
-      providesTags: ['Entry', 'TagLink'],
+      providesTags: ['Entry', 'TagLink', 'ClockEvent'],
     }),
     countEntriesSyncedToday: build.query<number, void>({
       queryFn: createRead((db, _, { now }) =>

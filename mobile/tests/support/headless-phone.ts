@@ -9,6 +9,7 @@ import { createFakeSystem } from '../../../dev/mobile/fakes/system';
 import { createTestFarm } from '../../../dev/mobile/in-memory-server/test-farm';
 import { getLocalDate } from '../../domain/dates';
 import { api } from '../../store/api/base';
+import '../../store/api/crew-clock';
 import '../../store/api/entries';
 import '../../store/api/master-data';
 import '../../store/api/sessions';

@@ -71,8 +71,14 @@ def test_worker_who_changed_crews_needs_only_the_second_clock_out():
     assert get_hours(pair("A clockIn 6", "B clockIn 10", "B clockOut 15")) == [9]
 
 
-def test_early_clock_out_on_another_phone_precedes_the_crew_clock_out():
-    assert get_hours(pair("A clockIn 6", "B clockOut 10", "A clockOut 15")) == [4]
+def test_clock_out_long_after_that_of_another_phone_is_reported_as_incomplete():
+    complete, incomplete = pair("A clockIn 6", "B clockOut 10", "A clockOut 15")
+
+    assert (complete.paid_seconds, incomplete.started_at) == (4 * 3600, None)
+
+
+def test_clock_out_repeated_by_another_phone_is_ignored():
+    assert get_hours(pair("A clockIn 6", "B clockOut 10", "A clockOut 10.1")) == [4]
 
 
 def test_gap_between_shifts_is_unpaid():

@@ -13,6 +13,8 @@ from yieldband.field_types import ClockEventKind
 
 # A later clock-out belongs to another shift. The phone has the same limit.
 MAXIMUM_SHIFT_DURATION = timedelta(hours=20)
+# A second clock-out this soon after the end of a shift only repeats the first.
+REPEAT_TOLERANCE = timedelta(minutes=15)
 # Events of the same instant apply in this order.
 KIND_ORDER: list[ClockEventKind] = ["clockOut", "clockIn", "breakEnd", "restStart", "mealStart"]
 
@@ -124,7 +126,6 @@ def sort_events(events: Iterable[Event]) -> list[Event]:
 def pair_events(active_events: Iterable[Event]) -> list[PairedShift]:
     """Return the complete shifts, then those that lack a clock-out or a clock-in."""
     events = sort_events(active_events)
-    clock_ins = [event for event in events if event.kind == "clockIn"]
     matches = match_on_same_device(events)
     intervals: list[Interval] = []
     incomplete: list[PairedShift] = []
@@ -137,7 +138,7 @@ def pair_events(active_events: Iterable[Event]) -> list[PairedShift]:
             else:
                 incomplete.append(PairedShift(event.id, event.work_date, event.occurred_at, None))
         elif event.kind == "clockOut" and not any(
-            is_within_shift(clock_in, event) for clock_in in clock_ins
+            event.occurred_at <= interval.end + REPEAT_TOLERANCE for interval in intervals
         ):
             incomplete.append(PairedShift(event.id, event.work_date, None, event.occurred_at))
     return [measure_shift(interval, events) for interval in remove_overlaps(intervals)] + incomplete

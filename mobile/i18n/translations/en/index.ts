@@ -1,5 +1,6 @@
 export { default as capture } from './capture.json';
 export { default as common } from './common.json';
+export { default as crewClock } from './crew-clock.json';
 export { default as entries } from './entries.json';
 export { default as permissions } from './permissions.json';
 export { default as scale } from './scale.json';

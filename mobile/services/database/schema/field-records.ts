@@ -2,6 +2,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { ClockEventKind } from '../../../domain/crew-clock';
 import type {
   EntrySource,
   IdentificationMethod,
@@ -72,6 +73,27 @@ export const yieldEntries = sqliteTable(
     index('yield_entries_sync_state').on(table.syncState),
     index('yield_entries_synced_at').on(table.syncedAt),
     index('yield_entries_retain_until').on(table.retainUntil),
+  ],
+);
+
+export const clockEvents = sqliteTable(
+  'clock_events',
+  {
+    sequence: integer().primaryKey(),
+    id: text().notNull().unique(),
+    supervisorId: text().notNull(),
+    workerId: text().notNull(),
+    kind: text().$type<ClockEventKind>().notNull(),
+    occurredAt: text().notNull(),
+    workDate: text().notNull(),
+    status: text({ enum: ['active', 'voided'] }).notNull(),
+    ...uploadColumns,
+  },
+  (table) => [
+    index('clock_events_occurred_at').on(table.occurredAt),
+    index('clock_events_worker').on(table.workerId, table.occurredAt),
+    index('clock_events_sync_state').on(table.syncState),
+    index('clock_events_retain_until').on(table.retainUntil),
   ],
 );
 

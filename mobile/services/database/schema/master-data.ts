@@ -9,6 +9,7 @@ export const companies = sqliteTable('companies', {
   id: text().primaryKey(),
   name: text().notNull(),
   currency: text().notNull(),
+  usesCrewClock: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
 export const fields = sqliteTable('fields', { ...namedRecordColumns, code: text() });

@@ -1,0 +1,114 @@
+import moment from 'moment';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ClockEventGroup } from '../../domain/crew-clock';
+import {
+  useCorrectClockTimeMutation,
+  useVoidClockEventsMutation,
+} from '../../store/api/crew-clock';
+import { Button } from '../common/Button';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { DateField } from '../common/DateField';
+import { Notice } from '../common/Notice';
+import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
+import { showToast } from '../common/toast';
+import { useFormatters } from '../common/useFormatters';
+import { useSave, useSaveErrorMessage } from '../common/useSave';
+
+interface CorrectionSheetProps {
+  group: ClockEventGroup;
+  onClose: () => void;
+}
+
+/** Gives the events of `group` one new time, or voids them. */
+export function CorrectionSheet({ group, onClose }: CorrectionSheetProps): ReactNode {
+  const { t } = useTranslation(['crewClock', 'common']);
+  const { today } = useFormatters();
+  const save = useSave();
+  const getErrorMessage = useSaveErrorMessage();
+  const [{ kind, occurredAt, workerName }] = group;
+  const [time, setTime] = useState(new Date(occurredAt));
+  const [isConfirmingVoid, setIsConfirmingVoid] = useState(false);
+  const [correctTime, correction] = useCorrectClockTimeMutation();
+  const [voidEvents, voiding] = useVoidClockEventsMutation();
+  const ids = group.map(({ id }) => id);
+  const name = group.length === 1 ? workerName : t('workers', { count: group.length });
+
+  async function saveTime(): Promise<void> {
+    const { error } = await correctTime({ ids, time: time.getTime() });
+    if (error) return;
+    onClose();
+    showToast({ tone: 'success', title: t('correction.saved') });
+  }
+
+  async function confirmVoid(): Promise<void> {
+    await voidEvents(ids).unwrap().finally(onClose);
+    showToast({ tone: 'success', title: t('correction.removed') });
+  }
+
+  /** Takes the date from one value and the time of day from the other. */
+  function combine(date: Date, timeOfDay: Date): void {
+    const combined = new Date(date);
+    combined.setHours(timeOfDay.getHours(), timeOfDay.getMinutes(), 0, 0);
+    setTime(combined);
+    correction.reset();
+  }
+
+  if (isConfirmingVoid) {
+    return (
+      <ConfirmDialog
+        isVisible
+        tone="danger"
+        icon="trash-outline"
+        title={`${t(`events.${kind}`)} · ${name}`}
+        message={t(kind === 'clockIn' ? 'correction.removeShift' : 'correction.removeEvent')}
+        confirmLabel={t('correction.confirmRemove')}
+        isLoading={voiding.isLoading}
+        onConfirm={() => save(confirmVoid)}
+        onCancel={() => setIsConfirmingVoid(false)}
+      />
+    );
+  }
+  return (
+    <Sheet isVisible title={t(`events.${kind}`)} onClose={onClose}>
+      <Text color="textMuted">{name}</Text>
+      <View className="flex-row gap-2">
+        <DateField
+          label={t('correction.date')}
+          mode="date"
+          value={time}
+          maximumDate={moment(today).endOf('day').toDate()}
+          className="flex-1"
+          onChange={(date) => combine(date, time)}
+        />
+        <DateField
+          label={t('correction.time')}
+          mode="time"
+          value={time}
+          className="flex-1"
+          onChange={(timeOfDay) => combine(time, timeOfDay)}
+        />
+      </View>
+      {correction.error && (
+        <Notice
+          tone="danger"
+          title={t('common:saveError.title')}
+          message={getErrorMessage(correction.error)}
+        />
+      )}
+      <Button
+        label={t('common:actions.save')}
+        isLoading={correction.isLoading}
+        onPress={saveTime}
+      />
+      <Button
+        label={t('correction.remove')}
+        variant="dangerMuted"
+        onPress={() => setIsConfirmingVoid(true)}
+      />
+    </Sheet>
+  );
+}

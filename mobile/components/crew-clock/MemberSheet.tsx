@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  KINDS_BY_STATUS,
+  type ClockEventGroup,
+  type ClockEventKind,
+  type CrewMember,
+} from '../../domain/crew-clock';
+import { Notice } from '../common/Notice';
+import { Sheet } from '../common/Sheet';
+import { ActionButtons } from './ActionButtons';
+import { ActionRow } from './CrewLists';
+import type { ClockActions } from './useClockActions';
+
+interface MemberSheetProps {
+  member: CrewMember;
+  actions: ClockActions;
+  onCorrect: (group: ClockEventGroup) => void;
+  onClose: () => void;
+}
+
+/** One worker's own actions and times. */
+export function MemberSheet({ member, actions, onCorrect, onClose }: MemberSheetProps): ReactNode {
+  const { t } = useTranslation('crewClock');
+  const { workerId, workerName, status, events } = member;
+
+  function record(kind: ClockEventKind): void {
+    onClose();
+    void actions.record(kind, [workerId]);
+  }
+
+  return (
+    <Sheet isVisible title={workerName} onClose={onClose}>
+      <ActionButtons
+        kinds={status === 'clockedOut' ? ['clockIn'] : KINDS_BY_STATUS[status]}
+        isDisabled={actions.isSaving}
+        onPress={record}
+      />
+      {status === 'missingClockOut' && (
+        <Notice tone="warning" title={t('missing.title')} message={t('missing.message')} />
+      )}
+      <View>
+        {[...events].reverse().map((event) => (
+          <ActionRow key={event.id} group={[event]} isNameHidden onSelect={onCorrect} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
