@@ -20,6 +20,17 @@ const SERVER_ENTRIES = `
   FROM work_session session JOIN yield_entry entry ON entry.session_id = session.id
   WHERE session.company_id = $1`;
 
+const SERVER_CLOCK_EVENTS = `
+  SELECT id, supervisor_id AS "supervisorId", worker_id AS "workerId", kind, status,
+         to_char(occurred_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "occurredAt",
+         work_date::text AS "workDate"
+  FROM clock_event WHERE company_id = $1`;
+
+const SECONDS_IN_PAY_PERIODS = `
+  SELECT coalesce(sum(paid_seconds), 0)::int AS seconds FROM worked_time
+  WHERE company_id = $1
+    AND EXISTS (SELECT FROM pay_period WHERE company_id = $1 AND work_date BETWEEN date_from AND date_to)`;
+
 const sortById = <Row extends { id: string }>(rows: Row[]) => sortBy(rows, ({ id }) => id);
 
 // The arithmetic and rate selection below deliberately share no code with the app or the server.
@@ -83,6 +94,35 @@ async function checkReportTotals(simulation: Simulation, data: MasterData) {
   );
 }
 
+async function checkServerClockEvents({ server, ledger }: Simulation, { company }: MasterData) {
+  const events = await server.query<{ id: string }>(SERVER_CLOCK_EVENTS, [company.id]);
+  assert.deepEqual(sortById(events), sortById(ledger.listClockEvents()));
+}
+
+/** The server updates hours upload by upload. Pairing all events at once must give the same. */
+async function checkWorkedTime({ office }: Simulation, { company }: MasterData) {
+  const { data } = await office.http.get(`/faults/worked-time/${company.id}`);
+  assert.deepEqual(data.stored, data.fresh);
+}
+
+/** Whatever arrived around a closing is paid once: in that period, or as an adjustment. */
+async function checkPayPeriods(simulation: Simulation, data: MasterData) {
+  const totals = await simulation.office.listPayTotals();
+  const [worked] = await simulation.server.query<{ seconds: number }>(SECONDS_IN_PAY_PERIODS, [
+    data.company.id,
+  ]);
+  assert.deepEqual(
+    {
+      cents: sum(totals.map(({ pay }) => toInteger(pay, 2))),
+      seconds: sum(totals.map((total) => BigInt(total.paidSeconds + total.retroactiveSeconds))),
+    },
+    {
+      cents: sum(listActiveEntries(simulation).map((entry) => calculateCents(entry, data) ?? 0n)),
+      seconds: BigInt(worked?.seconds ?? 0),
+    },
+  );
+}
+
 async function checkPhoneRecords(simulation: Simulation) {
   for (const phone of simulation.phones) {
     assert.deepEqual(
@@ -129,6 +169,9 @@ async function checkPhoneMasterData({ phones }: Simulation, data: MasterData) {
 const CHECKS = [
   checkServerEntries,
   checkReportTotals,
+  checkServerClockEvents,
+  checkWorkedTime,
+  checkPayPeriods,
   checkPhoneRecords,
   checkSessionStatuses,
   checkPhoneMasterData,

@@ -11,12 +11,13 @@ import socket
 import sys
 import threading
 import time
+from collections import Counter, defaultdict
 from contextvars import ContextVar
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import uvicorn
 from sqlalchemy import Engine, event
@@ -28,8 +29,20 @@ from starlette.types import Receive, Scope, Send
 from yieldband.auth.passwords import hash_password, password_context
 from yieldband.companies.creation import CompanyCreate, create_company
 from yieldband.database import DatabaseSession
+from yieldband.hours.pairing import Event, pair_events
 from yieldband.main import app
-from yieldband.models import Contractor, CostCenter, FarmField, Rate, Supervisor, Task, Unit, Worker
+from yieldband.models import (
+    ClockEvent,
+    Contractor,
+    CostCenter,
+    FarmField,
+    Rate,
+    Supervisor,
+    Task,
+    Unit,
+    WorkedTime,
+    Worker,
+)
 
 PASSWORD = "fault-simulation"
 USERNAMES = ["first", "second"]
@@ -74,6 +87,26 @@ def pause_when_requested(*_: object) -> None:
 @app.post("/faults/wait-for-pause")
 def wait_for_pause() -> bool:
     return pause_started.acquire(timeout=10)
+
+
+@app.get("/faults/worked-time/{company_id}")
+def compare_worked_time(company_id: UUID, session: DatabaseSession) -> dict[str, dict[str, int]]:
+    """Return the paid seconds by worker and date: as stored, and from all events paired anew."""
+    events_by_worker = defaultdict(list)
+    is_counted = (ClockEvent.company_id == company_id, ClockEvent.status == "active")
+    for row in session.exec(select(ClockEvent).where(*is_counted)):
+        events_by_worker[row.worker_id].append(
+            Event(*(getattr(row, name) for name in Event._fields))
+        )
+    fresh: Counter[str] = Counter()
+    for worker_id, events in events_by_worker.items():
+        for shift in pair_events(events):
+            fresh[f"{worker_id} {shift.work_date}"] += shift.paid_seconds
+    stored = session.exec(select(WorkedTime).where(WorkedTime.company_id == company_id))
+    return {
+        "stored": {f"{row.worker_id} {row.work_date}": row.paid_seconds for row in stored},
+        "fresh": {day: seconds for day, seconds in fresh.items() if seconds > 0},
+    }
 
 
 @app.post("/faults/farms")

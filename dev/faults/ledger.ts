@@ -3,6 +3,7 @@ import { getSession } from '@yieldband/mobile/services/database/sessions';
 import { yieldEntries } from '@yieldband/mobile/services/database/schema/field-records';
 import { isDeepStrictEqual } from 'node:util';
 
+import { ClockLedger, type ExpectedClockEvent } from './clock-ledger';
 import type { Phone } from './phone';
 
 export type Placement = Pick<
@@ -39,6 +40,7 @@ export async function readPhoneEntries(phone: Phone): Promise<ExpectedEntry[]> {
 
 /** What the supervisors were told was saved, kept apart from the code under test. */
 export class Ledger {
+  readonly clock = new ClockLedger();
   private readonly entriesByPhone = new Map<Phone, Map<string, ExpectedEntry>>();
   private readonly unconfirmedByPhone = new Map<Phone, ExpectedEntry[]>();
   private readonly mergeTargets = new Map<string, string>();
@@ -48,6 +50,10 @@ export class Ledger {
     return [...this.entriesByPhone]
       .filter(([owner]) => phone === undefined || owner === phone)
       .flatMap(([, entries]) => [...entries.values()].map((entry) => this.followMerge(entry)));
+  }
+
+  listClockEvents(): ExpectedClockEvent[] {
+    return this.clock.listEvents().map((event) => this.followMerge(event));
   }
 
   recordMerge(workerId: string, targetId: string): void {
@@ -67,6 +73,7 @@ export class Ledger {
 
   /** A write that a kill interrupted may have committed or not, but never in part. */
   async settleInterruptedWrite(phone: Phone): Promise<void> {
+    await this.clock.settleWrite(phone);
     const entries = this.unconfirmedByPhone.get(phone);
     if (!entries) return;
     this.unconfirmedByPhone.delete(phone);
@@ -82,7 +89,7 @@ export class Ledger {
     this.entriesByPhone.set(phone, entriesById);
   }
 
-  private followMerge(entry: ExpectedEntry): ExpectedEntry {
-    return { ...entry, workerId: this.mergeTargets.get(entry.workerId) ?? entry.workerId };
+  private followMerge<Row extends { workerId: string }>(row: Row): Row {
+    return { ...row, workerId: this.mergeTargets.get(row.workerId) ?? row.workerId };
   }
 }

@@ -76,6 +76,17 @@ const REQUEST_FAULTS: Record<string, RequestFault> = {
   },
 };
 
+const UPLOAD_FAULTS: Record<string, RequestFault> = {
+  ...REQUEST_FAULTS,
+  closingInFlight: {
+    weight: 24,
+    apply(deliver, { office }) {
+      const write = office.planClosing();
+      return write ? office.overlapWrite(write, deliver) : deliver();
+    },
+  },
+};
+
 function createDeliver({ server }: Simulation, config: InternalAxiosRequestConfig): Deliver {
   const { method, url, params, data } = config;
   return async (faultHeaders) => {
@@ -109,7 +120,9 @@ function exchange(
   const { random, faultRate, trace } = simulation;
   const deliver = createDeliver(simulation, config);
   if (config.url === '/auth/login' || !random.drawChance(faultRate)) return deliver();
-  const [name, fault] = random.pickWeighted(REQUEST_FAULTS);
+  const [name, fault] = random.pickWeighted(
+    config.url === '/sync/entries' ? UPLOAD_FAULTS : REQUEST_FAULTS,
+  );
   trace.push(`${phone.name} ${name} ${config.url}`);
   return fault.apply(deliver, simulation, phone);
 }

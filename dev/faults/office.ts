@@ -16,11 +16,21 @@ export interface OfficeWrite {
   data: object;
 }
 
+/** The first two cover WORK_DATES and can be closed. The last takes the late changes. */
+const PAY_PERIOD_DATES = [
+  { dateFrom: '2027-01-08', dateTo: '2027-01-09' },
+  { dateFrom: '2027-01-10', dateTo: '2027-01-10' },
+  { dateFrom: '2027-01-11', dateTo: '2027-01-11' },
+];
+
 /** The administrator of one new farm, on a connection without faults. */
 export class Office {
+  private closedPeriodCount = 0;
+
   private constructor(
     readonly logins: FarmLogins,
     readonly http: AxiosInstance,
+    private readonly periodIds: string[],
   ) {}
 
   static async createFarm(server: FaultServer): Promise<Office> {
@@ -33,7 +43,11 @@ export class Office {
       Cookie: headers['set-cookie']?.[0]?.split(';')[0],
       Authorization: `Bearer ${data.token}`,
     };
-    return new Office(logins, http);
+    const periodIds: string[] = [];
+    for (const dates of PAY_PERIOD_DATES) {
+      periodIds.push((await http.post('/admin/pay-periods', dates)).data.id);
+    }
+    return new Office(logins, http, periodIds);
   }
 
   /** A full download, which no incremental one can have affected. */
@@ -43,6 +57,23 @@ export class Office {
 
   async getReportTotals(): Promise<Schemas['YieldReport']['totals']> {
     return (await this.http.get('/admin/reports/yield')).data.totals;
+  }
+
+  /** Returns the totals of every pay period, closed or open. */
+  async listPayTotals(): Promise<Schemas['PayTotal'][]> {
+    const summaries = await Promise.all(
+      this.periodIds.map((id) =>
+        this.http.get<Schemas['PaySummary']>(`/admin/pay-periods/${id}/summary`),
+      ),
+    );
+    return summaries.flatMap(({ data }) => data.totals);
+  }
+
+  /** Returns the write that closes the next pay period, or null when only the last is open. */
+  planClosing(): OfficeWrite | null {
+    if (this.closedPeriodCount === this.periodIds.length - 1) return null;
+    const id = this.periodIds[this.closedPeriodCount++];
+    return { method: 'post', url: `/admin/pay-periods/${id}/close`, data: {} };
   }
 
   /** Calls `operation` while `write` has run its statements and not yet committed. */

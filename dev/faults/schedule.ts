@@ -12,7 +12,7 @@ import { planOfficeWrite } from './office-writes';
 import { Phone } from './phone';
 import { Random } from './random';
 import type { FaultServer } from './server';
-import type { Action, Simulation } from './simulation';
+import { WORK_DATES, type Action, type Simulation } from './simulation';
 import { recordEntries, resolveTagConflicts, runSupervisorAction } from './supervisor-actions';
 
 const STEP_COUNT = 36;
@@ -139,6 +139,8 @@ export async function createSimulation(
     const phone: Phone = new Phone(`phone${number}`, office.logins, (config) =>
       sendThroughNetwork(simulation, phone, config),
     );
+    // Clock events then fall in the pay periods, whatever the real date.
+    phone.system.shiftClock(Date.parse(`${WORK_DATES[1]}T12:00Z`) - Date.now());
     simulation.phones.push(phone);
   }
   return simulation;

@@ -1,9 +1,11 @@
+import { getCrewClock } from '@yieldband/mobile/services/database/clock-events';
 import { getEntry } from '@yieldband/mobile/services/database/entries';
 import { getMasterData } from '@yieldband/mobile/services/database/master-data';
 import { listSessions } from '@yieldband/mobile/services/database/sessions';
 import { listRefusedTagLinks } from '@yieldband/mobile/services/database/tag-links';
 import { findWorkerByTag, searchWorkers } from '@yieldband/mobile/services/database/workers';
 import type { DataError } from '@yieldband/mobile/store/api/base';
+import { crewClockApi } from '@yieldband/mobile/store/api/crew-clock';
 import { entriesApi } from '@yieldband/mobile/store/api/entries';
 import { sessionsApi } from '@yieldband/mobile/store/api/sessions';
 import { tagLinksApi } from '@yieldband/mobile/store/api/tag-links';
@@ -17,14 +19,19 @@ import { TAG_VALUES, WORK_DATES, type Action, type Simulation } from './simulati
 const { saveEntries, editEntry, voidEntries, moveEntries } = entriesApi.endpoints;
 const { createSession, closeSession } = sessionsApi.endpoints;
 const { linkTag, resolveRefusedTagLink } = tagLinksApi.endpoints;
+const { recordClockAction, correctClockTime, voidClockEvents } = crewClockApi.endpoints;
 
-/** Returns false when a clock jump has blocked capture. Any other failure fails the schedule. */
+const MINUTE_MILLISECONDS = 60_000;
+const CLOCK_JUMP_REFUSALS = ['sign_in_expired', 'clock_time_out_of_order', 'shift_too_long'];
+const SHIFT_KINDS = ['clockIn', 'restStart', 'mealStart', 'breakEnd', 'clockOut'] as const;
+
+/** Returns false when a clock jump has blocked the write. Any other failure fails the schedule. */
 async function isSaved(write: { unwrap(): Promise<unknown> }): Promise<boolean> {
   try {
     await write.unwrap();
     return true;
   } catch (error) {
-    if ((error as DataError).code === 'sign_in_expired') return false;
+    if (CLOCK_JUMP_REFUSALS.includes((error as DataError).code)) return false;
     throw new Error(`A write failed: ${JSON.stringify(error)}`);
   }
 }
@@ -114,6 +121,35 @@ function defineCorrection(
   };
 }
 
+/** Clocks parts of a shift, so that shifts of different phones overlap and complete each other. */
+async function clockCrew({ random, ledger }: Simulation, phone: Phone): Promise<void> {
+  const workers = await listActiveWorkers(phone);
+  const workerIds = workers.filter(() => random.drawChance(0.5)).map(({ id }) => id);
+  for (const kind of SHIFT_KINDS.filter(() => random.drawChance(0.7))) {
+    phone.system.shiftClock(random.drawInteger(1, 120) * MINUTE_MILLISECONDS);
+    await ledger.clock.recordWrite(phone, [], () =>
+      isSaved(phone.store.dispatch(recordClockAction.initiate({ kind, workerIds }))),
+    );
+  }
+}
+
+/** Voids the newest clock-out, or moves it to the present. */
+async function correctClockOut({ random, ledger }: Simulation, phone: Phone): Promise<void> {
+  phone.system.shiftClock(random.drawInteger(1, 60) * MINUTE_MILLISECONDS);
+  const time = phone.system.getTime();
+  const event = (await phone.read((db) => getCrewClock(db, time))).events.at(-1);
+  if (event?.kind !== 'clockOut') return;
+  const ids = [event.id];
+  const isMoved = random.drawChance(0.5);
+  await ledger.clock.recordWrite(phone, ids, () =>
+    isSaved(
+      isMoved
+        ? phone.store.dispatch(correctClockTime.initiate({ ids, time }))
+        : phone.store.dispatch(voidClockEvents.initiate(ids)),
+    ),
+  );
+}
+
 export async function resolveTagConflicts({ random }: Simulation, phone: Phone): Promise<void> {
   for (const { id } of await phone.read(listRefusedTagLinks)) {
     const resolution = random.pick(['move', 'discard'] as const);
@@ -151,6 +187,8 @@ export const SUPERVISOR_ACTIONS: Record<string, Action> = {
       dispatch: () => phone.store.dispatch(moveEntries.initiate({ sessionId, ids: [id], target })),
     };
   }),
+  clockCrew: { weight: 8, run: clockCrew },
+  correctClockOut: { weight: 4, run: correctClockOut },
   startSession: { weight: 2, run: startSession },
   addWorker: {
     weight: 3,

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { NavLink, Outlet, ScrollRestoration, useNavigation } from 'react-router';
 
 import { Brand } from '../common/Brand';
+import { useAccount } from '../common/useAccount';
 import { AccountMenu } from './AccountMenu';
 import { navigationSections, type NavigationLink } from './navigation';
 import classes from './Shell.module.css';
 
-function SidebarLink({ path, labelKey, icon: Icon }: NavigationLink): ReactNode {
+function SidebarLink({ path, labelKey, icon: Icon, needsCrewClock }: NavigationLink): ReactNode {
   const { t } = useTranslation();
+  const { company } = useAccount();
+  if (needsCrewClock && !company.usesCrewClock) return null;
   return (
     <NavLink to={path} className={classes.link}>
       <Icon size={18} aria-hidden />

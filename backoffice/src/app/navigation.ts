@@ -14,6 +14,7 @@ import {
   IoPricetagsOutline,
   IoSettingsOutline,
   IoShieldCheckmarkOutline,
+  IoStopwatchOutline,
   IoSunnyOutline,
   IoWalletOutline,
 } from 'react-icons/io5';
@@ -22,6 +23,7 @@ export interface NavigationLink {
   path: string;
   labelKey: ParseKeys;
   icon: IconType;
+  needsCrewClock?: boolean;
 }
 
 interface NavigationSection {
@@ -34,6 +36,12 @@ export const navigationSections: NavigationSection[] = [
     links: [
       { path: '/today', labelKey: 'navigation.today', icon: IoSunnyOutline },
       { path: '/yield', labelKey: 'navigation.yieldReport', icon: IoBarChartOutline },
+      {
+        path: '/hours',
+        labelKey: 'navigation.hours',
+        icon: IoStopwatchOutline,
+        needsCrewClock: true,
+      },
       { path: '/pay', labelKey: 'navigation.payPeriods', icon: IoWalletOutline },
     ],
   },

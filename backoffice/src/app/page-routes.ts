@@ -24,6 +24,7 @@ export const pageRoutes: RouteObject[] = [
     () => import('../corrections/CorrectionPage'),
     'CorrectionPage',
   ),
+  createPageRoute('hours/:workerId?/:workDate?', () => import('../hours/HoursPage'), 'HoursPage'),
   createPageRoute('fields/:recordId?', () => import('../master-data/FieldsPage'), 'FieldsPage'),
   createPageRoute(
     'cost-centers/:recordId?',

@@ -6,6 +6,7 @@ import type corrections from './translations/en/corrections.json';
 import type dashboard from './translations/en/dashboard.json';
 import type errors from './translations/en/errors.json';
 import type imports from './translations/en/imports.json';
+import type hours from './translations/en/hours.json';
 import type live from './translations/en/live.json';
 import type mail from './translations/en/mail.json';
 import type masterData from './translations/en/masterData.json';
@@ -29,6 +30,7 @@ interface Namespaces {
   dashboard: typeof dashboard;
   errors: typeof errors;
   imports: typeof imports;
+  hours: typeof hours;
   live: typeof live;
   mail: typeof mail;
   masterData: typeof masterData;

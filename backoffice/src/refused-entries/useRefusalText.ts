@@ -16,8 +16,10 @@ export function useRefusalText(): RefusalText {
   const format = useFormat();
   return {
     getWorkerName: ({ knownNames }) => knownNames.worker || t('unnamedWorker'),
-    getQuantity: ({ quantity, knownNames }) =>
-      quantity && `${format.quantity(quantity, 0)} ${knownNames.unit ?? ''}`.trim(),
+    getQuantity: ({ recordKind, quantity, knownNames }) =>
+      recordKind === 'clockEvent'
+        ? t('clockEvent')
+        : quantity && `${format.quantity(quantity, 0)} ${knownNames.unit ?? ''}`.trim(),
     getReason: ({ code }) =>
       t([`reasons.${code}`, 'reasons.invalid_record'], { defaultValue: code }),
   };

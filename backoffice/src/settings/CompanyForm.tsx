@@ -1,4 +1,4 @@
-import { Button, Select, TextInput } from '@mantine/core';
+import { Button, Select, Switch, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
@@ -83,6 +83,11 @@ export function CompanyForm(): ReactNode {
         data={LANGUAGE_OPTIONS}
         allowDeselect={false}
         {...form.getInputProps('language')}
+      />
+      <Switch
+        label={t('company.crewClock')}
+        description={t('company.crewClockHint')}
+        {...form.getInputProps('usesCrewClock', { type: 'checkbox' })}
       />
       <UnsavedChangesGuard isDirty={() => form.isDirty()} />
     </SettingsForm>

@@ -11,11 +11,18 @@ import { KIND_APPEARANCES } from './appearance';
 
 interface ActionButtonsProps {
   kinds: ClockEventKind[];
+  /** Tells a screen reader that the buttons are not the crew's. */
+  workerName?: string;
   isDisabled: boolean;
   onPress: (kind: ClockEventKind) => void;
 }
 
-export function ActionButtons({ kinds, isDisabled, onPress }: ActionButtonsProps): ReactNode {
+export function ActionButtons({
+  kinds,
+  workerName,
+  isDisabled,
+  onPress,
+}: ActionButtonsProps): ReactNode {
   const { t } = useTranslation('crewClock');
   return (
     <View className="flex-row gap-2">
@@ -26,7 +33,7 @@ export function ActionButtons({ kinds, isDisabled, onPress }: ActionButtonsProps
           <Pressable
             key={kind}
             role="button"
-            aria-label={t(`actions.${kind}`)}
+            aria-label={[t(`actions.${kind}`), workerName].filter(Boolean).join(': ')}
             disabled={isDisabled}
             onPress={() => onPress(kind)}
             className={clsx(

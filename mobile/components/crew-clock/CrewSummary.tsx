@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isOnClock, type ClockStatus, type CrewMember } from '../../domain/crew-clock';
+import { isOnClock, type CrewMember } from '../../domain/crew-clock';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
 import { STATUS_APPEARANCES } from './appearance';
 
-const STATUSES: ClockStatus[] = ['working', 'resting', 'eating'];
+const STATUSES = ['working', 'resting', 'eating'] as const;
 
 export function CrewSummary({ crew }: { crew: CrewMember[] }): ReactNode {
   const { t } = useTranslation('crewClock');

@@ -35,6 +35,7 @@ export function MemberSheet({ member, actions, onCorrect, onClose }: MemberSheet
     <Sheet isVisible title={workerName} onClose={onClose}>
       <ActionButtons
         kinds={status === 'clockedOut' ? ['clockIn'] : KINDS_BY_STATUS[status]}
+        workerName={workerName}
         isDisabled={actions.isSaving}
         onPress={record}
       />

@@ -111,7 +111,7 @@ test('one worker leaves before the crew', async () => {
   await openCrewClock([rosa, mateo]);
   await pressButton(/Rosa Quispe/);
 
-  await pressButton('Clock out');
+  await pressButton('Clock out: Rosa Quispe');
 
   expect(await listStatuses()).toEqual(['working', 'clockedOut']);
 });

@@ -1,0 +1,138 @@
+import { Button } from '@mantine/core';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link, useLocation, useParams } from 'react-router';
+
+import { api, type Schemas } from '../api/client';
+import { Banner } from '../common/Banner';
+import { DateRangeFilter } from '../common/DateRangeFilter';
+import { PageHeader } from '../common/PageHeader';
+import { AddButton, NEW_RECORD_ID } from '../common/records/AddButton';
+import { FormDrawer } from '../common/records/FormDrawer';
+import { ListFilters } from '../common/records/ListFilters';
+import { useCloseForm } from '../common/records/useCloseForm';
+import { useListState } from '../common/records/useListState';
+import { SelectFilter } from '../common/SelectFilter';
+import { StatCard, StatGrid } from '../common/StatCard';
+import { useFormat } from '../common/useFormat';
+import { useUrlDateRange } from '../common/useUrlDateRange';
+import { useLiveUpdates } from '../live/useLiveUpdates';
+import { usePayText } from '../pay/usePayText';
+import { DayDrawer } from './DayDrawer';
+import { HoursForm } from './HoursForm';
+import { HoursTable } from './HoursTable';
+import { addDayId, PAGE_PATH, SELECTION_PATH, type WorkedDay } from './worked-day';
+
+function HoursTotals({ totals }: { totals: Schemas['WorkedDayList'] }): ReactNode {
+  const { t } = useTranslation('hours');
+  const format = useFormat();
+  const { formatHours } = usePayText();
+  return (
+    <StatGrid>
+      <StatCard
+        label={t('paid')}
+        value={formatHours(totals.paidSeconds)}
+        caption={t('totals.paidHint')}
+        isHighlighted
+      />
+      <StatCard
+        label={t('totals.workers')}
+        value={format.count(totals.workerCount)}
+        caption={t('totals.days', { count: totals.totalCount })}
+      />
+      <StatCard
+        label={t('totals.incomplete')}
+        value={format.count(totals.incompleteCount)}
+        caption={t('totals.incompleteHint')}
+      />
+    </StatGrid>
+  );
+}
+
+export function HoursPage(): ReactNode {
+  const { t } = useTranslation('hours');
+  const { workerId, workDate } = useParams();
+  const location = useLocation();
+  const list = useListState('workDate', ['incomplete']);
+  const [dateRange] = useUrlDateRange();
+  const [selectedDays, setSelectedDays] = useState<WorkedDay[]>([]);
+  const closeForm = useCloseForm(PAGE_PATH);
+  const { search, limit, offset } = list.query;
+  const incomplete = list.parameters.incomplete === 'true';
+  const query = api.useQuery(
+    'get',
+    '/admin/hours',
+    { params: { query: { ...dateRange, search, incomplete, limit, offset } } },
+    {
+      placeholderData: keepPreviousData,
+      select: (data) => ({ ...data, items: data.items.map(addDayId) }),
+    },
+  );
+  useLiveUpdates();
+
+  function finishSelection(): void {
+    setSelectedDays([]);
+    closeForm();
+  }
+
+  return (
+    <>
+      <PageHeader title={t('title')} description={t('description')}>
+        {selectedDays.length > 0 && (
+          <>
+            <Button variant="subtle" onClick={() => setSelectedDays([])}>
+              {t('clearSelection')}
+            </Button>
+            <Button
+              component={Link}
+              to={{ pathname: SELECTION_PATH, search: location.search }}
+              preventScrollReset
+            >
+              {t('correctSelection', { count: selectedDays.length })}
+            </Button>
+          </>
+        )}
+        <AddButton pagePath={PAGE_PATH}>{t('add')}</AddButton>
+      </PageHeader>
+      <ListFilters list={list} searchLabel={t('search')} hasStatusFilter={false}>
+        <DateRangeFilter value={dateRange} onChange={list.update} />
+        <SelectFilter
+          label={t('status')}
+          options={[{ value: 'true', label: t('totals.incomplete') }]}
+          value={list.parameters.incomplete}
+          onChange={(value) => list.update({ incomplete: value })}
+        />
+      </ListFilters>
+      {query.data && query.data.totalCount > 0 && <HoursTotals totals={query.data} />}
+      <HoursTable
+        list={list}
+        query={query}
+        selectedDays={selectedDays}
+        onSelectionChange={setSelectedDays}
+      />
+
+      {workerId && workDate && (
+        <DayDrawer key={location.pathname} day={{ workerId, workDate }} onClose={closeForm} />
+      )}
+      {workerId === NEW_RECORD_ID && (
+        <FormDrawer title={t('add')} onClose={closeForm}>
+          <HoursForm onSaved={closeForm} onCancel={closeForm} />
+        </FormDrawer>
+      )}
+      {location.pathname === SELECTION_PATH && selectedDays.length > 0 && (
+        <FormDrawer
+          title={t('correctSelection', { count: selectedDays.length })}
+          onClose={closeForm}
+        >
+          <HoursForm
+            days={selectedDays}
+            header={<Banner tone="info">{t('form.selectionHint')}</Banner>}
+            onSaved={finishSelection}
+            onCancel={closeForm}
+          />
+        </FormDrawer>
+      )}
+    </>
+  );
+}
