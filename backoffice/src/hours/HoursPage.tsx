@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation, useParams } from 'react-router';
@@ -12,7 +12,7 @@ import { AddButton, NEW_RECORD_ID } from '../common/records/AddButton';
 import { FormDrawer } from '../common/records/FormDrawer';
 import { ListFilters } from '../common/records/ListFilters';
 import { useCloseForm } from '../common/records/useCloseForm';
-import { useListState } from '../common/records/useListState';
+import { PAGE_SIZE, useListState } from '../common/records/useListState';
 import { SelectFilter } from '../common/SelectFilter';
 import { StatCard, StatGrid } from '../common/StatCard';
 import { useFormat } from '../common/useFormat';
@@ -58,17 +58,18 @@ export function HoursPage(): ReactNode {
   const [dateRange] = useUrlDateRange();
   const [selectedDays, setSelectedDays] = useState<WorkedDay[]>([]);
   const closeForm = useCloseForm(PAGE_PATH);
-  const { search, limit, offset } = list.query;
-  const incomplete = list.parameters.incomplete === 'true';
-  const query = api.useQuery(
-    'get',
-    '/admin/hours',
-    { params: { query: { ...dateRange, search, incomplete, limit, offset } } },
-    {
-      placeholderData: keepPreviousData,
-      select: (data) => ({ ...data, items: data.items.map(addDayId) }),
-    },
-  );
+  const filter = {
+    ...dateRange,
+    search: list.parameters.search,
+    incomplete: list.parameters.incomplete === 'true',
+    limit: PAGE_SIZE,
+    offset: (list.page - 1) * PAGE_SIZE,
+  };
+  const query = useQuery({
+    ...api.queryOptions('get', '/admin/hours', { params: { query: filter } }),
+    placeholderData: keepPreviousData,
+    select: (data) => ({ ...data, items: data.items.map(addDayId) }),
+  });
   useLiveUpdates();
 
   function finishSelection(): void {
