@@ -28,7 +28,7 @@ function WorkerLink({ row, periodId }: { row: WorkerPay; periodId: string }): Re
   const { t } = useTranslation(['pay', 'common']);
   const caption = [row.employeeCode, row.contractorName ?? t('common:ownWorkers')];
   return (
-    <Group gap="xs" wrap="nowrap">
+    <Group gap="2px 10px">
       <Anchor
         component={Link}
         to={`/statements/${periodId}?workerId=${row.workerId}`}
