@@ -8,11 +8,18 @@ from alembic import command
 from alembic.config import Config
 from fastapi import Depends
 from sqlalchemy import Engine
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlmodel import Session, create_engine
 
 from yieldband.settings import DatabaseSettings
 
 POOL_SIZE = 10
+
+
+def disable_jit(connection: DBAPIConnection, _record: object) -> None:
+    """PostgreSQL would spend longer compiling the larger queries than they take to run."""
+    connection.cursor().execute("SET jit = off")
+    connection.commit()
 
 
 @cache
@@ -21,6 +28,7 @@ def get_engine() -> Engine:
         DatabaseSettings().database_url,
         pool_size=POOL_SIZE,
         pool_pre_ping=True,
+        pool_events=[(disable_jit, "connect")],
         hide_parameters=True,
         connect_args={"connect_timeout": 5},
     )

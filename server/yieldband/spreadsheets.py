@@ -4,10 +4,12 @@ import codecs
 from collections.abc import Iterator, Sequence
 from contextlib import closing
 from functools import partial
+from gzip import GzipFile
+from io import BufferedWriter
 from tempfile import TemporaryFile
 from typing import IO, Annotated, Any, Literal
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.responses import StreamingResponse
 from sqlalchemy import ColumnElement, Select, Text, cast, func, literal, select
 from sqlmodel import Session
@@ -72,20 +74,26 @@ def write_csv(
     rows: Select[*tuple[Any, ...]],
     csv_format: CsvFormat,
 ) -> None:
-    # Without the byte order mark, Excel decodes the file as Windows-1252.
-    file.write(codecs.BOM_UTF8)
+    """Write gzip. Compressing while PostgreSQL produces the next rows adds almost no time."""
     heading_row = select(*(escape_formulas(literal(heading)) for heading in headings))
-    copy_rows(session, heading_row, file, csv_format.delimiter)
-    copy_rows(session, rows, file, csv_format.delimiter)
+    with BufferedWriter(GzipFile(fileobj=file, mode="wb", compresslevel=1), CHUNK_BYTES) as output:
+        # Without the byte order mark, Excel decodes the file as Windows-1252.
+        output.write(codecs.BOM_UTF8)
+        copy_rows(session, heading_row, output, csv_format.delimiter)
+        copy_rows(session, rows, output, csv_format.delimiter)
 
 
 class CsvResponse(StreamingResponse):
     media_type = "text/csv"
 
 
-def build_csv_response(file: IO[bytes], file_name: str) -> CsvResponse:
+def build_csv_response(request: Request, file: IO[bytes], file_name: str) -> CsvResponse:
+    """Send what `write_csv` wrote, decompressed only for a client that does not accept gzip."""
     file.seek(0)
-    return CsvResponse(
-        iter(partial(file.read, CHUNK_BYTES), b""),
-        headers={"Content-Disposition": f'attachment; filename="{file_name}"'},
-    )
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
+        headers["Content-Encoding"] = "gzip"
+        read_chunk = partial(file.read, CHUNK_BYTES)
+    else:
+        read_chunk = partial(GzipFile(fileobj=file, mode="rb").read, CHUNK_BYTES)
+    return CsvResponse(iter(read_chunk, b""), headers=headers)

@@ -166,3 +166,14 @@ def test_groups_match_the_report(factory, record_entry, export_rows, get_report,
         (group["name"], group["amounts"][0]["amount"])
         for group in get_report(groupBy=grouping)["groups"]
     ]
+
+
+def test_a_client_without_gzip_receives_the_same_file(admin_client, record_entry):
+    record_entry("3")
+
+    compressed = admin_client.get(EXPORT_PATH, headers={"Accept-Encoding": "gzip"})
+    plain = admin_client.get(EXPORT_PATH, headers={"Accept-Encoding": "identity"})
+
+    assert compressed.headers["Content-Encoding"] == "gzip"
+    assert "Content-Encoding" not in plain.headers
+    assert plain.content == compressed.content

@@ -107,7 +107,15 @@ class YieldSummary(SQLModel, table=True):
     """
 
     __tablename__ = "yield_summary"
-    __table_args__ = (Index(None, "company_id", "work_date"), Index(None, "worker_id"))
+    __table_args__ = (
+        Index(None, "company_id", "work_date"),
+        Index(None, "worker_id"),
+        Index(
+            "yield_summary_unpriced_idx",
+            *("company_id", "work_date"),
+            postgresql_where=text("unpriced_entry_count > 0"),
+        ),
+    )
 
     session_id: UUID = Field(primary_key=True)
     worker_id: UUID = Field(primary_key=True)

@@ -3,7 +3,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Depends, Query, Request
 
 from yieldband.auth.dependencies import CurrentAdministrator
 from yieldband.companies.records import get_company_record
@@ -77,9 +77,10 @@ def export_payroll_csv(
     period: RequestedPeriod,
     session: DatabaseSession,
     file: ExportFile,
+    request: Request,
 ) -> CsvResponse:
     write_payroll_csv(session, file, period, list_export_rows(session, period), csv_format)
-    return build_csv_response(file, f"{get_file_stem(period)}.csv")
+    return build_csv_response(request, file, f"{get_file_stem(period)}.csv")
 
 
 @router.get("/export.xlsx", response_class=WorkbookResponse)

@@ -94,8 +94,6 @@ def run_statement(
         "two_devices_window": TWO_DEVICES_WINDOW,
         **values,
     }
-    # PostgreSQL overestimates these queries, and would compile for longer than they run.
-    session.connection().execute(text("SET LOCAL jit = off"))
     sql = WITH_EXCEPTION.format(query=QUERY_BY_KIND[kind]) + statement
     return session.connection().execute(text(sql), parameters).all()
 

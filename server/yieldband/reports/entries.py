@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter, ValidationError
-from sqlalchemy import ColumnElement, FromClause, Select, exists, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, FromClause, Select, exists, func, or_, select, true, tuple_
 from sqlmodel import Session
 
 from yieldband.corrections.queries import find_alternatives, list_entry_corrections
@@ -38,7 +38,6 @@ MAXIMUM_PAGE_SIZE = 500
 CURSOR_SEPARATOR = "_"
 
 # A cursor holds the sort key of the last entry of a page.
-SORT_COLUMNS = (summary.c.work_date, entry.c.captured_at, entry.c.id)
 SortKey = tuple[dt.date, dt.datetime, UUID]
 sort_key_adapter: TypeAdapter[SortKey] = TypeAdapter(tuple[CalendarDate, Timestamp, UUID])
 
@@ -115,17 +114,26 @@ def list_entries(session: Session, *conditions: ColumnElement[bool]) -> list[Rep
 
 def build_entry_page(session: Session, company_id: UUID, query: EntryPageQuery) -> EntryPage:
     """Walk the summary's date index backwards, so a page costs one day and not the season."""
+    # OFFSET keeps this a lookup per summary row. Given a plain join, the planner expects so few
+    # voided entries that it reads the whole season.
+    entries = (
+        select(entry.c.captured_at, entry.c.id)
+        .where(build_entry_condition(summary, query))
+        .offset(0)
+        .lateral()
+    )
+    sort_columns = (summary.c.work_date, entries.c.captured_at, entries.c.id)
     statement = (
-        select(*SORT_COLUMNS)
-        .join_from(summary, entry, build_entry_condition(summary, query))
+        select(*sort_columns)
+        .join_from(summary, entries, true())
         .where(build_entry_summary_condition(company_id, query))
-        .order_by(*(column.desc() for column in SORT_COLUMNS))
+        .order_by(*(column.desc() for column in sort_columns))
         .limit(query.limit + 1)
     )
     if query.cursor:
         sort_key = parse_cursor(query.cursor)
         statement = statement.where(
-            summary.c.work_date <= sort_key[0], tuple_(*SORT_COLUMNS) < sort_key
+            summary.c.work_date <= sort_key[0], tuple_(*sort_columns) < sort_key
         )
     rows = session.connection().execute(statement).all()
     page_rows = rows[: query.limit]

@@ -121,17 +121,13 @@ def select_entry_columns(csv_format: CsvFormat) -> Select[*tuple[Any, ...]]:
     return select(*(column.label(name) for name, column in columns.items()))
 
 
-def write_entries(
-    session: Session,
-    file: IO[bytes],
-    company: Company,
-    filters: EntryFilters,
-    csv_format: CsvFormat,
-) -> None:
+def select_entries(
+    company_id: UUID, filters: EntryFilters, csv_format: CsvFormat
+) -> Select[*tuple[Any, ...]]:
     """Join and sort the summary rows, then look up each one's entries: no step sorts them all."""
     shared = (
-        select_shared_columns(company.id, csv_format)
-        .where(build_entry_summary_condition(company.id, filters))
+        select_shared_columns(company_id, csv_format)
+        .where(build_entry_summary_condition(company_id, filters))
         .order_by("day", "worker")
         .subquery()
     )
@@ -142,11 +138,21 @@ def write_entries(
         .lateral()
     )
     columns = {**shared.c, **entries.c}
-    rows = (
+    return (
         select(*(columns[name] for name in COLUMN_NAMES))
         .join_from(shared, entries, true())
         .order_by(shared.c.day, shared.c.worker)
     )
+
+
+def write_entries(
+    session: Session,
+    file: IO[bytes],
+    company: Company,
+    filters: EntryFilters,
+    csv_format: CsvFormat,
+) -> None:
+    rows = select_entries(company.id, filters, csv_format)
     labels = get_labels(csv_format.language)
     session.connection().execute(select(func.set_config("TimeZone", company.time_zone, True)))
     write_csv(session, file, [labels[name] for name in COLUMN_NAMES], rows, csv_format)

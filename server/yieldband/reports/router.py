@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from yieldband.auth.dependencies import CurrentAdministrator
 from yieldband.corrections.schemas import MAXIMUM_ENTRY_COUNT
@@ -83,6 +83,7 @@ def export_yield_report(
     administrator: CurrentAdministrator,
     session: DatabaseSession,
     file: ExportFile,
+    request: Request,
 ) -> CsvResponse:
     """One row per entry, or per group when `groupBy` is given."""
     company = session.get_one(Company, administrator.company_id)
@@ -91,4 +92,5 @@ def export_yield_report(
     else:
         write_entries(session, file, company, query, csv_format=query)
     name_parts = ["yield", query.group_by, query.date_from, query.date_to]
-    return build_csv_response(file, "_".join(str(part) for part in name_parts if part) + ".csv")
+    file_stem = "_".join(str(part) for part in name_parts if part)
+    return build_csv_response(request, file, f"{file_stem}.csv")

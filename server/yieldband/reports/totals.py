@@ -4,18 +4,16 @@ from collections import defaultdict
 from collections.abc import Sequence
 from decimal import Decimal
 from itertools import groupby
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, Text, cast, func, select
+from sqlalchemy import ColumnElement, Select, Text, cast, func, select
 from sqlmodel import Session
 
 from yieldband.master_data.listing import TEXT_COLLATION
 from yieldband.reports.filters import Grouping, YieldFilters, build_summary_condition
 from yieldband.reports.schemas import ReportGroup, ReportUnit, YieldReport, YieldTotals
 from yieldband.reports.tables import contractor, cost_center, field, summary, task, unit, worker
-
-AnyRow = Row[*tuple[Any, ...]]
 
 KEY_COLUMNS: dict[Grouping, ColumnElement[Any]] = {
     "worker": summary.c.worker_id,
@@ -36,6 +34,22 @@ SUMMED_COLUMNS = (
     *("entry_count", "unpriced_entry_count", "voided_entry_count", "excluded_entry_count"),
     *("quantity", "amount"),
 )
+
+
+class Subtotal(NamedTuple):
+    """A row of `select_subtotals`. Its attributes are read ten times faster than a Row's."""
+
+    key: str | None
+    unit_id: UUID
+    currency: str | None
+    entry_count: int
+    unpriced_entry_count: int
+    voided_entry_count: int
+    excluded_entry_count: int
+    quantity: Decimal
+    amount: Decimal
+    name: str | None
+    contractor_name: str | None = None
 
 
 def select_subtotals(
@@ -67,7 +81,7 @@ def select_subtotals(
     return subtotals
 
 
-def add_subtotals(rows: Sequence[AnyRow]) -> YieldTotals:
+def add_subtotals(rows: Sequence[Subtotal]) -> YieldTotals:
     entry_count = unpriced_entry_count = voided_entry_count = excluded_entry_count = 0
     amounts: dict[str, Decimal] = defaultdict(Decimal)
     quantities: dict[UUID, Decimal] = defaultdict(Decimal)
@@ -90,7 +104,7 @@ def add_subtotals(rows: Sequence[AnyRow]) -> YieldTotals:
     }
 
 
-def build_group(rows: Sequence[AnyRow], grouping: Grouping) -> ReportGroup:
+def build_group(rows: Sequence[Subtotal], grouping: Grouping) -> ReportGroup:
     contractor_names = [row.contractor_name for row in rows] if grouping == "worker" else []
     return {
         "key": rows[0].key,
@@ -109,9 +123,9 @@ def build_report(
     session: Session, company_id: UUID, filters: YieldFilters, grouping: Grouping
 ) -> YieldReport:
     statement = select_subtotals(company_id, filters, grouping).order_by("name", "key")
-    rows = session.connection().execute(statement).all()
+    rows = [Subtotal(*row) for row in session.connection().execute(statement).all()]
     totals = add_subtotals(rows)
-    return YieldReport(
+    return YieldReport.model_construct(
         totals=totals,
         groups=[
             build_group(list(group), grouping) for _, group in groupby(rows, lambda row: row.key)

@@ -3,19 +3,37 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam
+from sqlalchemy import any_, bindparam, literal, union_all
 from sqlmodel import Session, col, select
 
 from yieldband.errors import ErrorCode
 from yieldband.field_types import ReferenceKind
-from yieldband.models import Contractor, WorkSession
+from yieldband.models import Contractor, MasterRecord, WorkSession
 from yieldband.sync.batches import OTHER_DEVICE_REFUSAL, Refusal, Refusals, Uploader
-from yieldband.sync.references import REFERENCES, build_unknown_refusal, find_known_ids
+from yieldband.sync.references import REFERENCES, build_unknown_refusal
 from yieldband.sync.schemas import SessionUpload
 
 REFERENCE_KINDS: tuple[ReferenceKind, ...] = ("supervisor", "field", "costCenter", "task")
 IMMUTABLE_ATTRIBUTES = ("supervisor_id", "field_id", "cost_center_id", "task_id", "date")
 READ_SESSIONS = select(WorkSession).where(col(WorkSession.id) == any_(bindparam("ids")))
+
+MODEL_BY_ATTRIBUTE: dict[str, type[MasterRecord]] = {
+    **{REFERENCES[kind].attribute: REFERENCES[kind].model for kind in REFERENCE_KINDS},
+    "contractor_filter": Contractor,
+}
+# One statement serves all five attributes. Inactive records count, as in `find_known_ids`.
+READ_KNOWN_REFERENCES = union_all(
+    *(
+        select(literal(attribute), model.id).where(
+            col(model.company_id) == bindparam("company_id"),
+            col(model.id) == any_(bindparam(attribute)),
+        )
+        for attribute, model in MODEL_BY_ATTRIBUTE.items()
+    )
+)
+
+# (attribute, id) for each id that is a record of the company.
+KnownReferences = set[tuple[str, UUID]]
 
 
 def check_update(stored: WorkSession, upload: SessionUpload, uploader: Uploader) -> Refusal | None:
@@ -27,18 +45,20 @@ def check_update(stored: WorkSession, upload: SessionUpload, uploader: Uploader)
     return None
 
 
-def check_references(
+def load_known_references(
     session: Session, company_id: UUID, uploads: Sequence[SessionUpload]
-) -> Refusals:
-    refusals: Refusals = {}
+) -> KnownReferences:
+    ids = {name: [getattr(upload, name) for upload in uploads] for name in MODEL_BY_ATTRIBUTE}
+    rows = session.connection().execute(READ_KNOWN_REFERENCES, {"company_id": company_id, **ids})
+    return {(attribute, record_id) for attribute, record_id in rows}
+
+
+def check_references(upload: SessionUpload, known_references: KnownReferences) -> Refusal | None:
     for kind in REFERENCE_KINDS:
-        model, attribute, _ = REFERENCES[kind]
-        reference_ids = {upload.id: getattr(upload, attribute) for upload in uploads}
-        known_ids = find_known_ids(session, model, company_id, set(reference_ids.values()))
-        for upload_id, reference_id in reference_ids.items():
-            if reference_id not in known_ids:
-                refusals.setdefault(upload_id, build_unknown_refusal(kind, reference_id))
-    return refusals
+        attribute = REFERENCES[kind].attribute
+        if (attribute, getattr(upload, attribute)) not in known_references:
+            return build_unknown_refusal(kind, getattr(upload, attribute))
+    return None
 
 
 def write_sessions(
@@ -47,16 +67,15 @@ def write_sessions(
     uploads: Sequence[SessionUpload],
     stored_by_id: dict[UUID, WorkSession],
 ) -> Refusals:
-    refusals = check_references(session, uploader.company_id, uploads)
-    contractor_ids = find_known_ids(
-        session, Contractor, uploader.company_id, {upload.contractor_filter for upload in uploads}
-    )
+    known_references = load_known_references(session, uploader.company_id, uploads)
+    refusals: Refusals = {}
     for upload in uploads:
-        if upload.id in refusals:
+        if refusal := check_references(upload, known_references):
+            refusals[upload.id] = refusal
             continue
         values = dict(upload) | {"company_id": uploader.company_id, "device_id": uploader.device_id}
         # The filter affects no pay, so an unknown contractor is no reason to refuse the work.
-        if upload.contractor_filter not in contractor_ids:
+        if ("contractor_filter", upload.contractor_filter) not in known_references:
             values["contractor_filter"] = None
         stored = stored_by_id.get(upload.id)
         session.add(
