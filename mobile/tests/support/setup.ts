@@ -12,6 +12,12 @@ jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
 
+// The app uses only this hook of a library that is slow to load. It also turns transitions off.
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => true }));
+
+// React's development build captures a stack for every element, 100 frames deep under Jest.
+Error.stackTraceLimit = 10;
+
 // The timeout is in fake time, so a long one costs nothing when the element appears.
 configure({ asyncUtilTimeout: 3000 });
 
