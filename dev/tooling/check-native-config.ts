@@ -135,3 +135,17 @@ test('iOS has the NFC tag entitlement and not the NDEF one', () => {
     ['TAG'],
   );
 });
+
+for (const apiUrl of ['', 'http://farm.example']) {
+  test(`bundling a release fails when EXPO_PUBLIC_API_URL is "${apiUrl}"`, async () => {
+    const options = {
+      cwd: projectDirectory,
+      preferLocal: true,
+      env: { EXPO_PUBLIC_API_URL: apiUrl },
+    };
+
+    const bundling = execa(options)`expo export --platform android`;
+
+    await assert.rejects(bundling, /EXPO_PUBLIC_API_URL must/);
+  });
+}

@@ -5,7 +5,7 @@ import { pairScale } from '../support/scale';
 import { findWorker, saveQuantity } from '../support/session-entries';
 
 const UNKNOWN_WRISTBAND = '04FFEEDDCCBB80';
-const WEEK_MILLISECONDS = 7 * 86_400_000;
+const DAY_MILLISECONDS = 86_400_000;
 
 // Each test walks through about ten states.
 test.slow();
@@ -65,7 +65,9 @@ test('Capture with the keypad', async ({ phone, logins, farm, adminApi }) => {
   await controls.changeSettings({ cameraPermission: 'denied' });
   await phone.pressButton('capture:identify.scanCard');
   await phone.saveScreenshot('capture-camera-denied', 'permissions:camera.denied.title');
-  await controls.shiftClock(WEEK_MILLISECONDS);
+  await controls.shiftClock(DAY_MILLISECONDS);
+  await phone.saveScreenshot('capture-date-changed', 'sessions:resume.title');
+  await controls.shiftClock(7 * DAY_MILLISECONDS);
   await phone.saveScreenshot('capture-expired', 'sign-in:expiry.expired.title');
 });
 

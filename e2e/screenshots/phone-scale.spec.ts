@@ -42,3 +42,13 @@ test('Scale Pairing', async ({ phone, logins, farm: _farm }) => {
   await controls.changeSettings({ isScaleDisconnected: true });
   await phone.saveScreenshot('scale-disconnected', 'scale:disconnected.title');
 });
+
+test('a scan that finds no scale', async ({ phone, logins, farm: _farm }) => {
+  await phone.page.clock.install();
+  await phone.signIn(logins);
+  await phone.controls.changeSettings({ isScaleDisconnected: true });
+  await phone.pressButton('sessions:tiles.scale');
+  await phone.page.getByText(phone.translate('scale:nearby.searchingEmpty.title')).waitFor();
+  await phone.page.clock.fastForward('00:31');
+  await phone.saveScreenshot('scale-scan-finished', 'scale:nearby.finished.title');
+});

@@ -50,3 +50,9 @@ test('the last day of a sign-in, and its expiry', async ({ phone, logins, farm: 
   await phone.pressButton('sign-in:expiry.expired.action');
   await phone.saveScreenshot('sign-in-renewal', 'sign-in:title');
 });
+
+test('a company that the office has not set up', async ({ phone, logins }) => {
+  await phone.open();
+  await phone.submitSignIn(logins);
+  await phone.saveScreenshot('home-incomplete-setup', 'sessions:incompleteSetup.title');
+});

@@ -5,11 +5,11 @@ import type { Route } from '@playwright/test';
 import { test } from '../support/fixtures';
 import { recordEntry } from '../support/session-entries';
 
-async function refuseEntries(route: Route) {
+async function refuseRecords(route: Route, resultsName: string, code: string) {
   const response = await route.fetch();
   const json = await response.json();
-  for (const result of json.entryResults) {
-    Object.assign(result, { status: 'error', code: 'unknown_worker' });
+  for (const result of json[resultsName]) {
+    Object.assign(result, { status: 'error', code });
   }
   await route.fulfill({ response, json });
 }
@@ -33,7 +33,9 @@ test('Sync Centre', async ({ phone, logins, farm }) => {
   await phone.controls.changeSettings({ isNetworkOff: false });
   await phone.saveScreenshot('sync-server-error', 'sync:errors.server_error.title');
 
-  await phone.page.route(/\/sync\/entries/, refuseEntries);
+  await phone.page.route(/\/sync\/entries/, (route) =>
+    refuseRecords(route, 'entryResults', 'unknown_worker'),
+  );
   await phone.pressButton('sync:syncNow');
   await phone.page.getByText(phone.translate('sync:attention')).waitFor();
   await phone.findButton('sync:syncNow').waitFor();
@@ -62,4 +64,30 @@ test('a tag conflict', async ({ phone, logins, farm }) => {
   await phone.saveScreenshot('sync-tag-conflict', 'sync:attention');
   await phone.page.getByRole('button', { name: diego.fullName }).click();
   await phone.saveScreenshot('sync-tag-conflict-choice', 'sync:decideLater');
+});
+
+test('a refused worker and their wristband', async ({ phone, logins, farm: _farm }) => {
+  const workerName = 'Amara Nwosu';
+  await phone.signIn(logins);
+  await phone.page.route(/\/sync\/entries/, (route) =>
+    refuseRecords(route, 'workerResults', 'unknown_reference'),
+  );
+  await phone.page.route(/\/tags\/link/, (route) =>
+    route.fulfill({ status: 422, json: { code: 'unknown_worker', message: 'No such worker' } }),
+  );
+  await phone.startSession();
+  await phone.controls.tapWristband('04FFEEDDCCBB80');
+  await phone.pressButton('capture:newWorker.withTag');
+  await phone.fillField('capture:newWorker.fullName', workerName);
+  await phone.pressButton('capture:newWorker.confirm');
+  await phone.findButton('capture:delivery.cancel').waitFor();
+  await phone.page.reload();
+  await phone.page.getByRole('button', { name: phone.translate('sessions:tiles.sync') }).click();
+  await phone.saveScreenshot('sync-refused-worker', 'sync:tagRefusal.title.nfc');
+
+  await phone.page.getByText(phone.translate('sync:workerRefusal.title', { workerName })).click();
+  await phone.saveScreenshot('sync-refused-worker-choice', 'sync:workerRefusal.remove');
+  await phone.pressButton('sync:decideLater');
+  await phone.page.getByText(phone.translate('sync:tagRefusal.title.nfc')).click();
+  await phone.saveScreenshot('sync-refused-tag-choice', 'sync:tagRefusal.discard');
 });

@@ -34,13 +34,15 @@ export function getNextWorker<Item extends Pick<Worker, 'id' | 'contractorId'>>(
 
 /**
  * Returns a predicate that accepts a value only when it has not been seen in the last
- * `absenceMs` milliseconds. Every sighting restarts that interval.
+ * `absenceMilliseconds`. Every sighting restarts that interval.
  */
-export function createRepeatFilter(absenceMs: number): (value: string, time: number) => boolean {
+export function createRepeatFilter(
+  absenceMilliseconds: number,
+): (value: string, time: number) => boolean {
   const lastSeenTimes = new Map<string, number>();
   return (value, time) => {
     for (const [seenValue, seenTime] of lastSeenTimes) {
-      if (Math.abs(time - seenTime) >= absenceMs) lastSeenTimes.delete(seenValue);
+      if (Math.abs(time - seenTime) >= absenceMilliseconds) lastSeenTimes.delete(seenValue);
     }
     const isNew = !lastSeenTimes.has(value);
     lastSeenTimes.set(value, time);

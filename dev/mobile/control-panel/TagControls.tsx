@@ -4,7 +4,7 @@ import type { Fakes } from '../fakes';
 import { Chip, Input, Row, Section } from './controls';
 import type { ObservedSqliteDriver, SyncedWorker } from './synced-workers';
 
-const REFRESH_INTERVAL_MS = 2000;
+const REFRESH_INTERVAL_MILLISECONDS = 2000;
 
 interface TagControlsProps {
   fakes: Fakes;
@@ -21,7 +21,7 @@ export function TagControls({ fakes: { nfc, camera }, sqlite }: TagControlsProps
     const refresh = () =>
       void sqlite.searchWorkers(searchText).then(setWorkers, () => setWorkers([]));
     refresh();
-    const timer = setInterval(refresh, REFRESH_INTERVAL_MS);
+    const timer = setInterval(refresh, REFRESH_INTERVAL_MILLISECONDS);
     return () => clearInterval(timer);
   }, [searchText, sqlite]);
 

@@ -3,7 +3,7 @@ import type { BluetoothCentral, BluetoothState } from '@yieldband/mobile/service
 import { createEmitter } from './emitter';
 import type { FakeScale } from './scale';
 
-const ADVERTISING_INTERVAL_MS = 1000;
+const ADVERTISING_INTERVAL_MILLISECONDS = 1000;
 
 export interface FakeBluetooth extends BluetoothCentral {
   scales: FakeScale[];
@@ -25,7 +25,7 @@ export function createFakeBluetooth(scales: FakeScale[]): FakeBluetooth {
       const advertise = () =>
         getReachableScales().forEach(({ id, name, rssi }) => onDiscover({ id, name, rssi }));
       advertise();
-      const timer = setInterval(advertise, ADVERTISING_INTERVAL_MS);
+      const timer = setInterval(advertise, ADVERTISING_INTERVAL_MILLISECONDS);
       return () => clearInterval(timer);
     },
     async connect(deviceId, listeners) {

@@ -1,6 +1,6 @@
 import type { ConnectionListeners } from '@yieldband/mobile/services/bluetooth/types';
 
-const FRAME_INTERVAL_MS = 200;
+const FRAME_INTERVAL_MILLISECONDS = 200;
 // Shorter than a frame, so the app has to reassemble every frame.
 const NOTIFICATION_BYTE_COUNT = 12;
 
@@ -55,7 +55,10 @@ export class FakeScale {
     this.listeners = listeners;
     // A subscription starts in the middle of a frame.
     this.sendText('0.50,kg\r\n');
-    this.streamTimer = setInterval(() => this.isStreaming && this.sendFrame(), FRAME_INTERVAL_MS);
+    this.streamTimer = setInterval(
+      () => this.isStreaming && this.sendFrame(),
+      FRAME_INTERVAL_MILLISECONDS,
+    );
   }
 
   closeConnection(): void {

@@ -23,11 +23,14 @@ function storeNewest<Row extends { id: string; updatedAt: string }>(
   if (!storedRow || storedRow.updatedAt < row.updatedAt) rows[row.id] = row;
 }
 
-function storeWorker(state: ServerState, worker: Schemas['WorkerUpload']): null {
+function storeWorker(
+  state: ServerState,
+  worker: Schemas['WorkerUpload'],
+): Schemas['ErrorCode'] | null {
   const { id, fullName, nationalId = null, contractorId = null } = worker;
-  if (!findRow(state, 'workers', id)) {
-    new Office(state).addWorker({ id, fullName, nationalId, contractorId, provisional: true });
-  }
+  if (findRow(state, 'workers', id)) return null;
+  if (contractorId && !findRow(state, 'contractors', contractorId)) return 'unknown_reference';
+  new Office(state).addWorker({ id, fullName, nationalId, contractorId, provisional: true });
   return null;
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../app/routes';
@@ -13,30 +13,39 @@ import { ScreenHeader } from '../common/ScreenHeader';
 import { Skeleton } from '../common/Skeleton';
 import { useFormatters } from '../common/useFormatters';
 import { useSessionLabels } from '../common/useSessionLabels';
+import { SignInExpiredState } from '../sign-in/SignInExpiry';
 import { BlockedPanel } from './BlockedPanel';
 import { CaptureWorkspace } from './CaptureWorkspace';
 import { Column } from './Column';
-import { SummaryCard } from './SummaryCard';
-import { useCaptureEvents, useCaptureState } from './useCapture';
+import { DateChangedState } from './DateChangedState';
+import { SessionClosedState } from './SessionClosedState';
+import { useCaptureEvents, useCaptureState, useUnrecordedNames } from './useCapture';
+import { useCaptureAlerts } from './useCaptureAlerts';
 
 function CaptureContent({ session }: { session: SessionDetails }): ReactNode {
   const dispatch = useAppDispatch();
-  const { screenLeft } = useCaptureEvents();
+  const { today } = useFormatters();
   const isExpired = useAppSelector((state) => state.auth.validity === 'expired');
   const isOpened = useCaptureState('session')?.id === session.id;
+  const isIdle = useUnrecordedNames() === '';
+  // The day on which the supervisor last chose to record in this session.
+  const [confirmedDate, setConfirmedDate] = useState(today);
 
   useEffect(() => void dispatch(openSession(session)), [dispatch, session]);
-  useEffect(() => () => void screenLeft(), [screenLeft]);
 
-  if (session.status === 'open' && !isExpired) {
-    return isOpened ? <CaptureWorkspace session={session} /> : <Skeleton />;
-  }
-  return (
-    <>
-      <SummaryCard session={session} />
-      <BlockedPanel sessionId={session.id} reason={isExpired ? 'signInExpired' : 'sessionClosed'} />
-    </>
+  const renderBlocked = (reason: ReactNode) => (
+    <BlockedPanel session={session}>{reason}</BlockedPanel>
   );
+
+  if (isExpired) return renderBlocked(<SignInExpiredState />);
+  if (session.status === 'closed')
+    return renderBlocked(<SessionClosedState sessionId={session.id} />);
+  if (isIdle && today !== confirmedDate && today !== session.date) {
+    return renderBlocked(
+      <DateChangedState session={session} onContinue={() => setConfirmedDate(today)} />,
+    );
+  }
+  return isOpened ? <CaptureWorkspace session={session} /> : <Skeleton />;
 }
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
@@ -46,6 +55,11 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const { sessionId } = route.params;
   const { currentData: session, isError, refetch } = useGetSessionQuery(sessionId);
   const isCheckingWorker = useCaptureState('workerCheck') !== null;
+  const { screenLeft } = useCaptureEvents();
+
+  // These outlive the content, which unmounts while a session loads or fails to load.
+  useCaptureAlerts();
+  useEffect(() => () => void screenLeft(), [screenLeft]);
 
   const header = isCheckingWorker ? (
     <ScreenHeader title={t('check.title')} subtitle={session && formatDate(session.date)} />

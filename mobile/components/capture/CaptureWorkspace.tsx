@@ -11,7 +11,6 @@ import { QueueCard } from './QueueCard';
 import { SummaryCard } from './SummaryCard';
 import { TeamPanel } from './TeamPanel';
 import { useCaptureState } from './useCapture';
-import { useCaptureAlerts } from './useCaptureAlerts';
 import { useIdentification } from './useIdentification';
 import { WaitingPanel } from './WaitingPanel';
 import { WorkerCheckPanel } from './WorkerCheckPanel';
@@ -25,7 +24,6 @@ export function CaptureWorkspace({ session }: { session: SessionDetails }): Reac
   const workerCheck = useCaptureState('workerCheck');
   const [toolSheet, setToolSheet] = useState<ToolSheet | null>(null);
 
-  useCaptureAlerts();
   useFocusEffect(useCallback(() => system.keepScreenAwake(), [system]));
 
   function renderSummary() {

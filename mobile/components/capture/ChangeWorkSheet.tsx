@@ -1,20 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import type { ScreenProps } from '../../app/routes';
 import type { SessionChoices, SessionDetails } from '../../domain/records';
 import { useGetMasterDataQuery } from '../../store/api/master-data';
-import { changeSession } from '../../store/capture/thunks';
-import { useAppDispatch } from '../../store/hooks';
 import { Icon } from '../common/Icon';
 import { QueryContent } from '../common/QueryContent';
 import { SectionTitle } from '../common/SectionTitle';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
-import { useSave } from '../common/useSave';
+import { useChangeSession } from './useChangeSession';
 
 interface ChoicesProps {
   title: string;
@@ -61,16 +57,12 @@ interface ChangeWorkSheetProps {
 
 export function ChangeWorkSheet({ session, ...sheet }: ChangeWorkSheetProps): ReactNode {
   const { t } = useTranslation('capture');
-  const navigation = useNavigation<ScreenProps<'Capture'>['navigation']>();
-  const dispatch = useAppDispatch();
-  const save = useSave();
+  const changeSession = useChangeSession(session);
   const masterDataQuery = useGetMasterDataQuery();
 
   const applyChange = (change: Partial<SessionChoices>) => {
     sheet.onClose();
-    void save(async () => {
-      navigation.setParams({ sessionId: await dispatch(changeSession({ session, change })) });
-    });
+    void changeSession(change);
   };
 
   return (

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../common/useIsCompact';
 
 /** Fills the remaining height and spaces `children` to suit the screen's size. */
 export function Column({ children }: { children: ReactNode }): ReactNode {

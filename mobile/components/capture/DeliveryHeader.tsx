@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { useIsCompact } from '../common/useIsCompact';
 import { useCaptureEvents } from './useCapture';
-import { useIsCompact } from './useIsCompact';
 
 interface DeliveryHeaderProps {
   image: ReactNode;

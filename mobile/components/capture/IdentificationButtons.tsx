@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../common/Button';
+import { useIsCompact } from '../common/useIsCompact';
 import type { Identification } from './useIdentification';
-import { useIsCompact } from './useIsCompact';
 
 export function IdentificationButtons({
   identification: { wristband, cameraStatus, setCameraStatus, setIsSearchOpen },

@@ -7,7 +7,7 @@ import type { KeypadKey } from '../../domain/capture/keypad';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../common/useIsCompact';
 
 const KEY_ROWS: KeypadKey[][] = [
   ['1', '2', '3'],

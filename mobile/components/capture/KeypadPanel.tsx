@@ -9,11 +9,11 @@ import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { useFormatters } from '../common/useFormatters';
 import { useHeight } from '../common/useHeight';
+import { useIsCompact } from '../common/useIsCompact';
 import { DeliveryErrorBadge } from './DeliveryErrorBadge';
 import { Figure } from './Figure';
 import { Keypad } from './Keypad';
 import { useCaptureEvents } from './useCapture';
-import { useIsCompact } from './useIsCompact';
 
 const LARGE_FIGURE_MINIMUM_HEIGHT = 108;
 

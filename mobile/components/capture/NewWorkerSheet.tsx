@@ -12,11 +12,11 @@ import { PickerField } from '../common/PickerField';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { TextField } from '../common/TextField';
+import { OWN_WORKERS } from '../session-setup/session-form';
 import type { WristbandReader } from '../tags/useWristbandReader';
 import { DiscardDialog } from './DiscardDialog';
 import { useCaptureEvents } from './useCapture';
 
-const OWN_WORKERS = 'own';
 const MAXIMUM_NAME_LENGTH = 200;
 const MAXIMUM_NATIONAL_ID_LENGTH = 64;
 

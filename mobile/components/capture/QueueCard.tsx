@@ -7,7 +7,7 @@ import { joinNames } from '../../domain/capture/rules';
 import type { IdentifiedWorker } from '../../domain/capture/types';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../common/useIsCompact';
 
 /** Has the height of the summary card, which it replaces, so the keypad does not move. */
 export function QueueCard({ queue }: { queue: IdentifiedWorker[] }): ReactNode {

@@ -13,10 +13,10 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
+import { useIsCompact } from '../common/useIsCompact';
 import { useSave } from '../common/useSave';
 import { Tool } from './Tool';
 import { useCaptureEvents, useCaptureState } from './useCapture';
-import { useIsCompact } from './useIsCompact';
 
 interface SavedCardProps {
   session: SessionDetails;
@@ -35,7 +35,7 @@ export function SavedCard({ session, saved }: SavedCardProps): ReactNode {
   const { data: receipt } = useGetReceiptQuery(saved.entryIds);
   if (!receipt) return null;
 
-  const { entryIds, workerNames, quantity, dayQuantity, isVoided, hasRate } = receipt;
+  const { entryIds, workerNames, firstWorker, quantity, dayQuantity, isVoided, hasRate } = receipt;
   const isShared = entryIds.length > 1;
   const details = [
     isVoided && t('saved.undone'),
@@ -100,7 +100,7 @@ export function SavedCard({ session, saved }: SavedCardProps): ReactNode {
             label={`+${formatQuantity(repeatQuantity, 0)}`}
             variant="muted"
             className="min-w-16"
-            onPress={() => repeatRequested(repeatQuantity)}
+            onPress={() => repeatRequested({ worker: firstWorker, quantity: repeatQuantity })}
           />
         )}
       </View>

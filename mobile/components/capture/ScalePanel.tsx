@@ -11,10 +11,10 @@ import { selectScaleStatus } from '../../store/scale-slice';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
+import { useIsCompact } from '../common/useIsCompact';
 import { ContainerStepper } from './ContainerStepper';
 import { DeliveryErrorBadge } from './DeliveryErrorBadge';
 import { useCaptureEvents } from './useCapture';
-import { useIsCompact } from './useIsCompact';
 import { LiveWeightReadout, WeightReadout } from './WeightReadout';
 
 interface ScalePanelProps {

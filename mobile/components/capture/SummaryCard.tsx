@@ -11,9 +11,9 @@ import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
+import { useIsCompact } from '../common/useIsCompact';
 import { useSyncSummary } from '../sync/useSyncSummary';
 import { Figure } from './Figure';
-import { useIsCompact } from './useIsCompact';
 
 // A longer total would run into the badges at the largest size.
 const LARGE_TOTAL_MAXIMUM_LENGTH = 6;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { SessionDetails } from '../../domain/records';
 import { useAppSelector } from '../../store/hooks';
 import { useFormatters } from '../common/useFormatters';
+import { useIsCompact } from '../common/useIsCompact';
 import { CameraStage } from './CameraStage';
 import { Column } from './Column';
 import { IdentificationButtons } from './IdentificationButtons';
@@ -15,7 +16,6 @@ import { Tool } from './Tool';
 import { ToolBar } from './ToolBar';
 import { useCaptureEvents, useCaptureState } from './useCapture';
 import type { Identification } from './useIdentification';
-import { useIsCompact } from './useIsCompact';
 import { WeighStage } from './WeighStage';
 
 interface WaitingPanelProps {

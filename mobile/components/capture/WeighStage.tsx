@@ -10,9 +10,9 @@ import { useAppSelector } from '../../store/hooks';
 import { selectScaleStatus } from '../../store/scale-slice';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
+import { useIsCompact } from '../common/useIsCompact';
 import { ContainerStepper } from './ContainerStepper';
 import { useCaptureState } from './useCapture';
-import { useIsCompact } from './useIsCompact';
 import { LiveWeightReadout } from './WeightReadout';
 
 interface WeighStageProps {

@@ -4,7 +4,7 @@ import { identifyTag } from '../../store/capture/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useWristbandReader, type WristbandReader } from '../tags/useWristbandReader';
 
-const CAMERA_IDLE_TIMEOUT_MS = 120_000;
+const CAMERA_IDLE_TIMEOUT_MILLISECONDS = 120_000;
 
 type CameraStatus = 'closed' | 'open' | 'paused';
 
@@ -28,7 +28,7 @@ export function useIdentification(): Identification {
   // Every identification and every save produces a cue, which restarts the timer.
   useEffect(() => {
     if (cameraStatus !== 'open') return;
-    const timer = setTimeout(() => setCameraStatus('paused'), CAMERA_IDLE_TIMEOUT_MS);
+    const timer = setTimeout(() => setCameraStatus('paused'), CAMERA_IDLE_TIMEOUT_MILLISECONDS);
     return () => clearTimeout(timer);
   }, [cameraStatus, cue]);
 

@@ -8,8 +8,8 @@ import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { toneIcons } from './tones';
 
-const SUCCESS_DURATION_MS = 2000;
-const PROBLEM_DURATION_MS = 4000;
+const SUCCESS_DURATION_MILLISECONDS = 2000;
+const PROBLEM_DURATION_MILLISECONDS = 4000;
 
 export interface ToastContent {
   tone: Tone;
@@ -21,7 +21,8 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'card',
     props: content,
-    visibilityTime: content.tone === 'success' ? SUCCESS_DURATION_MS : PROBLEM_DURATION_MS,
+    visibilityTime:
+      content.tone === 'success' ? SUCCESS_DURATION_MILLISECONDS : PROBLEM_DURATION_MILLISECONDS,
   });
   AccessibilityInfo.announceForAccessibility(content.title);
 }

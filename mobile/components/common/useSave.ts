@@ -16,8 +16,8 @@ export function useSaveErrorMessage(): (error: unknown) => string {
   };
 }
 
-/** Returns a function that runs `save` and shows a toast if it rejects. */
-export function useSave(): (save: () => Promise<void>) => Promise<void> {
+/** Returns a function that runs `save`, and shows a toast and calls `onError` if it rejects. */
+export function useSave(onError?: () => void): (save: () => Promise<void>) => Promise<void> {
   const { t } = useTranslation();
   const getMessage = useSaveErrorMessage();
   return async (save) => {
@@ -25,6 +25,7 @@ export function useSave(): (save: () => Promise<void>) => Promise<void> {
       await save();
     } catch (error) {
       showToast({ tone: 'danger', title: t('saveError.title'), message: getMessage(error) });
+      onError?.();
     }
   };
 }

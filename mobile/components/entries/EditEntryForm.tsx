@@ -44,7 +44,8 @@ export function EditEntryForm({ entry, session }: EditEntryFormProps): ReactNode
 
   const storedQuantity = new Big(entry.quantity).toString().replace('.', decimalSeparator);
   const quantity = typedQuantity ?? storedQuantity;
-  const isQuantityValid = 'quantity' in parseQuantity(quantity, getEntryDecimals(entry, session));
+  const decimals = getEntryDecimals(entry, session);
+  const isQuantityValid = 'quantity' in parseQuantity(quantity, decimals);
   const workerId = newWorker?.id ?? entry.workerId;
   const workerName = newWorker?.fullName ?? entry.workerName;
   const hasChanges = quantity !== storedQuantity || workerId !== entry.workerId;
@@ -53,7 +54,7 @@ export function EditEntryForm({ entry, session }: EditEntryFormProps): ReactNode
 
   const saveChanges = () =>
     save(async () => {
-      await editEntry({ id: entry.id, quantity, workerId }).unwrap();
+      await editEntry({ id: entry.id, quantity: typedQuantity ?? undefined, workerId }).unwrap();
       showToast({ tone: 'success', title: t('edit.saved') });
       leaveScreen();
     });
@@ -106,7 +107,7 @@ export function EditEntryForm({ entry, session }: EditEntryFormProps): ReactNode
           value={quantity}
           onChangeText={setTypedQuantity}
           isProminent
-          inputMode="decimal"
+          inputMode={decimals > 0 ? 'decimal' : 'numeric'}
           selectTextOnFocus
           error={
             isQuantityValid

@@ -7,6 +7,7 @@ import type { SessionDetails, Totals } from '../../domain/records';
 import { canReopenSession } from '../../domain/sessions';
 import { useCloseSessionMutation, useReopenSessionMutation } from '../../store/api/sessions';
 import { useAppSelector } from '../../store/hooks';
+import { useCaptureEvents, useUnrecordedNames } from '../capture/useCapture';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { useSave } from '../common/useSave';
@@ -21,7 +22,7 @@ interface SessionActionsProps {
 }
 
 export function SessionActions({ session, totals }: SessionActionsProps): ReactNode {
-  const { t } = useTranslation('entries');
+  const { t } = useTranslation(['entries', 'capture']);
   const navigation = useNavigation();
   const { system } = useServices();
   const { formatTotals } = useSessionLabels();
@@ -29,6 +30,8 @@ export function SessionActions({ session, totals }: SessionActionsProps): ReactN
   const supervisorId = useAppSelector((state) => state.auth.supervisor?.id ?? '');
   const [closeSession, closing] = useCloseSessionMutation();
   const [reopenSession] = useReopenSessionMutation();
+  const { screenLeft } = useCaptureEvents();
+  const unrecordedNames = useUnrecordedNames();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const isOpen = session.status === 'open';
   const canReopen = canReopenSession(session, supervisorId, system.getTime());
@@ -36,6 +39,8 @@ export function SessionActions({ session, totals }: SessionActionsProps): ReactN
   const changeStatus = (mutate: typeof closeSession, title: string) =>
     save(async () => {
       setIsDialogVisible(false);
+      // Capture is below this screen, where it would block the navigation with an unseen question.
+      screenLeft();
       await mutate(session.id).unwrap();
       navigation.dispatch(StackActions.popToTop());
       showToast({ tone: 'success', title });
@@ -86,7 +91,11 @@ export function SessionActions({ session, totals }: SessionActionsProps): ReactN
         confirmLabel={t('session.confirmClose')}
         onConfirm={() => changeStatus(closeSession, t('session.closed'))}
         onCancel={() => setIsDialogVisible(false)}
-      />
+      >
+        {unrecordedNames !== '' && (
+          <Notice tone="warning" title={t('capture:discard.message', { names: unrecordedNames })} />
+        )}
+      </ConfirmDialog>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import type { PermissionName } from '../../services/permissions/types';
 import { Button } from '../common/Button';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
+import { useHeight } from '../common/useHeight';
 import { useServices } from '../common/useServices';
 
 const ICONS: Record<PermissionName, IconName> = {
@@ -29,12 +30,10 @@ export function PermissionExplainer({
 }: PermissionExplainerProps): ReactNode {
   const { t } = useTranslation('permissions');
   const { permissions } = useServices();
-  const [height, setHeight] = useState(0);
+  const [measuredHeight, onLayout] = useHeight();
+  const height = measuredHeight ?? 0;
   return (
-    <View
-      className="flex-1 gap-3 rounded-card bg-surfaceInverse p-4"
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-    >
+    <View className="flex-1 gap-3 rounded-card bg-surfaceInverse p-4" onLayout={onLayout}>
       <ScrollView contentContainerClassName="grow items-center justify-center gap-2">
         {height >= MINIMUM_HEIGHT_FOR_ICON && (
           <View className="mb-2 rounded-control bg-primaryLight/10 p-3">

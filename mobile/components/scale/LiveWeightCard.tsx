@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { QUANTITY_DECIMALS } from '../../domain/decimals';
 import { countDecimals, type Mass } from '../../domain/scale/mass';
 import type { ScaleTarget } from '../../domain/scale/types';
 import { useAppSelector } from '../../store/hooks';
@@ -12,7 +13,6 @@ import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
 
 const LONG_FIGURE_LENGTH = 6;
-const MAXIMUM_DECIMALS = 3;
 
 interface LiveWeightCardProps {
   target: ScaleTarget;
@@ -27,7 +27,7 @@ export function LiveWeightCard({ target, tare, children }: LiveWeightCardProps):
   const { connection, reading } = useAppSelector(selectScale);
   const isConnected = connection === 'connected';
   const weight = 'weight' in reading ? reading.weight : null;
-  const decimals = Math.min(countDecimals(weight?.value ?? ''), MAXIMUM_DECIMALS);
+  const decimals = Math.min(countDecimals(weight?.value ?? ''), QUANTITY_DECIMALS);
   const formatValue = ({ value }: Mass) => formatQuantity(value, decimals);
   const figure = weight ? formatValue(weight) : '– –';
 

@@ -1,14 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QUANTITY_DECIMALS } from '../../domain/decimals';
 import { parseQuantity } from '../../domain/quantity';
 import type { MassUnit } from '../../domain/records';
 import type { Mass } from '../../domain/scale/mass';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
-
-const TARE_DECIMALS = 3;
 
 interface TareSheetProps {
   unit: MassUnit;
@@ -20,7 +19,7 @@ export function TareSheet({ unit, onSave, onClose }: TareSheetProps): ReactNode 
   const { t } = useTranslation(['scale', 'common']);
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const result = parseQuantity(text, TARE_DECIMALS);
+  const result = parseQuantity(text, QUANTITY_DECIMALS);
 
   function saveTare(): void {
     setIsSubmitted(true);

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Advertisement, ScanFailure } from '../../services/bluetooth/types';
 import { useServices } from '../common/useServices';
 
-const SCAN_DURATION_MS = 30_000;
+const SCAN_DURATION_MILLISECONDS = 30_000;
 const SIGNAL_THRESHOLDS_DBM = [-Infinity, -85, -72, -60];
 
 export interface NearbyScale {
@@ -42,7 +42,7 @@ export function useScaleScan(): ScaleScan {
       (advertisement) => setScales((current) => mergeAdvertisement(current, advertisement)),
       setStatus,
     );
-    const timer = setTimeout(() => setStatus('finished'), SCAN_DURATION_MS);
+    const timer = setTimeout(() => setStatus('finished'), SCAN_DURATION_MILLISECONDS);
     return () => {
       clearTimeout(timer);
       stopScan();

@@ -32,7 +32,7 @@ export function HomeTiles(): ReactNode {
   };
 
   return (
-    <View className="mt-auto flex-row gap-2 pt-2">
+    <View className="flex-row gap-2">
       <Tile label={t('tiles.sync')} icon="sync-outline" route="SyncCenter" badge={getSyncBadge()} />
       <Tile label={t('tiles.scale')} icon="scale-outline" route="ScalePairing" />
       {canLinkTags && <Tile label={t('tiles.tags')} icon="pricetag-outline" route="TagLink" />}

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsCompact } from '../capture/useIsCompact';
 import { Card } from '../common/Card';
 import { FarmIllustration } from '../common/FarmIllustration';
 import { Text } from '../common/Text';
+import { useIsCompact } from '../common/useIsCompact';
 
 /** Grows into the height that the form leaves free. A short screen needs it for the tiles. */
 export function NewSessionBanner(): ReactNode {

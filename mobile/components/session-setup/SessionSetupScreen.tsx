@@ -48,6 +48,7 @@ export function SessionSetupScreen({ navigation }: ScreenProps<'SessionSetup'>):
       isScrollable
       className="gap-3"
       header={<HomeHeader companyName={masterDataQuery.data?.company?.name} />}
+      footer={<HomeTiles />}
     >
       <SignInExpiryWarning />
       {latestSession && <OpenSessionCard session={latestSession} />}
@@ -62,7 +63,6 @@ export function SessionSetupScreen({ navigation }: ScreenProps<'SessionSetup'>):
       )}
       {usesCrewClock && <CrewClockCard />}
       <QueryContent query={masterDataQuery}>{renderContent}</QueryContent>
-      <HomeTiles />
     </Screen>
   );
 }

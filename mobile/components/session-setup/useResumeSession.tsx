@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '../../domain/dates';
-import type { WorkSession } from '../../domain/records';
-import { useCloseSessionMutation, useCreateSessionMutation } from '../../store/api/sessions';
+import type { SessionDetails } from '../../domain/records';
+import { useReplaceSessionMutation } from '../../store/api/capture';
 import { useAppSelector } from '../../store/hooks';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { useSave } from '../common/useSave';
@@ -12,7 +12,7 @@ import { useFormatters } from '../common/useFormatters';
 import { useServices } from '../common/useServices';
 
 interface ResumeSession {
-  resumeSession(session: WorkSession): void;
+  resumeSession(session: SessionDetails): void;
   /** The question asked about a session that is not dated today. The caller renders it. */
   resumeDialog: ReactNode;
 }
@@ -24,27 +24,25 @@ export function useResumeSession(): ResumeSession {
   const { formatDate } = useFormatters();
   const save = useSave();
   const isExpired = useAppSelector((state) => state.auth.validity === 'expired');
-  const [createSession, creation] = useCreateSessionMutation();
-  const [closeSession] = useCloseSessionMutation();
-  const [pastSession, setPastSession] = useState<WorkSession | null>(null);
+  const [replaceSession] = useReplaceSessionMutation();
+  const [pastSession, setPastSession] = useState<SessionDetails | null>(null);
 
   const openCapture = (sessionId: string) => {
     setPastSession(null);
     navigation.navigate('Capture', { sessionId });
   };
 
-  const resumeSession = (session: WorkSession) => {
+  const resumeSession = (session: SessionDetails) => {
     if (isExpired) navigation.navigate('SessionEntries', { sessionId: session.id });
     else if (session.date === getLocalDate(system.getTime())) openCapture(session.id);
     else setPastSession(session);
   };
 
-  const replaceSession = (session: WorkSession) =>
+  const startToday = (session: SessionDetails) =>
     save(async () => {
-      const date = getLocalDate(system.getTime());
-      const newSession = await createSession({ ...session, date }).unwrap();
-      openCapture(newSession.id);
-      await closeSession(session.id).unwrap();
+      setPastSession(null);
+      const change = { date: getLocalDate(system.getTime()) };
+      openCapture((await replaceSession({ session, change }).unwrap()).id);
     });
 
   const resumeDialog = pastSession && (
@@ -54,8 +52,7 @@ export function useResumeSession(): ResumeSession {
       title={t('resume.title')}
       message={t('resume.message', { date: formatDate(pastSession.date) })}
       confirmLabel={t('resume.startToday')}
-      isLoading={creation.isLoading}
-      onConfirm={() => replaceSession(pastSession)}
+      onConfirm={() => startToday(pastSession)}
       alternative={{
         label: t('resume.continue', { date: formatDate(pastSession.date) }),
         onPress: () => openCapture(pastSession.id),

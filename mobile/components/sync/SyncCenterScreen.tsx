@@ -7,6 +7,7 @@ import {
   useCountEntriesSyncedTodayQuery,
   useGetSyncCountsQuery,
   useListRefusedEntriesQuery,
+  useListRefusedWorkersQuery,
 } from '../../store/api/sync';
 import { useListRefusedTagLinksQuery } from '../../store/api/tag-links';
 import { useAppSelector } from '../../store/hooks';
@@ -19,9 +20,11 @@ import { SectionTitle } from '../common/SectionTitle';
 import { useFormatters } from '../common/useFormatters';
 import { AttentionCard } from './AttentionCard';
 import { RefusedTagLinkCard } from './RefusedTagLinkCard';
+import { RefusedWorkerCard } from './RefusedWorkerCard';
 import { SyncHeadline } from './SyncHeadline';
 import { SyncNowButton } from './SyncNowButton';
 import { useRefusalMessage } from './useRefusalMessage';
+import { useSyncSummary } from './useSyncSummary';
 
 export function SyncCenterScreen({ navigation }: ScreenProps<'SyncCenter'>): ReactNode {
   const { t } = useTranslation(['sync', 'crewClock']);
@@ -29,6 +32,8 @@ export function SyncCenterScreen({ navigation }: ScreenProps<'SyncCenter'>): Rea
   const getRefusalMessage = useRefusalMessage();
   const { isConnected, isSyncing, errorCode } = useAppSelector((state) => state.sync);
   const countsQuery = useGetSyncCountsQuery();
+  const { refusedCount } = useSyncSummary();
+  const { data: refusedWorkers = [] } = useListRefusedWorkersQuery();
   const { data: refusedLinks = [] } = useListRefusedTagLinksQuery();
   const { data: refusedEntries = [] } = useListRefusedEntriesQuery();
   const { data: refusedEvents = [] } = useListRefusedClockEventsQuery();
@@ -51,9 +56,10 @@ export function SyncCenterScreen({ navigation }: ScreenProps<'SyncCenter'>): Rea
           message={t(`errors.${errorCode}.message`)}
         />
       )}
-      {refusedLinks.length + refusedEntries.length + refusedEvents.length > 0 && (
-        <SectionTitle title={t('attention')} />
-      )}
+      {refusedCount > 0 && <SectionTitle title={t('attention')} />}
+      {refusedWorkers.map((worker) => (
+        <RefusedWorkerCard key={worker.id} worker={worker} />
+      ))}
       {refusedLinks.map((link) => (
         <RefusedTagLinkCard key={link.id} link={link} />
       ))}

@@ -5,7 +5,7 @@ interface SyncSummary {
   pendingEntryCount: number;
   /** Entries, clock events, tag links and new workers that are waiting to be uploaded. */
   pendingCount: number;
-  /** Entries, clock events and tag links that the server refused. */
+  /** Those that the server refused. */
   refusedCount: number;
 }
 
@@ -22,6 +22,10 @@ export function useSyncSummary(): SyncSummary {
       counts.pendingClockEventCount +
       counts.pendingTagLinkCount +
       counts.pendingWorkerCount,
-    refusedCount: counts.errorCount + counts.refusedClockEventCount + counts.refusedTagLinkCount,
+    refusedCount:
+      counts.errorCount +
+      counts.refusedClockEventCount +
+      counts.refusedTagLinkCount +
+      counts.refusedWorkerCount,
   };
 }

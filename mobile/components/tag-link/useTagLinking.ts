@@ -7,6 +7,7 @@ import { useLinkTagMutation } from '../../store/api/tag-links';
 import { useLazyFindWorkerByTagQuery } from '../../store/api/workers';
 import { showToast, type ToastContent } from '../common/toast';
 import { useFeedback } from '../common/useFeedback';
+import { useSave } from '../common/useSave';
 
 export interface TagConflict {
   tag: Tag;
@@ -27,8 +28,9 @@ export interface TagLinking {
 
 /** Links each tag to the selected worker, then selects the next of `untaggedWorkers`. */
 export function useTagLinking(untaggedWorkers: WorkerDetails[]): TagLinking {
-  const { t } = useTranslation(['tagLink', 'common']);
+  const { t } = useTranslation('tagLink');
   const playFeedback = useFeedback();
+  const save = useSave(() => playFeedback('refused'));
   const [findHolder] = useLazyFindWorkerByTagQuery();
   const [linkTag] = useLinkTagMutation();
   const [worker, selectWorker] = useState<WorkerDetails | null>(null);
@@ -44,15 +46,7 @@ export function useTagLinking(untaggedWorkers: WorkerDetails[]): TagLinking {
   async function runExclusively(operation: () => Promise<void>): Promise<void> {
     if (isBusy.current) return;
     isBusy.current = true;
-    await operation().catch(({ code }: { code?: string }) =>
-      showRefusal({
-        title: t('common:saveError.title'),
-        message:
-          code === 'sign_in_expired' || code === 'tag_linking_not_allowed'
-            ? t(`errors.${code}`)
-            : t('common:saveError.message'),
-      }),
-    );
+    await save(operation);
     isBusy.current = false;
   }
 

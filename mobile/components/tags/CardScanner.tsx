@@ -11,7 +11,7 @@ import { PermissionExplainer } from '../permissions/PermissionExplainer';
 import { usePermission } from '../permissions/usePermission';
 
 // Longer than the gaps in detection that a shaking hand or a refocus causes.
-const CARD_ABSENCE_MS = 2000;
+const CARD_ABSENCE_MILLISECONDS = 2000;
 
 const VIEWFINDER_CORNERS = [
   'left-0 top-0 rounded-tl-tile border-l-4 border-t-4',
@@ -27,7 +27,7 @@ export function CardScanner({ onScan }: { onScan: (value: string) => void }): Re
   const { status, request } = usePermission('camera');
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isNewCard] = useState(() => createRepeatFilter(CARD_ABSENCE_MS));
+  const [isNewCard] = useState(() => createRepeatFilter(CARD_ABSENCE_MILLISECONDS));
 
   if (status === null) return <View className="flex-1 rounded-card bg-surfaceInverse" />;
   if (status !== 'granted') {

@@ -119,6 +119,16 @@ describe('fixed quantity', () => {
     expect(state.delivery).toMatchObject({ workers: [mateo], isSaving: true });
   });
 
+  test('a change of session names the workers whom it leaves unrecorded', () => {
+    const state = run(
+      identify(rosa),
+      identify(mateo),
+      events.sessionOpened({ session: BOX_SESSION }),
+    );
+
+    expect(state.refusal).toEqual({ reason: 'sessionChanged', workerName: 'Rosa, Mateo' });
+  });
+
   test('a failed save waits for the supervisor', () => {
     const state = run(identify(rosa), events.saveFailed());
 

@@ -8,10 +8,10 @@
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { SessionDetails, Tag } from '../records';
+import type { SessionDetails, Tag, WorkerDetails } from '../records';
 import type { Measurement } from '../scale/weighing';
 import { applyKey, type KeypadKey } from './keypad';
-import { isAwaitingWeight, joinNames, MINIMUM_TEAM_SIZE } from './rules';
+import { isAwaitingWeight, joinNames, listUnrecordedWorkers, MINIMUM_TEAM_SIZE } from './rules';
 import {
   acceptWorker,
   askQuestion,
@@ -46,10 +46,13 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
   initialState,
   reducers: {
     sessionOpened(
-      _state,
+      state,
       { payload }: PayloadAction<{ session: SessionDetails; settings: CaptureSettings }>,
     ) {
-      return { ...initialState, ...payload };
+      const nextState = { ...initialState, ...payload };
+      const workerName = joinNames(listUnrecordedWorkers(state));
+      if (workerName !== '') refuse(nextState, { reason: 'sessionChanged', workerName });
+      return nextState;
     },
     sessionUpdated(state, { payload: session }: PayloadAction<SessionDetails>) {
       state.session = session;
@@ -139,10 +142,16 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
     saveRequested(state) {
       if (getEditableDelivery(state)) startSaving(state);
     },
-    repeatRequested(state, { payload: quantity }: PayloadAction<string>) {
-      if (state.delivery || state.question || !state.lastSaved) return;
+    /** Takes the worker from the stored entry, which may have been corrected since its save. */
+    repeatRequested(
+      state,
+      { payload }: PayloadAction<{ worker: WorkerDetails; quantity: string }>,
+    ) {
+      if (state.delivery || state.question) return;
+      const { worker, quantity } = payload;
+      const tag = state.lastSaved?.workers.find(({ id }) => id === worker.id)?.tag ?? null;
       state.delivery = {
-        ...createDelivery(state.lastSaved.workers, 'keypad'),
+        ...createDelivery([{ ...worker, tag }], 'keypad'),
         isAutomatic: true,
         typedQuantity: quantity,
         acceptedQuestions: ['duplicate', 'implausible'],

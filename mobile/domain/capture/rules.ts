@@ -4,7 +4,7 @@ import moment from 'moment';
 import { parseQuantity, type ParsedQuantity } from '../quantity';
 import type { SessionDetails, Task, Unit, Worker } from '../records';
 import { canSplitQuantity } from './shares';
-import type { Delivery, DeliveryError, Question } from './types';
+import type { CaptureState, IdentifiedWorker, Delivery, DeliveryError, Question } from './types';
 
 export const MINIMUM_TEAM_SIZE = 2;
 
@@ -15,6 +15,16 @@ export interface PreviousEntry {
 
 export function joinNames(workers: Pick<Worker, 'fullName'>[]): string {
   return workers.map(({ fullName }) => fullName).join(', ');
+}
+
+/** Returns the workers who have been identified and have no entry for it yet. */
+export function listUnrecordedWorkers({
+  delivery,
+  question,
+  queue,
+}: CaptureState): IdentifiedWorker[] {
+  const questionedWorkers = question?.kind === 'otherContractor' ? [question.worker] : [];
+  return [...(delivery?.workers ?? []), ...questionedWorkers, ...queue];
 }
 
 export function isOutsideCrew(worker: Worker, session: SessionDetails): boolean {

@@ -41,7 +41,10 @@ export interface Delivery {
 export type Refusal =
   | { reason: 'unknownTag'; tag: Tag }
   | { reason: 'lookupFailed' }
-  | { reason: 'inactiveWorker' | 'loadNotRemoved' | 'scaleBusy'; workerName: string };
+  | {
+      reason: 'inactiveWorker' | 'loadNotRemoved' | 'scaleBusy' | 'sessionChanged';
+      workerName: string;
+    };
 
 export interface SavedDelivery {
   entryIds: string[];

@@ -1,7 +1,7 @@
 import type { MassUnit } from '../records';
 import type { ScaleFrame, ScaleReading, WeightFrame } from './types';
 
-export const STABILITY_WINDOW_MS = 2000;
+export const STABILITY_WINDOW_MILLISECONDS = 2000;
 const STABLE_FRAME_COUNT = 3;
 
 function isSameWeight(first: WeightFrame, second: WeightFrame): boolean {
@@ -31,7 +31,7 @@ export function createStabilityFilter(
     if (!firstSample) return { status: 'unstable', weight, isNet };
 
     samples = samples.slice(-STABLE_FRAME_COUNT);
-    const isWithinWindow = Math.abs(time - firstSample.time) <= STABILITY_WINDOW_MS;
+    const isWithinWindow = Math.abs(time - firstSample.time) <= STABILITY_WINDOW_MILLISECONDS;
     return isWithinWindow ? { status: 'stable', weight, isNet } : { status: 'stale' };
   };
 }

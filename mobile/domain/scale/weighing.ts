@@ -1,11 +1,10 @@
 import Big from 'big.js';
 
+import { QUANTITY_DECIMALS } from '../decimals';
 import type { MassUnit } from '../records';
 import type { Load } from './load';
 import { convertFromGrams, convertToGrams, type Mass } from './mass';
 import type { ScaleReading } from './types';
-
-const STORED_DECIMALS = 3;
 
 export interface WeighingOptions {
   /** The task's unit. Every figure of the weighing is in this unit. */
@@ -73,8 +72,8 @@ export function evaluateWeighing(scale: ScaleSnapshot, options: WeighingOptions)
     status: reading.status,
     measurement: {
       quantity,
-      grossWeight: convertFromGrams(grossGrams, massUnit, STORED_DECIMALS),
-      tare: convertFromGrams(tareGrams, massUnit, STORED_DECIMALS),
+      grossWeight: convertFromGrams(grossGrams, massUnit, QUANTITY_DECIMALS),
+      tare: convertFromGrams(tareGrams, massUnit, QUANTITY_DECIMALS),
       scaleDeviceId: deviceId,
       loadId: load.id,
     },

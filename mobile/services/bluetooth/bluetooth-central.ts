@@ -9,7 +9,7 @@ import type {
   ConnectionListeners,
 } from './types';
 
-const CONNECTION_TIMEOUT_MS = 9000;
+const CONNECTION_TIMEOUT_MILLISECONDS = 9000;
 
 // `Unknown` and `Resetting` are transient, and another state follows them.
 const STATES: Partial<Record<State, BluetoothState>> = {
@@ -103,7 +103,9 @@ export const bluetoothCentral: BluetoothCentral = {
   },
 
   async connect(deviceId, listeners) {
-    const device = await getManager().connectToDevice(deviceId, { timeout: CONNECTION_TIMEOUT_MS });
+    const device = await getManager().connectToDevice(deviceId, {
+      timeout: CONNECTION_TIMEOUT_MILLISECONDS,
+    });
     try {
       return monitorDevice(device, await discoverCharacteristics(device), listeners);
     } catch (error) {

@@ -11,7 +11,7 @@ import type { Delivery, Question } from '../../domain/capture/types';
 import { sumDecimals, type DayEntry } from '../../domain/capture/worker-day';
 import { requireRecord } from '../../domain/errors';
 import { requireQuantity } from '../../domain/quantity';
-import type { SessionDetails } from '../../domain/records';
+import type { SessionDetails, WorkerDetails } from '../../domain/records';
 import type { Queries, WriteContext } from './database';
 import { saveEntries, type NewEntry } from './entries';
 import { tasks, units, workers, workSessions, yieldEntries } from './schema';
@@ -28,6 +28,7 @@ export type DeliveryResult = { entryIds: string[] } | { question: Question };
 export interface Receipt {
   entryIds: string[];
   workerNames: string[];
+  firstWorker: WorkerDetails;
   quantity: string;
   /** The first worker's total for the session's date. */
   dayQuantity: string;
@@ -92,10 +93,11 @@ export async function getReceipt(db: Queries, entryIds: string[]): Promise<Recei
     .where(inArray(yieldEntries.id, entryIds))
     .orderBy(yieldEntries.sequence);
   const { entry: firstEntry } = requireRecord(rows[0], 'YieldEntry', entryIds.join());
-  const { dayQuantity } = await getWorkerStanding(db, firstEntry);
+  const { worker: firstWorker, dayQuantity } = await getWorkerStanding(db, firstEntry);
   return {
     entryIds,
     workerNames: rows.map(({ workerName }) => workerName),
+    firstWorker,
     quantity: sumDecimals(rows.map(({ entry }) => entry.quantity)),
     dayQuantity,
     hasRate: rows.every(({ entry }) => entry.rateId !== null),

@@ -1,4 +1,4 @@
-import { eq, gte, ne } from 'drizzle-orm';
+import { eq, gte } from 'drizzle-orm';
 
 import type { SyncState } from '../../domain/records';
 import type { Queries } from './database';
@@ -14,8 +14,9 @@ export interface SyncCounts {
   pendingTagLinkCount: number;
   /** Tag links that need the supervisor's decision. */
   refusedTagLinkCount: number;
-  /** Workers added in the field that the server does not have yet. */
+  /** These two count workers added in the field. */
   pendingWorkerCount: number;
+  refusedWorkerCount: number;
 }
 
 export async function getSyncCounts(db: Queries): Promise<SyncCounts> {
@@ -31,7 +32,11 @@ export async function getSyncCounts(db: Queries): Promise<SyncCounts> {
     refusedTagLinkCount: await db.$count(tagLinks, eq(tagLinks.syncState, 'error')),
     pendingWorkerCount: await db.$count(
       provisionalWorkers,
-      ne(provisionalWorkers.syncState, 'synced'),
+      eq(provisionalWorkers.syncState, 'pending'),
+    ),
+    refusedWorkerCount: await db.$count(
+      provisionalWorkers,
+      eq(provisionalWorkers.syncState, 'error'),
     ),
   };
 }

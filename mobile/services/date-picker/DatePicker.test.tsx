@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -5,14 +6,19 @@ import { Platform } from 'react-native';
 import { createI18n } from '../../i18n/i18n';
 import { DatePicker } from './DatePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 
 const CHOSEN_DATE = new Date(2027, 0, 9);
+const onSelect = jest.fn();
 
-function chooseDate(platform) {
-  jest.replaceProperty(Platform, 'OS', platform);
-  const onSelect = jest.fn();
-  render(
+beforeEach(() => jest.clearAllMocks());
+
+function createPicker() {
+  return (
     <I18nextProvider i18n={createI18n('en')}>
       <DatePicker
         mode="date"
@@ -20,19 +26,37 @@ function chooseDate(platform) {
         onSelect={onSelect}
         onDismiss={jest.fn()}
       />
-    </I18nextProvider>,
+    </I18nextProvider>
   );
-  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, CHOSEN_DATE);
-  return onSelect;
+}
+
+function renderPicker(platform) {
+  jest.replaceProperty(Platform, 'OS', platform);
+  render(createPicker());
 }
 
 test("Android selects the dialog's date", () => {
-  expect(chooseDate('android')).toHaveBeenCalledWith(CHOSEN_DATE);
+  renderPicker('android');
+
+  DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, CHOSEN_DATE);
+
+  expect(onSelect).toHaveBeenCalledWith(CHOSEN_DATE);
+});
+
+test("a render does not reset Android's dialog", () => {
+  renderPicker('android');
+
+  screen.rerender(createPicker());
+
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
 
 test('iOS selects a date only on Done', () => {
-  const onSelect = chooseDate('ios');
+  renderPicker('ios');
+  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, CHOSEN_DATE);
   expect(onSelect).not.toHaveBeenCalled();
+
   fireEvent.press(screen.getByText('Done'));
+
   expect(onSelect).toHaveBeenCalledWith(CHOSEN_DATE);
 });

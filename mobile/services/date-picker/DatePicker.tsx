@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactNode } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Modal, Platform, Pressable, View } from 'react-native';
 
@@ -29,8 +29,23 @@ function IosDatePicker({ value, onSelect, onDismiss, ...options }: DatePickerPro
   );
 }
 
+/** Opens the dialog once: the library's component resets its selection on every render. */
+function AndroidDatePicker({ onSelect, ...options }: DatePickerProps): null {
+  const { mode } = options;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...options,
+      is24Hour: true,
+      onValueChange: (_, date) => onSelect(date),
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
 export function DatePicker(props: DatePickerProps): ReactNode {
-  if (Platform.OS === 'ios') return <IosDatePicker {...props} />;
-  const { onSelect, ...options } = props;
-  return <DateTimePicker {...options} is24Hour onValueChange={(_, date) => onSelect(date)} />;
+  return Platform.OS === 'ios' ? <IosDatePicker {...props} /> : <AndroidDatePicker {...props} />;
 }

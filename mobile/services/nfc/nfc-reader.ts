@@ -11,7 +11,7 @@ import { createRepeatFilter, reverseUidBytes } from '../../domain/tags';
 import type { NfcAvailability, NfcReader } from './types';
 
 // A wristband at the edge of the field is discovered several times in one tap.
-const DEBOUNCE_MS = 700;
+const DEBOUNCE_MILLISECONDS = 700;
 
 const READER_MODE_FLAGS =
   NfcAdapter.FLAG_READER_NFC_A |
@@ -51,7 +51,7 @@ async function readUid(prompt: string): Promise<string | null> {
 export function createNfcReader(): NfcReader {
   const availabilityListeners = new Set<() => void>();
   const tagListeners = new Set<(uid: string) => void>();
-  const isNewTap = createRepeatFilter(DEBOUNCE_MS);
+  const isNewTap = createRepeatFilter(DEBOUNCE_MILLISECONDS);
 
   if (Platform.OS === 'android') {
     NfcManager.setEventListener(NfcEvents.StateChanged, () =>

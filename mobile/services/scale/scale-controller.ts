@@ -2,7 +2,7 @@ import type { ScaleTarget } from '../../domain/scale/types';
 import type { BluetoothCentral, BluetoothConnection } from '../bluetooth/types';
 import { startScaleReader, type ScaleReader, type ScaleReaderOptions } from './scale-reader';
 
-const RETRY_INTERVAL_MS = 5000;
+const RETRY_INTERVAL_MILLISECONDS = 5000;
 
 /** `retrying`: an attempt failed or the connection was lost. */
 export type ScaleConnectionState = 'connecting' | 'connected' | 'retrying';
@@ -92,7 +92,7 @@ export class ScaleController {
   }
 
   private startRetryTimer(): void {
-    this.retryTimer = setInterval(() => void this.connect(), RETRY_INTERVAL_MS);
+    this.retryTimer = setInterval(() => void this.connect(), RETRY_INTERVAL_MILLISECONDS);
   }
 
   private restartReader(): void {

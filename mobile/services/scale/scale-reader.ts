@@ -1,10 +1,10 @@
 import { createFrameDecoder, createProtocolDetector } from '../../domain/scale/decoder';
 import { getPollCommand } from '../../domain/scale/protocols';
-import { createStabilityFilter, STABILITY_WINDOW_MS } from '../../domain/scale/stability';
+import { createStabilityFilter, STABILITY_WINDOW_MILLISECONDS } from '../../domain/scale/stability';
 import type { ProtocolId, ScaleReading, ScaleTarget } from '../../domain/scale/types';
 
 // A&D requires at least 500 ms between commands.
-const POLL_INTERVAL_MS = 500;
+const POLL_INTERVAL_MILLISECONDS = 500;
 
 export interface ScaleReaderOptions {
   getTime(): number;
@@ -41,7 +41,7 @@ export function startScaleReader(target: ScaleTarget, options: ScaleReaderOption
       options.write(Uint8Array.from(pollCommand, (character) => character.charCodeAt(0)));
     }
     frameCountSincePoll = 0;
-  }, POLL_INTERVAL_MS);
+  }, POLL_INTERVAL_MILLISECONDS);
 
   return {
     receive(bytes) {
@@ -53,7 +53,10 @@ export function startScaleReader(target: ScaleTarget, options: ScaleReaderOption
       for (const frame of decode(bytes)) {
         frameCountSincePoll += 1;
         clearTimeout(staleTimer);
-        staleTimer = setTimeout(() => publishReading({ status: 'stale' }), STABILITY_WINDOW_MS);
+        staleTimer = setTimeout(
+          () => publishReading({ status: 'stale' }),
+          STABILITY_WINDOW_MILLISECONDS,
+        );
         publishReading(toReading(frame, options.getTime()));
       }
     },

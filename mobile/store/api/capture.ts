@@ -48,4 +48,4 @@ export const captureApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetReceiptQuery, useListWorkerDayQuery } = captureApi;
+export const { useGetReceiptQuery, useListWorkerDayQuery, useReplaceSessionMutation } = captureApi;

@@ -3,7 +3,7 @@ import { api } from './base';
 
 const SHORT_ID_LENGTH = 6;
 
-export const deviceApi = api.injectEndpoints({
+const deviceApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** The code by which the back office lists this phone. */
     getShortDeviceId: build.query<string, void>({

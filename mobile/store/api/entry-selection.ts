@@ -5,7 +5,7 @@ import {
 } from '../../services/database/entry-selection';
 import { api, createRead } from './base';
 
-export const entrySelectionApi = api.injectEndpoints({
+const entrySelectionApi = api.injectEndpoints({
   endpoints: (build) => ({
     listSelectableEntries: build.query<SelectableEntry[], string>({
       queryFn: createRead(listSelectableEntries),

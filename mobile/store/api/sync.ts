@@ -3,13 +3,18 @@ import moment from 'moment';
 import type { EntryDetails } from '../../domain/records';
 import { listRefusedEntries } from '../../services/database/entries';
 import {
+  listRefusedWorkers,
+  removeRefusedWorker,
+  type RefusedWorker,
+} from '../../services/database/provisional-workers';
+import {
   countEntriesSyncedSince,
   getSyncCounts,
   type SyncCounts,
 } from '../../services/database/sync-status';
-import { api, createRead } from './base';
+import { api, createRead, createWrite } from './base';
 
-export const syncApi = api.injectEndpoints({
+const syncApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Also works while signed out, for the company that signed in last. */
     getSyncCounts: build.query<SyncCounts, void>({
@@ -26,6 +31,15 @@ export const syncApi = api.injectEndpoints({
       queryFn: createRead(listRefusedEntries),
       providesTags: ['Entry', 'Worker'],
     }),
+    /** An upload invalidates `Entry`, whichever kinds of record it carried. */
+    listRefusedWorkers: build.query<RefusedWorker[], void>({
+      queryFn: createRead(listRefusedWorkers),
+      providesTags: ['Entry', 'Worker'],
+    }),
+    removeRefusedWorker: build.mutation<void, string>({
+      queryFn: createWrite(removeRefusedWorker),
+      invalidatesTags: ['Worker', 'TagLink'],
+    }),
   }),
 });
 
@@ -33,4 +47,6 @@ export const {
   useGetSyncCountsQuery,
   useCountEntriesSyncedTodayQuery,
   useListRefusedEntriesQuery,
+  useListRefusedWorkersQuery,
+  useRemoveRefusedWorkerMutation,
 } = syncApi;

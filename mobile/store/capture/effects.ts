@@ -18,7 +18,7 @@ import { scaleLoadRecorded, selectScaleStatus } from '../scale-slice';
 import type { ThunkExtra } from '../thunk';
 import { selectSessionWeighing, type CaptureRootState } from './selectors';
 
-const WEIGHING_TIMEOUT_MS = 5000;
+const WEIGHING_TIMEOUT_MILLISECONDS = 5000;
 
 type Dispatch = ThunkDispatch<CaptureRootState, ThunkExtra, UnknownAction>;
 type EffectApi = ListenerEffectAPI<CaptureRootState, Dispatch, ThunkExtra>;
@@ -65,7 +65,10 @@ function readScale(_: UnknownAction, { dispatch, getState }: EffectApi): void {
 }
 
 async function limitWeighing(_: UnknownAction, { dispatch, condition }: EffectApi): Promise<void> {
-  const hasEnded = await condition((__, state) => !isWeighing(state), WEIGHING_TIMEOUT_MS);
+  const hasEnded = await condition(
+    (__, state) => !isWeighing(state),
+    WEIGHING_TIMEOUT_MILLISECONDS,
+  );
   if (!hasEnded) dispatch(captureEvents.weighingTimedOut());
 }
 

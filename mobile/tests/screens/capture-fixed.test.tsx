@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { DAY_MILLISECONDS } from '../../domain/dates';
 import { advanceTime, typeText } from '../support/actions';
 import { CapturePage, testOnAndroid } from '../support/capture';
+import { editEntryPage, entriesPage } from '../support/pages';
 import { TestPhone } from '../support/phone';
 
 const LONG_TEST_TIMEOUT_MILLISECONDS = 240_000;
@@ -85,6 +87,48 @@ test('+1 adds another box without the duplicate dialog', async () => {
     ['Rosa Quispe', 1],
     ['Rosa Quispe', 1],
   ]);
+});
+
+test("+1 goes to the entry's new worker after a correction", async () => {
+  await capture.open();
+  await capture.tapWristband(farm.rosa);
+  await capture.openEntries();
+  await entriesPage.openEntry('Rosa Quispe');
+  await editEntryPage.changeWorker('Mateo Rojas');
+  await capture.press('Back');
+
+  await capture.press('+1');
+
+  expect(await capture.listDeliveries()).toEqual([
+    ['Mateo Rojas', 1],
+    ['Mateo Rojas', 1],
+  ]);
+});
+
+describe('when the day changes with Capture open', () => {
+  beforeEach(async () => {
+    await capture.open();
+    phone.services.system.shiftClock(DAY_MILLISECONDS);
+    await act(async () => phone.services.system.enterForeground());
+  });
+
+  testOnAndroid('a wristband is refused until the date is chosen', async () => {
+    await capture.tapWristband(farm.rosa);
+
+    expect(await capture.listDeliveries()).toEqual([]);
+    expect(phone.services.feedback.sounds).toEqual(['refused']);
+  });
+
+  test.each([
+    ['Close it and start today’s', '2027-01-11'],
+    ['Continue on 10 Jan', '2027-01-10'],
+  ])('"%s" records under %s', async (choice, date) => {
+    await capture.press(choice);
+
+    await capture.tapWristband(farm.rosa);
+
+    expect((await phone.listSessions())[0]).toMatchObject({ date, entryCount: 1 });
+  });
 });
 
 test('saved, refused and needs confirmation each have their own sound and vibration', async () => {

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { DAY_MILLISECONDS } from '../../domain/dates';
 import { advanceTime } from '../support/actions';
 import { CapturePage, testOnAndroid } from '../support/capture';
+import { signInPage } from '../support/pages';
 import { TestPhone } from '../support/phone';
-
-const DAY_MILLISECONDS = 86_400_000;
 
 let phone, farm, office, capture;
 
@@ -125,6 +125,32 @@ describe('recording a quantity', () => {
     await phone.connection.execute('DROP TRIGGER full_disk', []);
     await capture.press('Save');
     expect(await capture.listDeliveries()).toEqual([['Rosa Quispe', 12]]);
+  });
+
+  test('closing the session names the worker whose quantity is not saved', async () => {
+    await capture.open();
+    await capture.tapWristband(farm.rosa);
+    await capture.openEntries();
+
+    await capture.press('Close session');
+
+    expect(
+      await screen.findByText('Nothing has been recorded yet for Rosa Quispe.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a typed quantity survives signing in again', async () => {
+    await capture.open();
+    await capture.tapWristband(farm.rosa);
+    await capture.typeQuantity('7');
+    phone.services.system.shiftClock(8 * DAY_MILLISECONDS);
+    await capture.press('Save');
+
+    await capture.press('Sign in again');
+    await signInPage.submit(farm.credentials);
+    await capture.press('Save');
+
+    expect(await capture.listDeliveries()).toEqual([['Rosa Quispe', 7]]);
   });
 
   test('going back with a typed quantity asks first', async () => {

@@ -4,7 +4,7 @@ import { storePairedScale } from '../../../dev/mobile/fakes';
 import { advanceTime, pressButton, pressControl, typeText } from '../support/actions';
 import { TestPhone } from '../support/phone';
 
-const SETTLING_MS = 1500;
+const SETTLING_MILLISECONDS = 1500;
 
 let phone, scale, permissions;
 beforeEach(async () => {
@@ -17,13 +17,13 @@ beforeEach(async () => {
 async function openScalePairing() {
   await phone.renderApp();
   await pressButton('Scale');
-  await advanceTime(SETTLING_MS);
+  await advanceTime(SETTLING_MILLISECONDS);
 }
 
 async function selectScale() {
   await openScalePairing();
   await pressButton(/Platform 150 kg/);
-  await advanceTime(SETTLING_MS);
+  await advanceTime(SETTLING_MILLISECONDS);
 }
 
 describe('pairing', () => {
@@ -81,7 +81,7 @@ describe('pairing', () => {
 
     await pressButton('Change format');
     await pressControl('checkbox', 'Yaohua, digits in order');
-    await advanceTime(SETTLING_MS);
+    await advanceTime(SETTLING_MILLISECONDS);
 
     expect(screen.getByText('20.50')).toBeOnTheScreen();
   });
@@ -120,7 +120,7 @@ describe('a paired scale', () => {
 
   test('a net weight cannot be taken as the tare', async () => {
     scale.isNet = true;
-    await advanceTime(SETTLING_MS);
+    await advanceTime(SETTLING_MILLISECONDS);
 
     expect(screen.getByRole('button', { name: 'Tare' })).toBeDisabled();
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
-import { homePage } from '../support/pages';
+import { editEntryPage, homePage } from '../support/pages';
 import { TestPhone } from '../support/phone';
 
 const WRISTBAND = '04FFEEDDCCBB80';
@@ -59,9 +59,7 @@ test('a refused entry is sent after following its advice', async () => {
   await openSyncCenter();
 
   await pressButton(/The office does not have this worker/);
-  await pressButton('Change worker');
-  await pressButton(/Mateo Rojas/);
-  await pressButton('Save changes');
+  await editEntryPage.changeWorker('Mateo Rojas');
   await pressButton('Sync now');
 
   expect(phone.server.state.entries[entry.id].workerId).toBe(mateo.id);
@@ -89,5 +87,43 @@ describe('a wristband that the office gave to someone else meanwhile', () => {
 
     expect(await screen.findByText('All synced')).toBeOnTheScreen();
     expect(getHolderName()).toBe(expectedHolderName);
+  });
+});
+
+describe('a worker added for a contractor that the office does not have', () => {
+  beforeEach(async () => {
+    const tag = { kind: 'nfc', value: WRISTBAND };
+    const worker = await phone.call('addWorker', {
+      fullName: 'Amara Nwosu',
+      contractorId: phone.farm.contractor.id,
+      tag,
+    });
+    await phone.record({ workerId: worker.id });
+    phone.server.state.master.contractors = [];
+    await openSyncCenter();
+  });
+
+  test('has a card that says what to do', async () => {
+    const card = await screen.findByRole('button', { name: /Amara Nwosu was not added/ });
+
+    expect(card).toHaveTextContent(/Ask the office to add this worker/);
+  });
+
+  test('reaches the office with their entry once the contractor exists', async () => {
+    phone.server.office.addContractor(phone.farm.contractor);
+
+    await pressButton('Sync now');
+
+    expect(screen.queryByText(/Amara Nwosu was not added/)).toBeNull();
+    expect(Object.keys(phone.server.state.entries)).toHaveLength(1);
+  });
+
+  test('can be removed, which releases the wristband and keeps the entry', async () => {
+    await pressButton(/Amara Nwosu was not added/);
+
+    await pressButton('Remove worker');
+
+    expect(await phone.findHolderName(WRISTBAND)).toBeNull();
+    expect(await phone.listEntries()).toMatchObject([{ status: 'active', syncState: 'error' }]);
   });
 });

@@ -4,7 +4,7 @@ import { advanceTime, pressButton, pressControl } from '../support/actions';
 import { TestPhone } from '../support/phone';
 
 const WRISTBAND = '04FFEEDDCCBB80';
-const SYNC_DELAY_MS = 10_000;
+const SYNC_DELAY_MILLISECONDS = 10_000;
 
 let phone, ana;
 beforeEach(async () => {
@@ -47,7 +47,7 @@ test('a link reaches the server with the supervisor who made it', async () => {
   await selectAna();
 
   await tapWristband(WRISTBAND);
-  await advanceTime(SYNC_DELAY_MS);
+  await advanceTime(SYNC_DELAY_MILLISECONDS);
 
   expect(Object.values(phone.server.state.tagLinks)).toMatchObject([
     { workerId: ana.id, kind: 'nfc', value: WRISTBAND, linkedBy: phone.farm.supervisor.id },
@@ -114,7 +114,7 @@ test('a conflict that only the server knows leads to the question in Sync Centre
   phone.server.office.addWorker({ fullName: 'Diego Huanca', nfcUid: WRISTBAND });
 
   await tapWristband(WRISTBAND);
-  await advanceTime(SYNC_DELAY_MS);
+  await advanceTime(SYNC_DELAY_MILLISECONDS);
   await pressButton('1 link needs your attention');
 
   expect(await screen.findByText(/belongs to Diego Huanca/)).toBeOnTheScreen();

@@ -22,7 +22,12 @@ import { syncNow } from '../../store/sync-thunks';
 
 const directories = [];
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+// A fixed time of day, so that no test runs across midnight.
+const START_TIME = new Date(2027, 0, 10, 10);
+
+beforeEach(() =>
+  jest.useFakeTimers({ now: START_TIME, doNotFake: ['nextTick', 'queueMicrotask'] }),
+);
 
 afterEach(() => {
   for (const directory of directories.splice(0)) rmSync(directory, { recursive: true });

@@ -37,6 +37,12 @@ export const entriesPage = {
 };
 
 export const editEntryPage = {
+  async changeWorker(workerName) {
+    await pressButton('Change worker');
+    await pressButton(new RegExp(workerName));
+    await pressButton('Save changes');
+  },
+
   async voidEntry(reason, confirmLabel = 'Void this entry') {
     await pressButton('Void entry');
     await typeText('Reason', reason);

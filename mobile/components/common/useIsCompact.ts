@@ -2,7 +2,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 const REGULAR_LAYOUT_MINIMUM_HEIGHT = 740;
 
-/** Capture never scrolls, so a short screen gets smaller figures and gaps. */
+/** Whether the screen is short, and so needs smaller figures and gaps to fit without scrolling. */
 export function useIsCompact(): boolean {
   const { height } = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
