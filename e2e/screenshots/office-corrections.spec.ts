@@ -66,7 +66,7 @@ test('the review list', async ({ office, farm, adminApi, translateOffice: t }) =
   }
   const id = await uploadEntry(farm, { quantity: '40', worker: mateo });
   await adminApi.POST('/admin/corrections/exclusions', {
-    body: { id: randomUUID(), reason: 'Not plausible', entryIds: [id] },
+    body: { requestId: randomUUID(), reason: 'Not plausible', entryIds: [id] },
   });
   await uploadEntry(farm, { quantity: '4', worker: mateo, values: { id } });
   await farm.phoneApi.POST('/tags/link', {

@@ -18,7 +18,7 @@ export async function addTally(
   };
   await api.POST('/admin/corrections/additions', {
     body: {
-      id: randomUUID(),
+      requestId: randomUUID(),
       reason: 'Paper tally, flat battery',
       entries: [{ ...work, workerId: worker.id, date, quantity }],
     },

@@ -8,7 +8,7 @@ from tests.factories import WORK_DATE
 def post_correction(client, path, entries, **values):
     """`entries` are upload JSON or report rows."""
     entry_ids = [entry["id"] for entry in entries]
-    request = {"id": uuid4(), "reason": "Checked on paper", "entryIds": entry_ids, **values}
+    request = {"requestId": uuid4(), "reason": "Checked on paper", "entryIds": entry_ids, **values}
     return client.post(f"/admin/corrections/{path}", json=to_jsonable_python(request))
 
 
@@ -25,5 +25,5 @@ def build_tally_row(factory, **values):
 
 
 def post_tally(client, rows, **values):
-    request = {"id": uuid4(), "reason": "Paper tally", "entries": rows, **values}
+    request = {"requestId": uuid4(), "reason": "Paper tally", "entries": rows, **values}
     return client.post("/admin/corrections/additions", json=to_jsonable_python(request))

@@ -2,6 +2,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 from tests.clocking import build_shift, post_clock_events
+from tests.correcting import post_correction
 from tests.factories import WORK_DATE
 from tests.payroll.office import Office
 from tests.uploads import edit_record, post_upload
@@ -62,10 +63,12 @@ def populate_company(factory, label):
     post_clock_events(phone, build_shift(factory, 6, 14)).raise_for_status()
     link = {"id": str(uuid4()), "workerId": ids["target"], "kind": "nfc", "value": "04A9DBA2"}
     phone.post("/tags/link", json=link).raise_for_status()
-    factory.create_admin_client().post(
-        "/admin/fields", json={"name": label, "code": label}
-    ).raise_for_status()
+    office = factory.create_admin_client()
+    office.post("/admin/fields", json={"name": label, "code": label}).raise_for_status()
+    correction = post_correction(office, "exclusions", [entry], reason=label).json()
+    post_correction(office, "restorations", [entry], reason=label).raise_for_status()
     return ids | {
+        "correction": correction["id"],
         "device": f"{label}-phone",
         "session": work_session["id"],
         "entry": entry["id"],

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
+import type { Schemas } from '../api/client';
 import { ApiError } from '../api/errors';
 import { notifySuccess } from '../common/notifications';
 import { showFieldErrors } from '../common/records/field-errors';
@@ -10,7 +11,7 @@ import { showFieldErrors } from '../common/records/field-errors';
 interface CorrectionFormOptions<Values> {
   initialValues: Values;
   validate?: FormValidateInput<Values>;
-  send: (values: Values & { id: string }) => Promise<unknown>;
+  send: (values: Values & { requestId: string }) => Promise<{ data?: Schemas['SavedCorrection'] }>;
   successMessage: string;
   onSaved: (correctionId: string) => void;
 }
@@ -28,15 +29,15 @@ export function useCorrectionForm<Values extends Record<string, unknown>>(
   options: CorrectionFormOptions<Values>,
 ): CorrectionForm<Values> {
   const { initialValues, validate, send, successMessage, onSaved } = options;
-  const [id] = useState(() => createUuid());
+  const [requestId] = useState(() => createUuid());
   const form = useForm<Values>({ initialValues, validate });
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (values: Values) => send({ ...values, id }),
+    mutationFn: (values: Values) => send({ ...values, requestId }),
     onError: (failure) => showFieldErrors(form, failure),
-    onSuccess() {
+    onSuccess({ data }) {
       form.resetDirty();
       notifySuccess(successMessage);
-      onSaved(id);
+      if (data) onSaved(data.id);
     },
   });
   const fieldNames = Object.keys((error instanceof ApiError && error.fields) || {});

@@ -2,7 +2,7 @@ import { Box, Button, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
+import { Link, useLocation } from 'react-router';
 
 import { api } from '../api/client';
 import type { DateRange } from '../common/date-range';
@@ -73,6 +73,7 @@ export function ExceptionRow({ exception, dates }: ExceptionRowProps): ReactNode
   const { t } = useTranslation('payrollExceptions');
   const [isExpanded, { toggle }] = useDisclosure();
   const [, updateParameters] = useUrlParameters();
+  const { pathname, search } = useLocation();
   const { kind, key, entryId } = exception;
   const fix = getFix(exception, dates);
   const fixProps = { size: 'xs', variant: 'default', children: t(`kinds.${kind}.fix`) };
@@ -83,7 +84,7 @@ export function ExceptionRow({ exception, dates }: ExceptionRowProps): ReactNode
         <Subject exception={exception} />
         <Description exception={exception} />
         <Group gap={4} wrap="nowrap" justify="flex-end" miw={220}>
-          {fix.type === 'page' && <Button component={Link} to={fix.path} {...fixProps} />}
+          {fix.type === 'page' && <Button component={Link} to={fix.path} state={{ returnPath: pathname + search }} {...fixProps} />}
           {fix.type === 'entry' && (
             <Button onClick={() => updateParameters({ entryId })} {...fixProps} />
           )}

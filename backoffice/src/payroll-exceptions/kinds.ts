@@ -56,7 +56,7 @@ export function getFix(exception: PayrollException, dates: DateRange): Fix {
       return { type: 'page', path: buildPath('/phones', { search: deviceId }) };
     case 'missingClockOut':
     case 'yieldWithoutHours':
-      return { type: 'page', path: buildPath('/hours', { correct: workerId, date }) };
+      return { type: 'page', path: `/hours/${workerId}/${date}` };
     case 'changedAfterCorrection':
     case 'movedTag':
     case 'editedWeight':

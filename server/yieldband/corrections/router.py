@@ -1,4 +1,3 @@
-from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -11,6 +10,7 @@ from yieldband.corrections.schemas import (
     AdditionRequest,
     CorrectionDetail,
     ReplacementRequest,
+    SavedCorrection,
     SelectionRequest,
 )
 from yieldband.database import DatabaseSession
@@ -20,9 +20,10 @@ from yieldband.models import Administrator
 router = APIRouter(prefix="/admin/corrections", tags=["corrections"])
 
 
-def commit_correction(session: Session, administrator: Administrator) -> None:
+def commit_correction(session: Session, administrator: Administrator, correction_id: UUID) -> SavedCorrection:
     session.commit()
     publish_change(administrator.company_id)
+    return SavedCorrection(id=correction_id)
 
 
 @router.get("/{id}")
@@ -32,37 +33,37 @@ def get_correction(
     return read_correction(session, administrator.company_id, id)
 
 
-@router.post("/additions", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/additions")
 def add_tally(
     request: AdditionRequest, administrator: CurrentAdministrator, session: DatabaseSession
-) -> None:
+) -> SavedCorrection:
     """Add entries that no phone has, such as those of a paper tally."""
-    service.make_correction(session, administrator, "addition", request, service.add_tally)
-    commit_correction(session, administrator)
+    correction_id = service.make_correction(session, administrator, "addition", request, service.add_tally)
+    return commit_correction(session, administrator, correction_id)
 
 
-@router.post("/exclusions", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/exclusions")
 def exclude_entries(
     request: SelectionRequest, administrator: CurrentAdministrator, session: DatabaseSession
-) -> None:
+) -> SavedCorrection:
     """The entries stay excluded whatever their phone later does to them."""
-    service.make_correction(session, administrator, "exclusion", request, service.exclude_entries)
-    commit_correction(session, administrator)
+    correction_id = service.make_correction(session, administrator, "exclusion", request, service.exclude_entries)
+    return commit_correction(session, administrator, correction_id)
 
 
-@router.post("/replacements", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/replacements")
 def replace_entries(
     request: ReplacementRequest, administrator: CurrentAdministrator, session: DatabaseSession
-) -> None:
+) -> SavedCorrection:
     """Exclude the entries, and add a copy of each with `changes` applied."""
-    service.make_correction(session, administrator, "replacement", request, service.replace_entries)
-    commit_correction(session, administrator)
+    correction_id = service.make_correction(session, administrator, "replacement", request, service.replace_entries)
+    return commit_correction(session, administrator, correction_id)
 
 
-@router.post("/restorations", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/restorations")
 def restore_entries(
     request: SelectionRequest, administrator: CurrentAdministrator, session: DatabaseSession
-) -> None:
+) -> SavedCorrection:
     """Count excluded entries again, and exclude what replaced them."""
-    service.make_correction(session, administrator, "restoration", request, service.restore_entries)
-    commit_correction(session, administrator)
+    correction_id = service.make_correction(session, administrator, "restoration", request, service.restore_entries)
+    return commit_correction(session, administrator, correction_id)

@@ -17,9 +17,9 @@ MAXIMUM_TALLY_ROW_COUNT = 1_000
 
 
 class CorrectionRequest(ApiModel):
-    """The client chooses `id`. Repeating a request with the same id changes nothing."""
+    """The client chooses `requestId`. Repeating a request with the same one changes nothing."""
 
-    id: UUID
+    request_id: UUID
     reason: Annotated[str, constrain_text(max_length=200)]
 
 
@@ -62,6 +62,10 @@ class EntryChanges(ApiModel):
 
 class ReplacementRequest(SelectionRequest):
     changes: EntryChanges
+
+
+class SavedCorrection(ApiModel):
+    id: UUID
 
 
 class CorrectionDetail(ApiModel):

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Sequence
 from hashlib import sha256
 from typing import Any, TypeVar
+from uuid import UUID, uuid5
 
 from sqlalchemy import Row, text
 from sqlmodel import Session
@@ -138,17 +139,18 @@ def make_correction(
     kind: CorrectionKind,
     request: RequestT,
     apply: Callable[[Session, Correction, RequestT], AuditValues],
-) -> None:
-    """Record and apply a correction, unless the same request has been applied already."""
+) -> UUID:
+    """Record and apply a correction, unless the same request has been applied, and return its id."""
     lock_company(session, administrator.company_id)
-    content = f"{administrator.company_id} {kind} {request.model_dump_json()}"
-    request_hash = sha256(content.encode()).hexdigest()
-    if stored := session.get(Correction, request.id):
+    correction_id = uuid5(administrator.company_id, str(request.request_id))
+    request_hash = sha256(f"{kind} {request.model_dump_json()}".encode()).hexdigest()
+    if stored := session.get(Correction, correction_id):
         if stored.request_hash != request_hash:
-            raise ApiError(ErrorCode.CORRECTION_EXISTS, f"Another correction has id {request.id}")
-        return
+            message = f"requestId {request.request_id} was used for a different correction"
+            raise ApiError(ErrorCode.CORRECTION_EXISTS, message)
+        return correction_id
     correction = Correction(
-        id=request.id,
+        id=correction_id,
         company_id=administrator.company_id,
         kind=kind,
         reason=request.reason,
@@ -159,3 +161,4 @@ def make_correction(
     session.add(correction)
     session.flush()
     log_correction(session, correction, apply(session, correction, request))
+    return correction_id

@@ -19,7 +19,7 @@ class Correction(CompanyRecord, table=True):
     reason: str
     administrator_id: UUID = Field(foreign_key="administrator.id")
     created_at: datetime
-    # Distinguishes a repeated request from a different one with the same id.
+    # Distinguishes a repeated request from a different one with the same request id.
     request_hash: str
 
 
