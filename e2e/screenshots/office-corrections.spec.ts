@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { readData } from '../support/api-clients';
 import { addTally, getButton, pickRecord } from '../support/corrections';
-import { ROSA_WRISTBAND, uploadEntry } from '../support/farm';
+import { getToday, ROSA_WRISTBAND, uploadEntry } from '../support/farm';
 import { expect, test } from '../support/fixtures';
 import { getDialog } from '../support/master-data';
 import { openLoadedPage } from '../support/office-loading';
@@ -83,7 +84,18 @@ test('the review list', async ({ office, farm, adminApi, translateOffice: t }) =
   const deviceTime = new Date(Date.now() - 3 * 3_600_000).toISOString();
   await farm.phoneApi.POST('/auth/refresh', { body: { deviceTime } });
 
-  await openLoadedPage(office, '/yield/review');
+  const body = { dateFrom: getToday(), dateTo: getToday() };
+  const period = await readData(adminApi.POST('/admin/pay-periods', { body }));
+  await openLoadedPage(office, `/pay/${period.id}`);
+  await getButton(office, t('pay:close.action')).click();
+  await saveScreenshot(office, 'review-close');
+
+  await getDialog(office)
+    .getByRole('link', { name: t('records:review') })
+    .last()
+    .click();
+  await expect(office.getByText('Mateo Rojas', { exact: true })).toBeVisible();
+  await office.waitForLoadState('networkidle');
   await saveScreenshot(office, 'review');
 
   await getButton(office, t('payrollExceptions:kinds.handEnteredDuplicate.fix')).first().click();

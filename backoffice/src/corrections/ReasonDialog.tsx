@@ -43,7 +43,11 @@ export function ReasonDialog(props: ReasonDialogProps): ReactNode {
       {...status}
     >
       <Text size="sm">{t(`${action}.description`)}</Text>
-      <ReasonInput data-autofocus {...form.getInputProps('reason')} />
+      <ReasonInput
+        data-autofocus
+        {...(action === 'restore' && { description: null })}
+        {...form.getInputProps('reason')}
+      />
     </ConfirmDialog>
   );
 }

@@ -75,7 +75,11 @@ export function TallyPage(): ReactNode {
     validate: findMissingValues,
     send: (values) =>
       fetchClient.POST('/admin/corrections/additions', {
-        body: { requestId: values.requestId, reason: values.reason, entries: buildOfficeEntries(values) },
+        body: {
+          requestId: values.requestId,
+          reason: values.reason,
+          entries: buildOfficeEntries(values),
+        },
       }),
     successMessage: t('tally.done'),
     onSaved: (correctionId) => void navigate(`/corrections/${correctionId}`, { replace: true }),

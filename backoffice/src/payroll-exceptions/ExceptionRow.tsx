@@ -84,7 +84,14 @@ export function ExceptionRow({ exception, dates }: ExceptionRowProps): ReactNode
         <Subject exception={exception} />
         <Description exception={exception} />
         <Group gap={4} wrap="nowrap" justify="flex-end" miw={220}>
-          {fix.type === 'page' && <Button component={Link} to={fix.path} state={{ returnPath: pathname + search }} {...fixProps} />}
+          {fix.type === 'page' && (
+            <Button
+              component={Link}
+              to={fix.path}
+              state={{ returnPath: pathname + search }}
+              {...fixProps}
+            />
+          )}
           {fix.type === 'entry' && (
             <Button onClick={() => updateParameters({ entryId })} {...fixProps} />
           )}

@@ -59,9 +59,11 @@ export function TotalCards({ report, filters }: TotalCardsProps): ReactNode {
         caption={
           totals.excludedEntryCount > 0
             ? [
-                t('voidedShort', { count: totals.voidedEntryCount }),
+                totals.voidedEntryCount > 0 && t('voidedShort', { count: totals.voidedEntryCount }),
                 t('excludedCount', { count: totals.excludedEntryCount }),
-              ].join(', ')
+              ]
+                .filter(Boolean)
+                .join(', ')
             : t('voidedCount', { count: totals.voidedEntryCount })
         }
       />

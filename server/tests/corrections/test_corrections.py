@@ -105,7 +105,9 @@ def test_double_submit_adds_nothing_twice(factory, admin_client):
     rows, request_id = [build_tally_row(factory)], uuid4()
 
     with ThreadPoolExecutor() as pool:
-        futures = [pool.submit(post_tally, admin_client, rows, requestId=request_id) for _ in range(3)]
+        futures = [
+            pool.submit(post_tally, admin_client, rows, requestId=request_id) for _ in range(3)
+        ]
 
     assert [future.result().status_code for future in futures] == [200] * 3
     assert len(read_rows(YieldEntry)) == 1
@@ -115,7 +117,9 @@ def test_different_request_with_a_used_id_is_refused(factory, admin_client):
     request_id = uuid4()
     post_tally(admin_client, [build_tally_row(factory)], requestId=request_id)
 
-    response = post_tally(admin_client, [build_tally_row(factory, quantity="2")], requestId=request_id)
+    response = post_tally(
+        admin_client, [build_tally_row(factory, quantity="2")], requestId=request_id
+    )
 
     assert response.json()["code"] == "correction_exists"
 

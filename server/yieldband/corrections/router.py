@@ -20,7 +20,9 @@ from yieldband.models import Administrator
 router = APIRouter(prefix="/admin/corrections", tags=["corrections"])
 
 
-def commit_correction(session: Session, administrator: Administrator, correction_id: UUID) -> SavedCorrection:
+def commit_correction(
+    session: Session, administrator: Administrator, correction_id: UUID
+) -> SavedCorrection:
     session.commit()
     publish_change(administrator.company_id)
     return SavedCorrection(id=correction_id)
@@ -38,7 +40,9 @@ def add_tally(
     request: AdditionRequest, administrator: CurrentAdministrator, session: DatabaseSession
 ) -> SavedCorrection:
     """Add entries that no phone has, such as those of a paper tally."""
-    correction_id = service.make_correction(session, administrator, "addition", request, service.add_tally)
+    correction_id = service.make_correction(
+        session, administrator, "addition", request, service.add_tally
+    )
     return commit_correction(session, administrator, correction_id)
 
 
@@ -47,7 +51,9 @@ def exclude_entries(
     request: SelectionRequest, administrator: CurrentAdministrator, session: DatabaseSession
 ) -> SavedCorrection:
     """The entries stay excluded whatever their phone later does to them."""
-    correction_id = service.make_correction(session, administrator, "exclusion", request, service.exclude_entries)
+    correction_id = service.make_correction(
+        session, administrator, "exclusion", request, service.exclude_entries
+    )
     return commit_correction(session, administrator, correction_id)
 
 
@@ -56,7 +62,9 @@ def replace_entries(
     request: ReplacementRequest, administrator: CurrentAdministrator, session: DatabaseSession
 ) -> SavedCorrection:
     """Exclude the entries, and add a copy of each with `changes` applied."""
-    correction_id = service.make_correction(session, administrator, "replacement", request, service.replace_entries)
+    correction_id = service.make_correction(
+        session, administrator, "replacement", request, service.replace_entries
+    )
     return commit_correction(session, administrator, correction_id)
 
 
@@ -65,5 +73,7 @@ def restore_entries(
     request: SelectionRequest, administrator: CurrentAdministrator, session: DatabaseSession
 ) -> SavedCorrection:
     """Count excluded entries again, and exclude what replaced them."""
-    correction_id = service.make_correction(session, administrator, "restoration", request, service.restore_entries)
+    correction_id = service.make_correction(
+        session, administrator, "restoration", request, service.restore_entries
+    )
     return commit_correction(session, administrator, correction_id)
