@@ -140,7 +140,7 @@ def make_correction(
     request: RequestT,
     apply: Callable[[Session, Correction, RequestT], AuditValues],
 ) -> UUID:
-    """Record and apply a correction, unless the same request has been applied, and return its id."""
+    """Apply a correction, unless the same request has been applied already, and return its id."""
     lock_company(session, administrator.company_id)
     correction_id = uuid5(administrator.company_id, str(request.request_id))
     request_hash = sha256(f"{kind} {request.model_dump_json()}".encode()).hexdigest()
