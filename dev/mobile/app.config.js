@@ -4,5 +4,6 @@ module.exports = {
   slug: 'yieldband',
   scheme: 'yieldband',
   platforms: ['android', 'ios', 'web'],
+  userInterfaceStyle: 'light',
   web: { output: 'single', favicon: '../../mobile/assets/images/icon.png' },
 };
