@@ -1,13 +1,13 @@
 """Tests run on a PostgreSQL database of their own, really commit, and start from empty tables."""
 
+import gc
 import os
 from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlmodel import SQLModel
 
-from tests.databases import use_temporary_database
+from tests.databases import delete_all_rows, use_temporary_database
 from tests.factories import Factory
 from tests.services import (
     reserve_closed_port,
@@ -17,10 +17,16 @@ from tests.services import (
 )
 from yieldband.application import create_app
 from yieldband.auth.passwords import password_context
-from yieldband.database import get_engine, migrate_database, open_session
+from yieldband.database import migrate_database, open_session
 from yieldband.settings import get_settings
 
 pytest_plugins = ["tests.report_fixtures"]
+
+
+def pytest_collection_finish():
+    """Keep the garbage collector from rescanning the imported modules and collected tests."""
+    gc.freeze()
+    gc.set_threshold(50_000)
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -87,9 +93,7 @@ def app():
 def session():
     with open_session() as session:
         yield session
-    with get_engine().begin() as connection:
-        tables = reversed(SQLModel.metadata.sorted_tables)
-        connection.exec_driver_sql(";".join(f'DELETE FROM "{table.name}"' for table in tables))
+    delete_all_rows()
 
 
 @pytest.fixture

@@ -5,6 +5,7 @@ from uuid import uuid4
 import psycopg
 import pytest
 from sqlalchemy import make_url
+from sqlmodel import SQLModel
 
 from yieldband.database import get_engine
 
@@ -20,6 +21,22 @@ def build_database_url(name):
 def execute_on_server(statement):
     with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
         connection.execute(statement)
+
+
+def execute_statement(statement):
+    with get_engine().begin() as connection:
+        connection.exec_driver_sql(statement)
+
+
+def execute_for_each_table(template, *, reverse=False):
+    """A table comes after those that it refers to, or with `reverse` before them."""
+    names = [table.name for table in SQLModel.metadata.sorted_tables]
+    ordered_names = reversed(names) if reverse else names
+    execute_statement(";".join(template.format(table=name) for name in ordered_names))
+
+
+def delete_all_rows():
+    execute_for_each_table('DELETE FROM "{table}"', reverse=True)
 
 
 @contextmanager

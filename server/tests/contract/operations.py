@@ -10,7 +10,8 @@ from tests.factories import WORK_DATE
 from tests.populated_company import UPDATED_AT
 from yieldband.application import create_app
 
-DOCUMENT = create_app().openapi()
+APP = create_app()
+DOCUMENT = APP.openapi()
 
 KIND_BY_FIELD = {"linkedBy": "supervisor", "contractorFilter": "contractor"}
 SAMPLE_BY_FORMAT = {

@@ -5,10 +5,8 @@ from fastapi.routing import APIWebSocketRoute, iter_route_contexts
 from sqlmodel import SQLModel
 from starlette.websockets import WebSocketDisconnect
 
-from tests.contract.operations import OPERATIONS
-from tests.populated_company import populate_company
+from tests.contract.operations import APP, OPERATIONS
 from tests.queries import run_query
-from yieldband.application import create_app
 
 PUBLIC_OPERATIONS = {
     "GET /health",
@@ -22,10 +20,9 @@ PUBLIC_OPERATIONS = {
 PROTECTED_OPERATIONS = [item for item in OPERATIONS if str(item) not in PUBLIC_OPERATIONS]
 WEBSOCKET_PATHS = [
     context.path
-    for context in iter_route_contexts(create_app().routes)
+    for context in iter_route_contexts(APP.routes)
     if isinstance(context.route, APIWebSocketRoute)
 ]
-FOREIGN_LABEL = "confidential"
 # Values that the phone chooses. They are stored as sent, and never used to read another table.
 OPAQUE_COLUMNS = {"id", "group_id", "rate_id"}
 
@@ -65,9 +62,9 @@ def test_request_without_credentials_gets_401(client, operation):
 
 
 @pytest.mark.parametrize("operation", PROTECTED_OPERATIONS, ids=str)
-def test_credential_of_the_other_kind_gets_401(factory, operation):
+def test_credential_of_the_other_kind_gets_401(own_company, operation):
     is_admin_route = operation.path.startswith("/admin")
-    client = factory.phone_client if is_admin_route else factory.create_admin_client()
+    client = own_company.phone_client if is_admin_route else own_company.admin_client
 
     assert client.request(**operation.build_request_with_ids({})).status_code == 401
 
@@ -82,21 +79,20 @@ def test_websocket_needs_an_administrator(request, path, client_name):
 
 
 @pytest.mark.parametrize("operation", PROTECTED_OPERATIONS, ids=str)
-def test_records_of_another_company_stay_out_of_reach(factory, other_factory, operation):
-    foreign_ids = populate_company(other_factory, FOREIGN_LABEL)
-    own_ids = populate_company(factory, "own")
-    foreign_rows = read_company_rows(other_factory.company)
+def test_records_of_another_company_stay_out_of_reach(own_company, foreign_company, operation):
+    own_ids, foreign_ids = own_company.record_ids, foreign_company.record_ids
+    foreign_rows = read_company_rows(foreign_company)
     is_admin_route = operation.path.startswith("/admin")
-    client = factory.create_admin_client() if is_admin_route else factory.phone_client
+    client = own_company.admin_client if is_admin_route else own_company.phone_client
 
     for request in build_cross_company_requests(operation, own_ids, foreign_ids):
         response = client.request(**request)
 
-        secrets = [FOREIGN_LABEL, str(other_factory.company.id), *foreign_ids.values()]
+        secrets = [foreign_company.label, str(foreign_company.id), *foreign_ids.values()]
         assert [
             text for text in secrets if text in response.text and text not in str(request)
         ] == []
         assert response.status_code < 500
 
-    assert read_company_rows(other_factory.company) == foreign_rows
-    assert not list_references(read_company_rows(factory.company)) & set(foreign_ids.values())
+    assert read_company_rows(foreign_company) == foreign_rows
+    assert not list_references(read_company_rows(own_company)) & set(foreign_ids.values())
