@@ -150,6 +150,7 @@ class CrewSimulator:
 
     def build_correction(self, entry: EntryUpload, task_name: str) -> EntryUpload:
         """Return a later version of `entry`: a void or, for cherries, sometimes one more box."""
+        changes: dict[str, object]
         if task_name == farm.CHERRIES and self.random.random() < 0.5:
             changes = {"quantity": entry.quantity + 1, "original_quantity": entry.quantity}
         else:

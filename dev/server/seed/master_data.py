@@ -11,6 +11,7 @@ from uuid import UUID
 from sqlmodel import select
 
 from dev.server.seed import farm
+from yieldband.field_types import TagKind
 from yieldband.master_data.writing import MasterWrite
 from yieldband.models import (
     Administrator,
@@ -105,6 +106,7 @@ def build_worker_values(index: int) -> dict[str, object]:
 
 def create_worker(write: MasterWrite, index: int, contractor_id: UUID | None) -> Worker:
     worker = write.create(Worker, build_worker_values(index) | {"contractor_id": contractor_id})
+    tags: dict[TagKind, str | None] = {"nfc": worker.nfc_uid, "qr": worker.qr_code}
     write.session.add_all(
         TagLink(
             company_id=write.company_id,
@@ -115,7 +117,8 @@ def create_worker(write: MasterWrite, index: int, contractor_id: UUID | None) ->
             administrator_id=write.administrator.id,
             linked_at=write.timestamp,
         )
-        for kind, value in (("nfc", worker.nfc_uid), ("qr", worker.qr_code))
+        for kind, value in tags.items()
+        if value
     )
     return worker
 
@@ -152,7 +155,7 @@ def create_recent_changes(write: MasterWrite, crews: list[Crew], email_domain: s
     write.administrator = write.create(Administrator, administrator_values)
 
     corrected_worker, departed_worker = crews[1].workers[-1], crews[3].workers[-1]
-    changes = [
+    changes: list[tuple[Worker | Supervisor, dict[str, object]]] = [
         (corrected_worker, {"full_name": f"{corrected_worker.full_name} de la Fuente Irarrázaval"}),
         (crews[2].supervisor, {"can_link_tags": True}),
         (departed_worker, {"active": False}),
