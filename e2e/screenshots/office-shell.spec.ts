@@ -14,6 +14,15 @@ test('sign-in', async ({ page, translateOffice: t }) => {
   await saveScreenshot(page, 'sign-in-refused');
 });
 
+test('expired sign-in', async ({ office, translateOffice: t }) => {
+  await office.goto('/fields/new');
+  await office.getByLabel(t('masterData:name')).fill('Block 5');
+  await office.context().clearCookies();
+  await office.getByRole('button', { name: t('common:actions.save') }).click();
+  await expect(office.getByText(t('signIn:expired'))).toBeVisible();
+  await saveScreenshot(office, 'sign-in-expired');
+});
+
 test('shell', async ({ office, translateOffice: t }) => {
   await office.goto('/no-such-page');
   await office.getByRole('button', { name: 'Fundo El Roble' }).click();

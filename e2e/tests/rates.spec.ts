@@ -50,6 +50,26 @@ test('an overlap names the other rate', async ({ office, farm }) => {
   await expect(getDialog(office).getByRole('alert')).toContainText('$1.20 / box (From 1 Jan 2020)');
 });
 
+test('an overlap leads to a price change with the typed price', async ({ office, farm }) => {
+  await office.goto(`/rates/new?taskId=${farm.boxTask.id}`);
+  await fillFields(office, { Price: '2.5' });
+  await pressDialogButton(office, 'Save');
+
+  await getDialog(office).getByRole('alert').getByRole('link').click();
+
+  await expect(office.getByLabel('New price', { exact: true })).toHaveValue('2.5');
+});
+
+test('a price typed with a thousands separator is refused', async ({ office, farm }) => {
+  await office.goto(`/rates/new?taskId=${farm.weightTask.id}`);
+  const price = getDialog(office).getByLabel('Price');
+  await price.pressSequentially('1,500');
+
+  await pressDialogButton(office, 'Save');
+
+  await expect(price).toHaveAccessibleDescription(/no thousands separator/);
+});
+
 test("the checker shows a contractor's rate over the general one", async ({ office, farm }) => {
   await office.goto('/rates/check');
 

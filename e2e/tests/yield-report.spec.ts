@@ -139,6 +139,14 @@ test('the report warns of refused entries, which its totals lack', async ({ offi
   await expect(office.getByRole('link', { name: 'Rosita' })).toBeVisible();
 });
 
+test('the report warns of a phone that still holds entries', async ({ office, farm }) => {
+  await farm.phoneApi.POST('/auth/refresh', { body: { pendingCount: 3 } });
+
+  await office.goto('/yield');
+
+  await expect(office.getByRole('link', { name: '1 phone not reporting' })).toBeVisible();
+});
+
 test('the report has no serious accessibility violation', async ({ report, office }) => {
   // A dialog that is still fading in would fail the contrast rule.
   await office.emulateMedia({ reducedMotion: 'reduce' });

@@ -35,11 +35,16 @@ export function formatQuantity(quantity: string, decimals: number, locale: strin
 }
 
 /** Shows an amount or a price: 2 decimals in every currency, and up to 4 when `value` has them. */
-export function formatMoney(value: string, currency: string, locale: string): string {
+export function formatMoney(
+  value: string,
+  currency: string,
+  locale: string,
+  currencyDisplay: 'narrowSymbol' | 'code' = 'narrowSymbol',
+): string {
   return getNumberFormat(locale, {
     style: 'currency',
     currency,
-    currencyDisplay: 'narrowSymbol',
+    currencyDisplay,
     minimumFractionDigits: 2,
     maximumFractionDigits: MAXIMUM_PRICE_DECIMALS,
   }).format(Number(value));

@@ -21,7 +21,9 @@
 }
 
 .navigation {
+  display: flex;
   flex: 1;
+  flex-direction: column;
   padding: 2px 14px;
   overflow-y: auto;
   scrollbar-color: var(--color-surface-inverse-raised) transparent;
@@ -35,12 +37,13 @@
   opacity: 0.75;
 }
 
-/* 18 links fit a 720 px window without scrolling, and grow with taller ones. */
+/* The links share the window's height, and 18 of them fit 720 px without scrolling. */
 .link {
   display: flex;
   align-items: center;
   gap: 12px;
-  height: clamp(28px, 4.6dvh - 5px, 40px);
+  flex: 1 0 28px;
+  max-height: 42px;
   padding: 0 12px;
   border-radius: var(--mantine-radius-xl);
   color: var(--color-text-inverse-muted);

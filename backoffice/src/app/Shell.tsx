@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavLink, Outlet, ScrollRestoration, useNavigation } from 'react-router';
 
@@ -34,12 +34,12 @@ export function Shell(): ReactNode {
         </div>
         <nav className={classes.navigation} aria-label={t('navigation.label')}>
           {navigationSections.map(({ titleKey, links }, index) => (
-            <div key={index}>
+            <Fragment key={index}>
               {titleKey && <div className={classes.sectionTitle}>{t(titleKey)}</div>}
               {links.map((link) => (
                 <SidebarLink key={link.path} {...link} />
               ))}
-            </div>
+            </Fragment>
           ))}
         </nav>
         <AccountMenu />

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import { replace, type RouteObject } from 'react-router';
 
 /** Downloads the module on the first visit to `path`, and renders its `exportName`. */
-export function createPageRoute<Name extends string>(
+function createPageRoute<Name extends string>(
   path: string,
   importModule: () => Promise<Record<NoInfer<Name>, ComponentType>>,
   exportName: Name,

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { createFormat } from '../common/format';
 import { formatAuditValue } from './format-value';
 
-const format = createFormat('en-GB', 'UTC');
+const format = createFormat('en-GB', 'UTC', 'USD');
 
 test.each([
   ['worker', 'contractor', null, 'Own workers'],

@@ -17,7 +17,7 @@ const PAGE_PATH_BY_RECORD_TYPE = {
   company: '/settings',
 };
 
-export type RecordType = keyof typeof PAGE_PATH_BY_RECORD_TYPE;
+type RecordType = keyof typeof PAGE_PATH_BY_RECORD_TYPE;
 
 export const RECORD_TYPES = Object.keys(PAGE_PATH_BY_RECORD_TYPE) as RecordType[];
 

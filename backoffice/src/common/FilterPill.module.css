@@ -31,3 +31,8 @@
   overflow: hidden;
   text-overflow: ellipsis;
 }
+
+/* Elsewhere "All" must agree in gender with the label, and makes the report's filters wrap. */
+.pill[data-all]:not(:lang(en)) .value {
+  display: none;
+}

@@ -71,6 +71,7 @@ export function SelectFilter(props: SelectFilterProps): ReactNode {
           label={label}
           valueLabel={selected?.label ?? props.valueLabel ?? '…'}
           isActive={value !== ''}
+          data-all={(value === '' && !props.defaultLabel) || undefined}
           aria-haspopup="listbox"
           aria-expanded={combobox.dropdownOpened}
           onClick={() => combobox.toggleDropdown()}

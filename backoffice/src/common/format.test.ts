@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { createFormat } from './format';
 
-const format = createFormat('en-GB', 'America/Santiago');
+const format = createFormat('en-GB', 'America/Santiago', 'CLP');
 
 beforeEach(() => vi.setSystemTime('2027-01-11T01:30:00Z'));
 afterEach(() => vi.useRealTimers());
@@ -25,4 +25,10 @@ test.each([
   ['2026-01-05', '2027-01-10', '5 Jan 2026 – 10 Jan 2027'],
 ])('the range from %s to %s reads "%s"', (dateFrom, dateTo, expected) => {
   expect(format.dateRange(dateFrom, dateTo)).toBe(expected);
+});
+
+test("only the company's currency is shown by its symbol", () => {
+  const amounts = ['CLP', 'USD'].map((currency) => format.money('12.5', currency));
+
+  expect(amounts).toEqual(['$12.50', 'USD\u00a012.50']);
 });

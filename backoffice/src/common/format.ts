@@ -6,6 +6,7 @@ export interface Format {
   locale: string;
   count: (count: number) => string;
   quantity: (quantity: string, decimals: number) => string;
+  /** Many currencies share the symbol $, so any but the company's is shown by its code. */
   money: (value: string, currency: string) => string;
   date: (date: string, options?: Intl.DateTimeFormatOptions) => string;
   dateRange: (dateFrom: string, dateTo: string) => string;
@@ -20,7 +21,7 @@ const DAY_OPTIONS = { day: 'numeric', month: 'short' } as const;
 const DATE_OPTIONS = { ...DAY_OPTIONS, year: 'numeric' } as const;
 const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 
-export function createFormat(locale: string, timeZone: string): Format {
+export function createFormat(locale: string, timeZone: string, companyCurrency: string): Format {
   // `new Date('2027-01-10')` is midnight UTC, so a plain date must be formatted in UTC.
   const dateFormat = new Intl.DateTimeFormat(locale, { ...DATE_OPTIONS, timeZone: 'UTC' });
   const timeFormat = new Intl.DateTimeFormat(locale, { ...TIME_OPTIONS, timeZone });
@@ -52,7 +53,8 @@ export function createFormat(locale: string, timeZone: string): Format {
     locale,
     count: (count) => formatCount(count, locale),
     quantity: (quantity, decimals) => formatQuantity(quantity, decimals, locale),
-    money: (value, currency) => formatMoney(value, currency, locale),
+    money: (value, currency) =>
+      formatMoney(value, currency, locale, currency === companyCurrency ? 'narrowSymbol' : 'code'),
     date: (date, options) =>
       options
         ? new Date(date).toLocaleDateString(locale, { ...options, timeZone: 'UTC' })

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import type { Schemas } from '../api/client';
 
-export type Account = Schemas['AdministratorProfile'];
+type Account = Schemas['AdministratorProfile'];
 
 export const AccountContext = createContext<Account | null>(null);
 

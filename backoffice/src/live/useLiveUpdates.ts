@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import useWebSocket from 'partysocket/use-ws';
 import { useState } from 'react';
 
-export type LiveStatus = 'connecting' | 'live' | 'disconnected';
+type LiveStatus = 'connecting' | 'live' | 'disconnected';
 
 const LIVE_URL = `${location.origin.replace('http', 'ws')}/admin/live`;
 

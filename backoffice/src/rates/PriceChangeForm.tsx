@@ -1,6 +1,7 @@
 import { Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocation } from 'react-router';
 
 import { fetchClient } from '../api/client';
 import { DateField } from '../common/records/DateField';
@@ -13,20 +14,29 @@ import { RateSummary } from './RateSummary';
 import { useRepricingDialog } from './RepricingDialog';
 import type { Rate } from './useRateText';
 
-/** Returns today, or the nearest day on which `rate` is valid. */
-function getDefaultDate({ validFrom, validTo }: Rate, today: string): string {
-  if (today < validFrom) return validFrom;
-  return validTo !== null && today > validTo ? validTo : today;
+export interface PriceChangeValues {
+  pricePerUnit: string | null;
+  validFrom: string;
+}
+
+/** Returns `date`, or the nearest day on which `rate` is valid. */
+function clampToValidity({ validFrom, validTo }: Rate, date: string): string {
+  if (date < validFrom) return validFrom;
+  return validTo !== null && date > validTo ? validTo : date;
 }
 
 function PriceChangeInputs({ rate, onClose }: { rate: Rate; onClose: () => void }): ReactNode {
   const { t } = useTranslation('rates');
   const today = useFormat().getToday();
+  const typedValues: PriceChangeValues | undefined = useLocation().state?.typedValues;
   const [dialog, confirm] = useRepricingDialog();
   const editor = useRecordForm({
     path: '/admin/rates',
     record: rate,
-    getValues: () => ({ pricePerUnit: null, validFrom: getDefaultDate(rate, today) }),
+    getValues: () => ({
+      pricePerUnit: typedValues?.pricePerUnit ?? null,
+      validFrom: clampToValidity(rate, typedValues?.validFrom ?? today),
+    }),
     async save(values, saved) {
       const { id, updatedAt } = saved ?? rate;
       const body = { ...values, pricePerUnit: values.pricePerUnit ?? '', updatedAt };

@@ -18,6 +18,7 @@ import { useRecordForm } from '../common/records/useRecordForm';
 import { useAccount } from '../common/useAccount';
 import { useFormat } from '../common/useFormat';
 import { useUrlParameters } from '../common/useUrlParameters';
+import type { PriceChangeValues } from './PriceChangeForm';
 import { useRateSave } from './useRateSave';
 import { useRateText, type Rate } from './useRateText';
 
@@ -26,13 +27,27 @@ function getOverlappingRate(error: unknown): Rate | undefined {
   return (error.body as Schemas['RateOverlapResponse']).otherRate;
 }
 
-function OverlapBanner({ rate }: { rate: Rate }): ReactNode {
+interface OverlapBannerProps {
+  rate: Rate;
+  typedValues: PriceChangeValues;
+  onFollowLink: () => void;
+}
+
+/** The link carries `typedValues` to the other rate's price change. */
+function OverlapBanner({ rate, typedValues, onFollowLink }: OverlapBannerProps): ReactNode {
   const { t } = useTranslation('rates');
   const { getPrice, getDates } = useRateText();
   return (
     <Banner tone="danger">
       {t('overlap.description', { price: getPrice(rate), dates: getDates(rate) })}{' '}
-      <Anchor component={Link} to={`/rates/${rate.id}/price`} c="inherit" underline="always">
+      <Anchor
+        component={Link}
+        to={`/rates/${rate.id}/price`}
+        state={{ typedValues }}
+        onClick={onFollowLink}
+        c="inherit"
+        underline="always"
+      >
         {t('overlap.action')}
       </Anchor>
     </Banner>
@@ -82,7 +97,15 @@ export function RateForm({ path, record, onClose }: RecordFormProps<'/admin/rate
     <RecordForm
       editor={editor}
       onCancel={onClose}
-      failure={overlappingRate && <OverlapBanner rate={overlappingRate} />}
+      failure={
+        overlappingRate && (
+          <OverlapBanner
+            rate={overlappingRate}
+            typedValues={{ pricePerUnit: values.pricePerUnit, validFrom: values.validFrom }}
+            onFollowLink={() => editor.form.resetDirty()}
+          />
+        )
+      }
     >
       {record && <Banner tone="info">{t('editHint')}</Banner>}
       <RecordSelect

@@ -20,7 +20,7 @@ export function useRateText(): RateText {
       `${rate.contractorName ?? t('allWorkers')} · ${rate.fieldName ?? t('allFields')}`,
     getDates: ({ validFrom, validTo }) =>
       validTo
-        ? format.dateRange(validFrom, validTo)
+        ? `${format.date(validFrom)} – ${format.date(validTo)}`
         : t('openEnded', { date: format.date(validFrom) }),
   };
 }

@@ -51,7 +51,7 @@ export function RefusedEntriesPage(): ReactNode {
 
   return (
     <>
-      <PageHeader title={t('title')} description={t('description')} />
+      <PageHeader title={t('title')} description={t('description')} backPath="/phones" />
       <RecordListCard
         list={list}
         query={query}

@@ -13,6 +13,7 @@ import { CorrectionConflictBanner } from '../payroll-exceptions/CorrectionConfli
 import { RefusedEntriesBanner } from '../refused-entries/RefusedEntriesBanner';
 import { BreakdownCard } from './BreakdownCard';
 import { EntryDrawer } from './EntryDrawer';
+import { UnreportedDevicesLink } from './UnreportedDevicesLink';
 import { YieldExportMenu } from './YieldExportMenu';
 import { FilterBar } from './FilterBar';
 import { ENTRY_KINDS, hasRecordFilters, pickRecordFilters, VIEWS } from './filters';
@@ -43,6 +44,7 @@ export function YieldReportPage(): ReactNode {
   return (
     <>
       <PageHeader title={t('common:navigation.yieldReport')}>
+        <UnreportedDevicesLink />
         <LiveBadge />
         <Button
           component={Link}

@@ -18,7 +18,7 @@ export interface EntryChange {
   after: string;
 }
 
-export interface EntryEdit {
+interface EntryEdit {
   editedAt: string;
   changes: EntryChange[];
 }

@@ -12,8 +12,8 @@ import { showFieldErrors } from '../common/records/field-errors';
 import { saveRecord } from '../common/records/record-api';
 import { useWorkerSave, type Worker } from './useWorkerSave';
 
-export const FIELD_BY_KIND = { nfc: 'nfcUid', qr: 'qrCode' } as const;
-export type TagKind = keyof typeof FIELD_BY_KIND;
+const FIELD_BY_KIND = { nfc: 'nfcUid', qr: 'qrCode' } as const;
+type TagKind = keyof typeof FIELD_BY_KIND;
 
 interface TagDialogProps {
   worker: Worker;

@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
@@ -38,8 +39,15 @@ export function WorkerReviewPage(): ReactNode {
             accessor: 'addedAt',
             title: t('review.added'),
             sortable: true,
-            render: ({ addedAt, addedByName }) =>
-              addedAt && `${format.dateTime(addedAt)} · ${addedByName}`,
+            noWrap: true,
+            render: ({ addedAt, addedByName }) => (
+              <>
+                {addedByName}
+                <Text size="xs" c="dimmed">
+                  {addedAt && format.dateTime(addedAt)}
+                </Text>
+              </>
+            ),
           },
         ]}
         renderActions={(worker) => <ReviewActions worker={worker} />}

@@ -1,6 +1,6 @@
 import { Text, TextInput, type TextInputProps } from '@mantine/core';
 import { getDecimalSeparator } from '@yieldband/shared/formatting';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useFormat } from '../useFormat';
 import { parseDecimalText } from './decimal-text';
@@ -13,15 +13,20 @@ interface DecimalInputProps extends Omit<TextInputProps, 'value' | 'onChange'> {
   suffix?: string;
 }
 
-/** Takes a comma or a point as the decimal separator, and shows that of the user's locale. */
+/** Takes a comma or a point as the decimal separator, and shows a saved value with the locale's. */
 export function DecimalInput({ value, onChange, suffix, ...props }: DecimalInputProps): ReactNode {
   const separator = getDecimalSeparator(useFormat().locale);
+  const [typedText, setTypedText] = useState('');
+  const isTypedValue = parseDecimalText(typedText, separator) === value;
   return (
     <TextInput
       inputMode="decimal"
       autoComplete="off"
-      value={value?.replaceAll('.', separator) ?? ''}
-      onChange={(event) => onChange(parseDecimalText(event.currentTarget.value))}
+      value={isTypedValue ? typedText : (value?.replace('.', separator) ?? '')}
+      onChange={({ currentTarget }) => {
+        setTypedText(currentTarget.value);
+        onChange(parseDecimalText(currentTarget.value, separator));
+      }}
       rightSectionPointerEvents="none"
       rightSectionWidth={suffix ? `calc(${Math.min(suffix.length, 14)}ch + 24px)` : undefined}
       rightSection={

@@ -16,7 +16,7 @@ import { MAXIMUM_SEARCH_LENGTH } from './SearchInput';
 const OPTION_COUNT = 50;
 const DEBOUNCE_MILLISECONDS = 200;
 
-export interface RecordSelectProps<Path extends RecordPath> extends Omit<SelectProps, 'data'> {
+interface RecordSelectProps<Path extends RecordPath> extends Omit<SelectProps, 'data'> {
   path: Path;
   getLabel: (record: RecordOf<Path>) => string;
   /** Filters of the list route. The default offers active records only. */

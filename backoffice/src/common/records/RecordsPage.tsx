@@ -18,7 +18,7 @@ import { createStatusColumn } from './StatusBadge';
 import { useActivation } from './useActivation';
 import { useListState } from './useListState';
 
-export interface RecordTexts {
+interface RecordTexts {
   title: string;
   description: string;
   search: string;

@@ -21,7 +21,9 @@ export function SearchInput({ label, value, onChange }: SearchInputProps): React
   return (
     <TextInput
       type="search"
-      w={320}
+      flex="1 1 240px"
+      maw={400}
+      styles={{ input: { textOverflow: 'ellipsis' } }}
       aria-label={label}
       placeholder={label}
       maxLength={MAXIMUM_SEARCH_LENGTH}

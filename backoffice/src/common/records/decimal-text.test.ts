@@ -4,19 +4,33 @@ import { parseDecimalText, trimDecimal } from './decimal-text';
 
 describe('parseDecimalText', () => {
   test.each(['1,25', '1.25', ' 1,25 '])('reads %j as 1.25', (typedText) => {
-    expect(parseDecimalText(typedText)).toBe('1.25');
+    expect(parseDecimalText(typedText, '.')).toBe('1.25');
   });
 
   test('keeps every digit', () => {
-    expect(parseDecimalText('12345678901234,5678')).toBe('12345678901234.5678');
+    expect(parseDecimalText('12345678901234,5678', '.')).toBe('12345678901234.5678');
   });
 
   test('does not guess which separator groups thousands', () => {
-    expect(parseDecimalText('1,234.50')).toBe('1.234.50');
+    expect(parseDecimalText('1,234.50', '.')).toBe('1.234.50');
+  });
+
+  test.each([
+    ['1.500', ','],
+    ['1,500', '.'],
+  ])('does not read %s as 1.5 where the decimal separator is "%s"', (typedText, separator) => {
+    expect(Number(parseDecimalText(typedText, separator))).toBeNaN();
+  });
+
+  test.each([
+    ['1,500', ',', '1.500'],
+    ['0.500', ',', '0.500'],
+  ])('reads %s as a decimal where the separator is "%s"', (typedText, separator, expected) => {
+    expect(parseDecimalText(typedText, separator)).toBe(expected);
   });
 
   test('reads empty text as null', () => {
-    expect(parseDecimalText(' ')).toBeNull();
+    expect(parseDecimalText(' ', '.')).toBeNull();
   });
 });
 
