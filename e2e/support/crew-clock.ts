@@ -4,6 +4,11 @@ import { readData, type ApiClient, type Schemas } from './api-clients';
 import type { Farm } from './farm';
 import type { Phone } from './phone';
 
+/** Returns the UTC date `dayOffset` days from today. */
+export function getDate(dayOffset: number): string {
+  return new Date(Date.now() + dayOffset * 86_400_000).toISOString().slice(0, 10);
+}
+
 export async function enableCrewClock(api: ApiClient): Promise<void> {
   const { updatedAt } = (await readData(api.GET('/admin/me'))).company;
   await readData(api.PATCH('/admin/company', { body: { updatedAt, usesCrewClock: true } }));

@@ -1,12 +1,10 @@
 import { findSeriousViolations } from '../support/accessibility';
 import { readData } from '../support/api-clients';
-import { enableCrewClock, openCrewClock, uploadClockEvents } from '../support/crew-clock';
+import { enableCrewClock, getDate, openCrewClock, uploadClockEvents } from '../support/crew-clock';
 import { ROSA_WRISTBAND } from '../support/farm';
 import { expect, test } from '../support/fixtures';
 
 const HOUR_MILLISECONDS = 3_600_000;
-const getDate = (dayOffset) =>
-  new Date(Date.now() + dayOffset * 24 * HOUR_MILLISECONDS).toISOString().slice(0, 10);
 const YESTERDAY = getDate(-1);
 
 const findRow = (office, name) => office.getByRole('row', { name });

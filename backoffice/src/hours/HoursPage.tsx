@@ -54,7 +54,7 @@ export function HoursPage(): ReactNode {
   const { t } = useTranslation('hours');
   const { workerId, workDate } = useParams();
   const location = useLocation();
-  const list = useListState('workDate', ['incomplete']);
+  const list = useListState('id', ['incomplete']);
   const [dateRange] = useUrlDateRange();
   const [selectedDays, setSelectedDays] = useState<WorkedDay[]>([]);
   const closeForm = useCloseForm(PAGE_PATH);

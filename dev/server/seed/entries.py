@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from decimal import Decimal
 from random import Random
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from sqlmodel import Session
 
@@ -14,7 +14,13 @@ from dev.server.seed.master_data import Catalog, Crew
 from yieldband.auth.supervisors import PhoneIdentity, register_device
 from yieldband.clock import get_current_date, get_current_time, get_start_of_day
 from yieldband.models import Worker
-from yieldband.sync.schemas import MAXIMUM_BATCH_SIZE, EntryUpload, SessionUpload, UploadRequest
+from yieldband.sync.schemas import (
+    MAXIMUM_BATCH_SIZE,
+    ClockEventUpload,
+    EntryUpload,
+    SessionUpload,
+    UploadRequest,
+)
 from yieldband.sync.upload import store_upload
 
 SATURDAY, SUNDAY = 5, 6
@@ -54,6 +60,7 @@ class CrewSimulator:
 
     def __post_init__(self) -> None:
         self.random = Random(self.crew.plan.username)
+        self.clock_events: list[ClockEventUpload] = []
         supervisor = self.crew.supervisor
         self.device = register_device(self.session, supervisor, self.crew.plan.device_id)
         self.identity = PhoneIdentity(supervisor, self.device)
@@ -65,6 +72,7 @@ class CrewSimulator:
             # The first and last day are always worked, so the data is complete on any weekday.
             if shift.date.weekday() != SUNDAY or day_offset in (plan.first_day, plan.last_day):
                 self.record_shift(shift, day_offset)
+        self.upload_clock_events()
         self.report_last_sync(plan_shift(plan.last_day, time_zone))
 
     def record_shift(self, shift: Shift, day_offset: int) -> None:
@@ -83,7 +91,10 @@ class CrewSimulator:
         ]
         self.upload(work_session, entries)
         self.upload(work_session, corrections)
-        self.upload_clock_events(shift, {entry.worker_id for entry in entries})
+        worker_ids = {entry.worker_id for entry in entries}
+        self.clock_events += build_clock_events(
+            self.crew.supervisor.id, worker_ids, shift.date, shift.start, shift.end
+        )
 
     def record_late_entries(self, time_zone: str) -> None:
         """Upload a few entries for a day whose pay period is already closed."""
@@ -163,9 +174,9 @@ class CrewSimulator:
             batch = entries[start : start + MAXIMUM_BATCH_SIZE]
             self.send(UploadRequest(sessions=[work_session], entries=batch))
 
-    def upload_clock_events(self, shift: Shift, worker_ids: set[UUID]) -> None:
-        supervisor_id = self.crew.supervisor.id
-        events = build_clock_events(supervisor_id, worker_ids, shift.date, shift.start, shift.end)
+    def upload_clock_events(self) -> None:
+        """Batches by worker are quicker than by day, since the server pairs each worker once."""
+        events = sorted(self.clock_events, key=lambda event: event.worker_id)
         for start in range(0, len(events), MAXIMUM_BATCH_SIZE):
             self.send(UploadRequest(clock_events=events[start : start + MAXIMUM_BATCH_SIZE]))
 

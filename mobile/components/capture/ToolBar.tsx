@@ -30,7 +30,8 @@ export function ToolBar({ onChangeMode, onChangeWork, onAddWorker }: ToolBarProp
   const { teamStarted, workerCheckStarted } = useCaptureEvents();
 
   return (
-    <View className="flex-row">
+    // The negative margin keeps six tools 56 dp wide on a 360 dp screen.
+    <View className="-mx-2 flex-row">
       <Tool
         icon={MODE_ICONS[mode]}
         label={t('tools.mode')}

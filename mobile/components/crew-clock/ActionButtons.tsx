@@ -37,7 +37,9 @@ export function ActionButtons({
             disabled={isDisabled}
             onPress={() => onPress(kind)}
             className={clsx(
-              'min-h-[72px] flex-1 items-center justify-center gap-0.5 rounded-tile px-1 py-2 active:opacity-60',
+              'min-h-[72px] items-center justify-center gap-0.5 rounded-tile px-1 py-2 active:opacity-60',
+              // Clock out keeps its position, so a double press on a break cannot reach it.
+              kind === 'breakEnd' ? 'flex-[2]' : 'flex-1',
               background,
             )}
           >

@@ -1,4 +1,5 @@
 import { getLocalDate } from '../../domain/dates';
+import type { CrewClock } from '../../services/database/clock-events';
 import { useGetCrewClockQuery } from '../../store/api/crew-clock';
 import { useGetMasterDataQuery } from '../../store/api/master-data';
 import { useFormatters } from '../common/useFormatters';
@@ -10,7 +11,7 @@ export function useIsCrewClockEnabled(): boolean {
   return useGetMasterDataQuery().data?.company?.usesCrewClock ?? false;
 }
 
-export function useCrewClock() {
+export function useCrewClock(): { data?: CrewClock; isError: boolean; refetch: () => unknown } {
   return useGetCrewClockQuery(undefined, {
     pollingInterval: REFRESH_INTERVAL_MS,
     refetchOnMountOrArgChange: true,
