@@ -11,6 +11,7 @@ from dev.server.seed.__main__ import LOGINS
 from yieldband.companies.creation import CompanyCreate, create_company
 
 LAST_DATE = date(2026, 3, 31)
+TIME_ZONE = "America/Santiago"
 CREW_SIZE = 25
 SCRIPT_PATH = Path(__file__).with_name("farm.sql")
 
@@ -30,7 +31,7 @@ def generate_farm(session: Session, size: FarmSize) -> None:
     request = CompanyCreate(
         code=LOGINS["companyCode"],
         name="Benchmark farm",
-        time_zone="America/Santiago",
+        time_zone=TIME_ZONE,
         currency="USD",
         admin_email=LOGINS["administratorEmail"],
         admin_password=LOGINS["password"],

@@ -1,4 +1,4 @@
-"""Generates the requests of a phone that uploads a day's work, with every field a phone sends."""
+"""Generates the requests of a phone that uploads today's work, with every field a phone sends."""
 
 from datetime import UTC, datetime, time, timedelta
 from decimal import Decimal
@@ -9,13 +9,14 @@ from uuid import uuid4
 from sqlalchemy import text
 from sqlmodel import Session
 
-from dev.server.season.farm import CREW_SIZE, LAST_DATE
+from dev.server.season.farm import CREW_SIZE, TIME_ZONE
+from yieldband.clock import get_current_date
 from yieldband.field_types import format_timestamp
 from yieldband.sync.schemas import MAXIMUM_BATCH_SIZE
 
 Record = dict[str, Any]
 
-WORK_DATE = LAST_DATE + timedelta(days=1)
+WORK_DATE = get_current_date(TIME_ZONE)
 START_TIME = datetime.combine(WORK_DATE, time(10), UTC)
 TARE = Decimal("0.500")
 
