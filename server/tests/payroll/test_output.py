@@ -146,3 +146,16 @@ def test_workbook_keeps_codes_and_names_as_text(office, factory, period):
 
 def test_period_without_work_exports_only_headings(office, period):
     assert export_csv(office, period) == []
+
+
+@pytest.mark.parametrize("is_closed", [False, True])
+def test_a_page_of_statements_continues_the_previous_one(office, factory, period, is_closed):
+    for name, quantity in (("Carla", "3"), ("Ana", "1"), ("Bruno", "2")):
+        office.record_yield(quantity, worker=factory.create_worker(full_name=name))
+    if is_closed:
+        office.close(period)
+
+    [statement] = office.read_statements(period, limit=1, offset=1)
+
+    assert statement["workerName"] == "Bruno"
+    assert [line["quantity"] for line in statement["lines"]] == ["2.000"]

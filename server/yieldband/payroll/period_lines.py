@@ -70,7 +70,7 @@ def list_period_lines(
 ) -> list[PayLine]:
     """The caller reads from one snapshot."""
     if period.closed_at:
-        return load_paid_lines(session, period, worker_id)
+        return load_paid_lines(session, period, [worker_id] if worker_id else None)
     terms = load_terms(session, period.company_id)
     source_periods = list_source_periods(session, period)
     digests = compute_input_digests(session, source_periods, terms)

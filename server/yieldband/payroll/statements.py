@@ -15,6 +15,7 @@ from yieldband.payroll.directory import AnyRow, Directory
 from yieldband.payroll.lines import PayLine, group_by
 from yieldband.payroll.period_lines import list_period_lines
 from yieldband.payroll.schemas import PayFigures, Statement, StatementNote
+from yieldband.payroll.stored_lines import list_payees, load_paid_lines
 from yieldband.payroll.summary import add_figures, group_by_currency
 from yieldband.reports.filters import OWN_WORKERS
 
@@ -31,6 +32,9 @@ class StatementQuery(PageQuery):
 
     worker_id: UUID | None = None
     contractor_id: UUID | Literal["own"] | None = None
+
+    def matches_contractor(self, contractor_id: UUID | None) -> bool:
+        return self.contractor_id in (None, contractor_id or OWN_WORKERS)
 
 
 def list_notes(
@@ -83,19 +87,28 @@ def build_statement(
 def list_statements(
     session: Session, period: PayPeriod, query: StatementQuery
 ) -> RecordList[Statement]:
+    """A page of a closed period reads only the lines of its own workers."""
     directory = Directory(session, period.company_id)
-    lines = list_period_lines(session, period, query.worker_id)
+    is_stored = period.closed_at is not None and query.worker_id is None
+    if is_stored:
+        payees = list_payees(session, period)
+    else:
+        lines = list_period_lines(session, period, query.worker_id)
+        payees = [(line.worker_id, line.contractor_id) for line in lines]
+    worker_ids = {worker for worker, contractor in payees if query.matches_contractor(contractor)}
+    workers = [worker for worker in directory.workers.values() if worker.id in worker_ids]
+    page = workers[query.offset : query.offset + query.limit]
+    if is_stored:
+        lines = load_paid_lines(session, period, [worker.id for worker in page])
+
     notes = list_notes(session, period, lines, directory)
-    if query.contractor_id:
-        contractor_id = None if query.contractor_id == OWN_WORKERS else query.contractor_id
-        lines = [line for line in lines if line.contractor_id == contractor_id]
-    lines_by_worker = group_by(lines, lambda line: line.worker_id)
     notes_by_worker = group_by(notes, lambda note: note.worker_id)
-    workers = [worker for worker in directory.workers.values() if worker.id in lines_by_worker]
+    shown_lines = [line for line in lines if query.matches_contractor(line.contractor_id)]
+    lines_by_worker = group_by(shown_lines, lambda line: line.worker_id)
     statements = [
         build_statement(
             worker, lines_by_worker[worker.id], notes_by_worker.get(worker.id, []), directory
         )
-        for worker in workers[query.offset : query.offset + query.limit]
+        for worker in page
     ]
     return RecordList(items=statements, total_count=len(workers))

@@ -18,8 +18,12 @@ COPY_LINES = f"COPY pay_line (period_id, {', '.join(PayLine._fields)}) FROM STDI
 READ_PAID_LINES = text(f"""
     SELECT kind, worker_id, {DETAIL_COLUMNS}, nullif(source_period_id, period_id)
     FROM pay_line AS line
-    WHERE period_id = :period_id AND (CAST(:worker_id AS uuid) IS NULL OR worker_id = :worker_id)
+    WHERE period_id = :period_id
+        AND (CAST(:worker_ids AS uuid[]) IS NULL OR worker_id = ANY(:worker_ids))
 """)
+READ_PAYEES = text(
+    "SELECT DISTINCT worker_id, contractor_id FROM pay_line WHERE period_id = :period_id"
+)
 
 READ_SOURCE_LINES = text(f"""
     SELECT kind, coalesce(worker.merged_into_id, worker.id), {DETAIL_COLUMNS}
@@ -37,9 +41,17 @@ def store_lines(session: Session, period: PayPeriod, lines: Iterable[PayLine]) -
             copy.write_row((period.id, *values, source_period_id or period.id))
 
 
-def load_paid_lines(session: Session, period: PayPeriod, worker_id: UUID | None) -> list[PayLine]:
+def list_payees(session: Session, period: PayPeriod) -> list[tuple[UUID | None, UUID | None]]:
+    """Return each (worker_id, contractor_id) of the lines that `period` paid."""
+    rows = session.connection().execute(READ_PAYEES, {"period_id": period.id})
+    return [(worker_id, contractor_id) for worker_id, contractor_id in rows]
+
+
+def load_paid_lines(
+    session: Session, period: PayPeriod, worker_ids: list[UUID] | None
+) -> list[PayLine]:
     """Return the lines that `period` paid, as they were when it closed."""
-    parameters = {"period_id": period.id, "worker_id": worker_id}
+    parameters = {"period_id": period.id, "worker_ids": worker_ids}
     rows = session.connection().execute(READ_PAID_LINES, parameters).all()
     return [PayLine(*row) for row in rows]
 

@@ -22,6 +22,13 @@ from yieldband.pricing.prices import (
     serialize_prices,
 )
 
+# The keys of WorkPrice, in order, and then what selects the rate.
+SELECT_STORED_PRICES = select(
+    *inspect(YieldSummary, raiseerr=True).local_table.c[
+        *WorkPrice.__annotations__, "task_id", "field_id", "work_date"
+    ]
+)
+
 MEASURE_CHANGES = text(f"""
     WITH price AS ({PRICE_ROWS}),
     comparison AS (
@@ -101,7 +108,7 @@ def find_changed_prices(
     date_from: date | None,
     date_to: date | None,
 ) -> list[WorkPrice]:
-    statement = select(*inspect(YieldSummary, raiseerr=True).columns).where(
+    statement = SELECT_STORED_PRICES.where(
         col(YieldSummary.company_id) == company_id,
         col(YieldSummary.work_date).between(date_from or date.min, date_to or date.max),
     )
@@ -111,22 +118,16 @@ def find_changed_prices(
         statement = statement.where(col(YieldSummary.worker_id).in_(worker_ids))
     session.flush()
     rows = session.connection().execute(statement).all()
-    workers = load_paid_workers(session, company_id, {row.worker_id for row in rows})
+    workers = load_paid_workers(session, company_id, {worker_id for _, worker_id, *_ in rows})
     works = [
-        Work(
-            row.session_id,
-            row.worker_id,
-            row.task_id,
-            row.field_id,
-            row.work_date,
-            workers[row.worker_id].get_contractor_id(row.work_date),
-        )
-        for row in rows
+        Work(session_id, worker_id, task, field, day, workers[worker_id].get_contractor_id(day))
+        for session_id, worker_id, *_, task, field, day in rows
     ]
+    # Rows are unpacked and sliced, since reading a season of them by name takes twice as long.
     return [
         price
         for row, price in zip(rows, find_prices(session, works), strict=True)
-        if any(getattr(row, column) != value for column, value in price.items())
+        if row[: len(price)] != tuple(price.values())
     ]
 
 
