@@ -1,7 +1,7 @@
 import { getMasterData, type MasterData } from '../../services/database/master-data';
 import { api, createRead } from './base';
 
-const masterDataApi = api.injectEndpoints({
+export const masterDataApi = api.injectEndpoints({
   endpoints: (build) => ({
     getMasterData: build.query<MasterData, void>({
       queryFn: createRead(getMasterData),

@@ -14,7 +14,7 @@ import {
 } from '../../services/database/sync-status';
 import { api, createRead, createWrite } from './base';
 
-const syncApi = api.injectEndpoints({
+export const syncApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Also works while signed out, for the company that signed in last. */
     getSyncCounts: build.query<SyncCounts, void>({
