@@ -14,15 +14,16 @@ interface PayText {
 
 const DAY_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 
-function formatHours(seconds: number): string {
-  const minutes = Math.round(Math.abs(seconds) / 60);
-  const sign = seconds < 0 ? '-' : '';
-  return `${sign}${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-}
-
 export function usePayText(): PayText {
   const { t } = useTranslation('pay');
   const format = useFormat();
+
+  function formatHours(seconds: number): string {
+    const minutes = Math.round(Math.abs(seconds) / 60);
+    const sign = seconds < 0 ? '-' : '';
+    return `${sign}${format.count(Math.floor(minutes / 60))}:${String(minutes % 60).padStart(2, '0')}`;
+  }
+
   const companyCurrency = useAccount().company.currency;
 
   function formatAmount(amount: string, currency: string): string {
