@@ -16,7 +16,7 @@ test('sign-in', async ({ page, translateOffice: t }) => {
 
 test('expired sign-in', async ({ office, translateOffice: t }) => {
   await office.goto('/fields/new');
-  await office.getByLabel(t('masterData:name')).fill('Block 5');
+  await office.getByLabel(t('masterData:name'), { exact: true }).fill('Block 5');
   await office.context().clearCookies();
   await office.getByRole('button', { name: t('common:actions.save') }).click();
   await expect(office.getByText(t('signIn:expired'))).toBeVisible();

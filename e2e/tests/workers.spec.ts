@@ -111,3 +111,14 @@ test('a refused entry is paid once its worker is matched', async ({ office, farm
   await office.goto('/yield');
   await expect(office.getByRole('row', { name: 'Rosa Quispe' })).toContainText('$7.00');
 });
+
+test("the footer of a worker's entries stays inside its card", async ({ office, farm }) => {
+  await uploadEntry(farm, { quantity: '10' });
+  await office.goto(`/workers/${farm.workers.rosa.id}`);
+  const button = office.getByRole('button', { name: 'Older' });
+
+  const buttonBox = (await button.boundingBox())!;
+  const cardBox = (await office.locator('section', { has: button }).last().boundingBox())!;
+
+  expect(buttonBox.y + buttonBox.height).toBeLessThan(cardBox.y + cardBox.height);
+});

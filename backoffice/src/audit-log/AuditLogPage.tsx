@@ -67,7 +67,7 @@ export function AuditLogPage(): ReactNode {
           {
             accessor: 'when',
             title: t('when'),
-            width: 160,
+            width: 200,
             noWrap: true,
             render: ({ createdAt }) => format.dateTime(createdAt),
           },

@@ -20,7 +20,7 @@ export function useRateText(): RateText {
       `${rate.contractorName ?? t('allWorkers')} · ${rate.fieldName ?? t('allFields')}`,
     getDates: ({ validFrom, validTo }) =>
       validTo
-        ? `${format.date(validFrom)} – ${format.date(validTo)}`
+        ? format.dateRange(validFrom, validTo)
         : t('openEnded', { date: format.date(validFrom) }),
   };
 }

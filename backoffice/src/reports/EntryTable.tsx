@@ -136,6 +136,8 @@ export function EntryTable(props: EntryTableProps): ReactNode {
     <DataTable
       columns={columns}
       records={entries}
+      // The default of 100% pushes the list's footer out of a stretched card.
+      height="auto"
       highlightOnHover
       selectionTrigger="cell"
       isRecordSelectable={isCorrectable}

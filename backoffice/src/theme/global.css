@@ -81,8 +81,6 @@ body {
 }
 
 .mantine-datatable {
-  /* The default of 100% pushes whatever follows the table out of a stretched card. */
-  height: auto;
   --mantine-datatable-border-color: var(--color-border);
   --mantine-datatable-row-border-color: var(--color-border);
   --mantine-datatable-highlight-on-hover-color: var(--color-surface-subtle);
