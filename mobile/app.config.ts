@@ -4,14 +4,10 @@ import 'tsx/cjs';
 import { colors } from '@yieldband/shared/tokens';
 import type { ExpoConfig } from 'expo/config';
 
-import { validateApiUrl } from './environment/api-url';
 import { permissionTexts } from './environment/permission-texts';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.yieldband';
-
-// Expo sets NODE_ENV to `production` when it bundles a release, which then fails here.
-if (process.env.NODE_ENV === 'production') validateApiUrl(process.env.EXPO_PUBLIC_API_URL, false);
 
 const config: ExpoConfig = {
   name: 'Yieldband',

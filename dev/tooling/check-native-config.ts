@@ -139,12 +139,14 @@ test('iOS has the NFC tag entitlement and not the NDEF one', () => {
 for (const apiUrl of ['', 'http://farm.example']) {
   test(`bundling a release fails when EXPO_PUBLIC_API_URL is "${apiUrl}"`, async () => {
     const options = {
-      cwd: projectDirectory,
+      cwd: resolveFromRoot('mobile'),
       preferLocal: true,
       env: { EXPO_PUBLIC_API_URL: apiUrl },
     };
 
-    const bundling = execa(options)`expo export --platform android`;
+    const bundling = execa(
+      options,
+    )`expo export --platform android --output-dir .expo/refused-export`;
 
     await assert.rejects(bundling, /EXPO_PUBLIC_API_URL must/);
   });

@@ -51,7 +51,11 @@ test('the last day of a sign-in, and its expiry', async ({ phone, logins, farm: 
   await phone.saveScreenshot('sign-in-renewal', 'sign-in:title');
 });
 
-test('a company that the office has not set up', async ({ phone, logins }) => {
+test('a company that the office has not set up', async ({ phone, logins, adminApi }) => {
+  const { supervisorUsername: username, password } = logins;
+  await adminApi.POST('/admin/supervisors', {
+    body: { name: 'Elena Soto', username, password, canLinkTags: true },
+  });
   await phone.open();
   await phone.submitSignIn(logins);
   await phone.saveScreenshot('home-incomplete-setup', 'sessions:incompleteSetup.title');
