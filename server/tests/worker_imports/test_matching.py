@@ -29,6 +29,8 @@ def ana(factory):
         ("Ana Muñoz,99,,,,,", "new"),
         ("Ana Muñoz,,,,,,", "same_name"),
         ("Luis Paz,99,007,,,,", "conflicting_identity"),
+        ("Luis Paz,,007,,,,", "different_name"),
+        ("Luis Paz,1234567k,,,,,", "different_name"),
         ("Luis Paz,99,,Valle Azul,,,", "unknown_contractor"),
         ("Luis Paz,99,,,04A1B2C3,,", "tag_in_use"),
         ("Luis Paz,99,,,,card-of-ana,", "tag_in_use"),
@@ -93,6 +95,30 @@ def test_exported_list_imports_as_unchanged(importer, factory, language):
 
     assert list_outcomes(preview) == ["unchanged", "unchanged"]
     assert len(preview["rows"][0]["cells"]) == 7
+
+
+def test_exported_namesakes_without_identifiers_import_as_unchanged(importer, factory):
+    for values in ({"nfc_uid": "04112233"}, {}, {}):
+        factory.create_worker(full_name="Luis Paz", **values)
+
+    preview = importer.preview(importer.client.get("/admin/exports/workers.xlsx").content)
+
+    assert [row["outcome"] for row in preview["rows"]] == ["unchanged"] * 4
+
+
+def test_match_without_an_identifier_gives_a_warning(importer, factory):
+    factory.create_worker(full_name="Luis Paz")
+
+    (row,) = importer.preview(HEADINGS + "Luis Paz,,,Own workers,,,Yes")["rows"]
+
+    assert (row["outcome"], row["problem"]["code"]) == ("unchanged", "matched_by_name")
+
+
+@pytest.mark.parametrize("row", ["Luis Paz,,,,,,", "Luis Paz,,,Valle Verde,,,Yes"])
+def test_row_without_an_identifier_must_repeat_the_worker_in_full(importer, factory, row):
+    factory.create_worker(full_name="Luis Paz")
+
+    assert list_outcomes(importer.preview(HEADINGS + row)) == ["same_name"]
 
 
 def test_template_has_every_column(importer):

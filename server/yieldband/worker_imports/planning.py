@@ -18,6 +18,7 @@ WORD = re.compile(r"\w+")
 
 # What a new worker's values are compared with.
 BLANK_WORKER = KnownWorker("", "", None, None, None, None, None, None, True, False, False)
+REPEATED_COLUMNS = ("full_name", "national_id", "employee_code", "nfc_uid", "qr_code", "active")
 AUDIT_FIELD_BY_COLUMN = {column: describe_field(column) for column in KnownWorker._fields}
 
 
@@ -33,12 +34,27 @@ class PlannedRow(NamedTuple):
     problem: dict[str, Any] | None
 
 
+def has_identifier(record: KnownWorker | RowValues) -> bool:
+    return bool(record.national_id or record.employee_code)
+
+
 def adds_to_name(name: str, stored_name: str) -> bool:
     """A name in capitals, without its accents, reordered or shortened is the stored name."""
     if name == stored_name:
         return False
     stored_words = WORD.findall(f"{stored_name} {strip_accents(stored_name)}".casefold())
     return not set(WORD.findall(name.casefold())) <= set(stored_words)
+
+
+def require_related_name(worker: KnownWorker, name: str | None) -> None:
+    """A mistyped id, or another contractor's numbering, must not give a worker to someone else."""
+    if name is None or name == worker.full_name:
+        return
+    words, stored_words = (
+        set(WORD.findall(strip_accents(text).casefold())) for text in (name, worker.full_name)
+    )
+    if words.isdisjoint(stored_words):
+        raise ImportProblemError("different_name", worker_name=worker.full_name)
 
 
 def compare_values(worker: KnownWorker, values: RowValues) -> dict[str, Any]:
@@ -67,7 +83,7 @@ def list_unique_keys(worker: KnownWorker, values: RowValues) -> list[tuple[str, 
         keys["nationalId"] = fold_identifier(values.national_id)
     if values.employee_code and values.employee_code != worker.employee_code:
         keys["employeeCode"] = fold_code(values.employee_code)
-    if values.full_name and not values.national_id and not values.employee_code:
+    if worker is BLANK_WORKER and values.full_name and not has_identifier(values):
         keys["fullName"] = fold_text(values.full_name)
     return [(field, value) for field, value in keys.items() if value]
 
@@ -88,8 +104,7 @@ class Planner:
     def plan_row(self, row_number: int, cells: Cells) -> PlannedRow:
         try:
             values = parse_cells(cells)
-            worker = self.roster.find_worker(values) or BLANK_WORKER
-            warning = self.check_new_worker(values) if worker is BLANK_WORKER else None
+            worker, warning = self.match_worker(values)
             self.check_tags(worker, values)
             assignments = compare_values(worker, values) | self.compare_contractor(worker, values)
             self.claim_keys(row_number, list_unique_keys(worker, values))
@@ -108,12 +123,35 @@ class Planner:
             problem=warning,
         )
 
+    def match_worker(self, values: RowValues) -> tuple[KnownWorker, dict[str, Any] | None]:
+        """Return the row's worker, or BLANK_WORKER for a new one, and a warning."""
+        if worker := self.roster.find_worker(values):
+            require_related_name(worker, values.full_name)
+            return worker, None
+        if worker := self.find_identical_worker(values):
+            return worker, {"code": "matched_by_name", "worker_name": worker.full_name}
+        return BLANK_WORKER, self.check_new_worker(values)
+
+    def find_identical_worker(self, values: RowValues) -> KnownWorker | None:
+        """Find a worker without identifiers whom the row repeats in full, as the export does."""
+        if values.full_name is None:
+            return None
+        for worker in self.roster.workers_by_name.get(fold_text(values.full_name), []):
+            if (
+                all(getattr(values, name) == getattr(worker, name) for name in REPEATED_COLUMNS)
+                and not has_identifier(worker)
+                and not self.compare_contractor(worker, values)
+                and ("worker", worker.id) not in self.row_number_by_key
+            ):
+                return worker
+        return None
+
     def check_new_worker(self, values: RowValues) -> dict[str, Any] | None:
         """Return a warning when a namesake has no identifier that tells the two apart."""
         if values.full_name is None:
             raise ImportProblemError("missing_name")
         for namesake in self.roster.workers_by_name.get(fold_text(values.full_name), []):
-            if not values.national_id and not values.employee_code:
+            if not has_identifier(values):
                 raise ImportProblemError("same_name", worker_name=namesake.full_name)
             ids_differ = values.national_id and namesake.national_id
             codes_differ = values.employee_code and namesake.employee_code

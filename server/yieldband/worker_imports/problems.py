@@ -18,6 +18,7 @@ ProblemCode = Literal[
     "ambiguous_tag",
     "conflicting_identity",
     "converted_value",
+    "different_name",
     "duplicate_row",
     "extra_cells",
     "garbled_text",
@@ -30,7 +31,8 @@ ProblemCode = Literal[
     "tag_in_use",
     "too_long",
     "unknown_contractor",
-    # A warning on a row that is imported
+    # A warning on a row that is not refused
+    "matched_by_name",
     "possible_duplicate",
 ]
 
