@@ -1,9 +1,12 @@
 from datetime import UTC, datetime
+from unittest.mock import Mock
 
 import pytest
 
 from tests.mail.reading import get_text
+from tests.queries import read_rows
 from yieldband.mail.outbox import queue_daily_summaries
+from yieldband.models import MailMessage
 
 # The morning after WORK_DATE.
 MORNING = datetime(2026, 3, 11, 6, tzinfo=UTC)
@@ -71,6 +74,17 @@ def test_it_is_sent_once_a_day(deliver_mail):
         queue_daily_summaries(MORNING.replace(hour=hour))
 
     assert len(deliver_mail()) == 1
+
+
+def test_summary_whose_job_was_lost_is_enqueued_again(monkeypatch):
+    queue_daily_summaries(MORNING)
+    enqueue_job = Mock()
+    monkeypatch.setattr("yieldband.mail.outbox.enqueue_job", enqueue_job)
+
+    queue_daily_summaries(MORNING.replace(hour=7))
+
+    (message,) = read_rows(MailMessage)
+    enqueue_job.assert_called_once_with("send_mail", message.id)
 
 
 def test_it_stops_when_turned_off(admin_client, deliver_mail):

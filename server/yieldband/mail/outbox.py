@@ -44,12 +44,20 @@ def replace_invitation(session: Session, administrator: Administrator) -> MailMe
 
 
 def queue_once(session: Session, message: MailMessage) -> None:
-    """Do nothing when the message, or the same summary, has been queued already."""
-    statement = insert(MailMessage).values(message.model_dump()).on_conflict_do_nothing()
-    is_new = session.exec(statement.returning(col(MailMessage.id))).first() is not None
+    """Store the message unless it, or the same summary, is stored already.
+
+    One that was never attempted is enqueued again, because its first job may have been lost.
+    """
+    session.exec(insert(MailMessage).values(message.model_dump()).on_conflict_do_nothing())
     session.commit()
-    if is_new:
-        enqueue_job("send_mail", message.id)
+    identity = (
+        {"summary_date": message.summary_date} if message.summary_date else {"id": message.id}
+    )
+    statement = select(MailMessage.id).filter_by(
+        **identity, administrator_id=message.administrator_id, status="queued"
+    )
+    if message_id := session.exec(statement).first():
+        enqueue_job("send_mail", message_id)
 
 
 def queue_password_reset(message_id: UUID, email: str, language: Language | None) -> None:
