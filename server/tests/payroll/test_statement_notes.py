@@ -1,5 +1,6 @@
 import pytest
 
+from tests.correcting import post_correction
 from tests.payroll.office import FIRST_WEEK, MONDAY, SECOND_WEEK
 
 
@@ -36,3 +37,22 @@ def test_correction_after_closing_is_on_the_next_statement(office, periods):
     correct_hours(office, 8, "Paper tally")
 
     assert [list_reasons(office, period) for period in periods] == [[], ["Paper tally"]]
+
+
+def test_closed_statement_keeps_an_hours_correction_that_was_replaced(office, periods):
+    correct_hours(office, 8, "Paper tally")
+    office.close(periods[0])
+
+    correct_hours(office, 9, "Recounted")
+
+    assert [list_reasons(office, period) for period in periods] == [["Paper tally"], ["Recounted"]]
+
+
+def test_closed_statement_keeps_an_exclusion_that_was_undone(office, periods):
+    entry = office.record_yield("5")
+    post_correction(office.client, "exclusions", [entry], reason="Entered twice")
+    office.close(periods[0])
+
+    post_correction(office.client, "restorations", [entry]).raise_for_status()
+
+    assert list_reasons(office, periods[0]) == ["Entered twice"]

@@ -49,12 +49,12 @@ def list_notes(
     date_from = min([period.date_from, *(source.date_from for source in source_by_day.values())])
 
     def is_paid_here(note: CorrectionNote) -> bool:
-        if period.closed_at and note.created_at > period.closed_at:
-            return False
         source = source_by_day.get((note.worker_id, note.work_date))
         return note.created_at > source.closed_at if source else note.work_date >= period.date_from
 
-    notes = list_correction_notes(session, period.company_id, date_from, period.date_to)
+    notes = list_correction_notes(
+        session, period.company_id, date_from, period.date_to, period.closed_at
+    )
     return sorted(filter(is_paid_here, notes), key=lambda note: (note.work_date, note.created_at))
 
 
