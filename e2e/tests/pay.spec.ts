@@ -93,7 +93,7 @@ test('the payroll file downloads', async ({ office, farm, adminApi }) => {
   await office.getByRole('menuitem', { name: 'Payroll as CSV' }).click();
   const download = await downloadEvent;
 
-  expect(download.suggestedFilename()).toBe('payroll_2026-03-09_2026-03-15.csv');
+  expect(download.suggestedFilename()).toBe('payroll_2026-03-09_2026-03-15_draft.csv');
   expect(await readFile(await download.path(), 'utf8')).toMatch(/Rosa Quispe.*,12\.00,USD/);
 });
 

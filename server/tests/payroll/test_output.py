@@ -159,3 +159,14 @@ def test_a_page_of_statements_continues_the_previous_one(office, factory, period
 
     assert statement["workerName"] == "Bruno"
     assert [line["quantity"] for line in statement["lines"]] == ["2.000"]
+
+
+def test_only_the_export_of_an_open_period_is_named_a_draft(office, period):
+    path = f"/admin/pay-periods/{period['id']}/export.csv"
+    open_response = office.client.get(path)
+    office.close(period)
+
+    closed_response = office.client.get(path)
+
+    assert open_response.headers["Content-Disposition"].endswith('2026-03-15_draft.csv"')
+    assert closed_response.headers["Content-Disposition"].endswith('2026-03-15.csv"')

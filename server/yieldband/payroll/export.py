@@ -65,7 +65,9 @@ def build_cells(row: WorkerPay, period: PayPeriod, labels: dict[str, str]) -> li
 
 
 def get_file_stem(period: PayPeriod) -> str:
-    return f"payroll_{period.date_from}_{period.date_to}"
+    """An open period's file is marked, because its amounts can still change."""
+    suffix = "" if period.closed_at else "_draft"
+    return f"payroll_{period.date_from}_{period.date_to}{suffix}"
 
 
 def write_payroll_csv(
