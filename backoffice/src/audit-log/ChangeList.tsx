@@ -18,7 +18,6 @@ const FIELDS_HIDDEN_ON_CREATION = [
   'qrCode',
   'worker',
   'kind',
-  'createdBy',
 ];
 const FIELDS_WITHOUT_PREVIOUS_VALUE = [
   'signedOutDevice',

@@ -1,6 +1,7 @@
 import { Group, SegmentedControl, TextInput } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { CurrencySelect } from '../common/records/CurrencySelect';
 import { DateField } from '../common/records/DateField';
@@ -21,10 +22,12 @@ export function ExtraPayForm(props: { period: PayPeriod; onClose: () => void }):
   const { currency } = useAccount().company;
   const today = useFormat().getToday();
   const isCurrent = period.dateFrom <= today && today <= period.dateTo;
+  const [requestId] = useState(() => createUuid());
   const editor = useRecordForm({
     path: '/admin/extra-pay',
     record: undefined,
     getValues: () => ({
+      requestId,
       kind: 'bonus',
       workerId: null,
       workDate: isCurrent ? today : period.dateTo,

@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import date
+from uuid import uuid4
 
 import pytest
 
@@ -101,3 +102,19 @@ def test_two_wage_rules_cannot_begin_on_one_day(office):
 @pytest.mark.parametrize(("amount", "reason"), [("0", "zero"), ("-5", "negative_bonus")])
 def test_bonus_must_be_positive(office, amount, reason):
     assert office.post_extra_pay(amount).json()["fields"] == {"amount": reason}
+
+
+def test_repeated_bonus_request_is_paid_once(office):
+    request_id = uuid4()
+
+    for _ in range(2):
+        office.add_bonus("20", requestId=request_id)
+
+    assert office.read("extra-pay")["totalCount"] == 1
+
+
+def test_request_id_of_another_bonus_is_refused(office):
+    request_id = uuid4()
+    office.add_bonus("20", requestId=request_id)
+
+    assert office.post_extra_pay("25", requestId=request_id).json()["code"] == "correction_exists"

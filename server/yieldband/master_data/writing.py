@@ -60,9 +60,9 @@ class MasterWrite:
         require_current(record, updated_at)
         return record
 
-    def create(self, model: type[RecordT], values: Mapping[str, Any]) -> RecordT:
+    def create(self, model: type[RecordT], values: Mapping[str, Any], **unlogged: Any) -> RecordT:
         self.check_references(values)
-        record = model(**values, company_id=self.company_id, updated_at=self.timestamp)
+        record = model(**values, **unlogged, company_id=self.company_id, updated_at=self.timestamp)
         self.session.add(record)
         self.log(record, "created", describe_changes(self.session, {}, values))
         self.session.flush()

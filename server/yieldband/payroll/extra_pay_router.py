@@ -4,7 +4,7 @@ from datetime import date
 from decimal import Decimal
 from http import HTTPStatus
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4, uuid5
 
 from fastapi import APIRouter, Query
 from pydantic import Field
@@ -12,6 +12,7 @@ from sqlmodel import col
 
 from yieldband.auth.dependencies import CurrentAdministrator
 from yieldband.database import DatabaseSession
+from yieldband.errors import ApiError, ErrorCode
 from yieldband.field_types import (
     AMOUNT_STEP,
     DECIMAL_SCHEMA,
@@ -39,6 +40,9 @@ SignedAmount = Annotated[
 class ExtraPayCreate(ApiModel):
     """A bonus is positive. An amount of the kind `other` may be negative."""
 
+    request_id: UUID = Field(
+        default_factory=uuid4, description="Repeating a request with the same one adds nothing."
+    )
     worker_id: UUID
     work_date: CalendarDate
     kind: ExtraPayKind
@@ -84,6 +88,19 @@ EXTRA_PAY = RecordView(
 )
 
 
+def store_extra_pay(write: MasterWrite, request: ExtraPayCreate) -> ExtraPay:
+    """A retry after a lost response returns the stored record, so the amount is paid once."""
+    record_id = uuid5(write.company_id, str(request.request_id))
+    values = request.model_dump(by_alias=False, exclude={"request_id"})
+    stored = write.session.get(ExtraPay, record_id)
+    if stored is None:
+        return write.create(ExtraPay, values, id=record_id, created_by=write.administrator.id)
+    if stored.model_dump(include=set(values)) != values:
+        message = f"requestId {request.request_id} was used for a different amount"
+        raise ApiError(ErrorCode.CORRECTION_EXISTS, message)
+    return stored
+
+
 @router.get("")
 def list_extra_pay(
     query: Annotated[ExtraPayQuery, Query()],
@@ -102,8 +119,7 @@ def create_extra_pay(
         raise build_field_error("amount", "zero", "amount must not be 0")
     if request.kind == "bonus" and request.amount < 0:
         raise build_field_error("amount", "negative_bonus", "amount of a bonus must be positive")
-    values = {**dict(request), "created_by": administrator.id}
-    record = MasterWrite(session, administrator).create(ExtraPay, values)
+    record = store_extra_pay(MasterWrite(session, administrator), request)
     session.commit()
     return EXTRA_PAY.get_record(session, record.company_id, record.id)
 
