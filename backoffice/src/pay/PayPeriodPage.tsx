@@ -1,4 +1,4 @@
-import { Box, Group, Tabs } from '@mantine/core';
+import { Group, Stack, Tabs } from '@mantine/core';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
@@ -11,6 +11,8 @@ import { useFormat } from '../common/useFormat';
 import { useUrlParameters } from '../common/useUrlParameters';
 import { OpenExceptionBadge } from '../payroll-exceptions/OpenExceptionNotices';
 import { PayrollExceptionsPanel } from '../payroll-exceptions/PayrollExceptionsPanel';
+import { RefusedEntriesBanner } from '../refused-entries/RefusedEntriesBanner';
+import { ProvisionalWorkersBanner } from '../workers/ProvisionalWorkersBanner';
 import { AdjustmentsPanel } from './AdjustmentsPanel';
 import { CostsPanel } from './CostsPanel';
 import { ExtraPayForm } from './ExtraPayForm';
@@ -25,9 +27,11 @@ import { WorkersPanel } from './WorkersPanel';
 
 function ReviewPanel({ period }: PeriodPanelProps): ReactNode {
   return (
-    <Box p={8}>
+    <Stack p={8}>
+      <RefusedEntriesBanner />
+      <ProvisionalWorkersBanner />
       <PayrollExceptionsPanel period={period} />
-    </Box>
+    </Stack>
   );
 }
 

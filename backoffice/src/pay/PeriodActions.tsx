@@ -21,6 +21,8 @@ import { MenuLink } from '../common/records/MenuLink';
 import { RowMenu } from '../common/records/RowMenu';
 import { useFormat } from '../common/useFormat';
 import { OpenExceptionBanner } from '../payroll-exceptions/OpenExceptionNotices';
+import { useOpenExceptions } from '../payroll-exceptions/useExceptionCounts';
+import { RefusedEntriesBanner } from '../refused-entries/RefusedEntriesBanner';
 import type { PayPeriod, PeriodPanelProps } from './pay-api';
 import { PayWarnings } from './PeriodOverview';
 import { usePayText } from './usePayText';
@@ -37,12 +39,14 @@ function CloseDialog({ period, summary, onDone }: DialogProps): ReactNode {
       onDone();
     },
   });
+  const { isBlocking } = useOpenExceptions(period);
   const totals = summary.totals.map(({ pay, currency }) => formatAmount(pay, currency));
   const workerCount = new Set(summary.workers.map(({ workerId }) => workerId)).size;
   return (
     <ConfirmDialog
       title={t('close.title', { dates: format.dateRange(period.dateFrom, period.dateTo) })}
       confirmLabel={t('close.action')}
+      isDisabled={isBlocking}
       isPending={isPending}
       error={error}
       onConfirm={() => mutate({ params: { path: { id: period.id } } })}
@@ -57,6 +61,7 @@ function CloseDialog({ period, summary, onDone }: DialogProps): ReactNode {
       <Text size="sm">{t('close.description')}</Text>
       {period.dateTo >= format.getToday() && <Banner tone="warning">{t('close.notEnded')}</Banner>}
       <OpenExceptionBanner dates={period} path={`/pay/${period.id}?tab=review`} onFollow={onDone} />
+      <RefusedEntriesBanner />
       <PayWarnings period={period} summary={summary} />
     </ConfirmDialog>
   );

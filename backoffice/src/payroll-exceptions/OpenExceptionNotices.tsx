@@ -5,15 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { DateRange } from '../common/date-range';
 import { ReviewBanner } from '../common/records/ReviewBanner';
 import { useFormat } from '../common/useFormat';
-import { useExceptionCounts } from './useExceptionCounts';
-
-function useOpenExceptions(dates: DateRange): { count: number; isBlocking: boolean } {
-  const { data: counts = [] } = useExceptionCounts(dates);
-  return {
-    count: counts.reduce((total, { openCount }) => total + openCount, 0),
-    isBlocking: counts.some(({ openCount, blocksClosing }) => blocksClosing && openCount > 0),
-  };
-}
+import { useOpenExceptions } from './useExceptionCounts';
 
 export function OpenExceptionBadge({ dates }: { dates: DateRange }): ReactNode {
   const format = useFormat();

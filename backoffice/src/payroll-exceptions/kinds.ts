@@ -4,9 +4,11 @@ import {
   IoCloudOfflineOutline,
   IoCopyOutline,
   IoGitCompareOutline,
+  IoHourglassOutline,
   IoLogOutOutline,
   IoPhonePortraitOutline,
   IoPricetagsOutline,
+  IoRestaurantOutline,
   IoScaleOutline,
   IoTimeOutline,
   IoWatchOutline,
@@ -26,6 +28,8 @@ export const ICON_BY_KIND: Record<ExceptionKind, IconType> = {
   unsyncedDevice: IoCloudOfflineOutline,
   noRate: IoPricetagsOutline,
   missingClockOut: IoLogOutOutline,
+  longBreak: IoRestaurantOutline,
+  longShift: IoHourglassOutline,
   yieldWithoutHours: IoTimeOutline,
   twoDevices: IoPhonePortraitOutline,
   movedTag: IoWatchOutline,
@@ -55,6 +59,8 @@ export function getFix(exception: PayrollException, dates: DateRange): Fix {
     case 'unsyncedDevice':
       return { type: 'page', path: buildPath('/phones', { search: deviceId }) };
     case 'missingClockOut':
+    case 'longBreak':
+    case 'longShift':
     case 'yieldWithoutHours':
       return { type: 'page', path: `/hours/${workerId}/${date}` };
     case 'changedAfterCorrection':

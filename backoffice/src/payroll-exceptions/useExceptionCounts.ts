@@ -11,3 +11,11 @@ export function useExceptionCounts({
     params: { query: { dateFrom, dateTo } },
   });
 }
+
+export function useOpenExceptions(dates: DateRange): { count: number; isBlocking: boolean } {
+  const { data: counts = [] } = useExceptionCounts(dates);
+  return {
+    count: counts.reduce((total, { openCount }) => total + openCount, 0),
+    isBlocking: counts.some(({ openCount, blocksClosing }) => blocksClosing && openCount > 0),
+  };
+}

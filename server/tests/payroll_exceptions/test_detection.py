@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.clocking import build_clock_event, correct_hours, post_clock_events
+from tests.clocking import build_clock_event, build_shift, correct_hours, post_clock_events
 from tests.correcting import build_tally_row, post_correction, post_tally
 from tests.factories import WORK_DATE
 from tests.uploads import edit_record, post_upload
@@ -190,7 +190,33 @@ class TestMissingClockOut:
         assert list_exceptions("yieldWithoutHours") == []
 
 
+@pytest.mark.parametrize("kind", ["mealStart", "restStart"])
+def test_break_that_was_never_ended_is_listed(factory, phone_client, list_exceptions, kind):
+    events = [*build_shift(factory, 6, 15), build_clock_event(factory, kind, 10)]
+
+    post_clock_events(phone_client, events)
+
+    assert pick(list_exceptions("longBreak"), "seconds") == [(5 * 3600,)]
+
+
+@pytest.mark.parametrize(("hours", "expected_count"), [(14, 0), (15, 1)])
+def test_shift_of_over_14_hours_is_listed(
+    factory, phone_client, list_exceptions, hours, expected_count
+):
+    post_clock_events(phone_client, build_shift(factory, 6, 6 + hours))
+
+    assert len(list_exceptions("longShift")) == expected_count
+
+
 class TestYieldWithoutHours:
+    def test_wage_rule_of_zero_ends_the_check(self, factory, record_entry, list_exceptions):
+        for valid_from, minimum in ((date(2026, 1, 1), 10), (WORK_DATE, 0)):
+            rule = {"valid_from": valid_from, "hourly_minimum": minimum, "currency": "USD"}
+            factory.create_master_record(WageRule, rule, {})
+        record_entry()
+
+        assert list_exceptions("yieldWithoutHours") == []
+
     def test_wage_rule_expects_hours(self, factory, record_entry, list_exceptions):
         rule = {"valid_from": WORK_DATE, "hourly_minimum": 10, "currency": "USD"}
         factory.create_master_record(WageRule, rule, {})

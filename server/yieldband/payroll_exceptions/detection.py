@@ -4,7 +4,7 @@ Each selects some of `FACT_COLUMNS`. The selected values identify the exception,
 lapses when one of them changes. None reads a period's entries without narrowing them first.
 """
 
-from yieldband.hours.queries import INCOMPLETE_SHIFTS
+from yieldband.hours.queries import CORRECTIONS_IN_FORCE, IS_IN_RANGE, IS_INCOMPLETE
 from yieldband.payroll_exceptions.schemas import ExceptionKind
 
 FACT_COLUMNS = """
@@ -74,21 +74,50 @@ NO_RATE = f"""
     GROUP BY task_id
 """
 
+UNCORRECTED_SHIFTS = f"""
+    SELECT * FROM shift
+    WHERE {IS_IN_RANGE} AND (worker_id, work_date) NOT IN (
+        SELECT worker_id, work_date FROM ({CORRECTIONS_IN_FORCE}) AS corrected
+    )
+"""
+
 MISSING_CLOCK_OUT = f"""
     SELECT worker_id, work_date AS date, coalesce(started_at, ended_at) AS occurred_at,
         started_at IS NULL AS lacks_clock_in
-    FROM ({INCOMPLETE_SHIFTS}) AS shift
+    FROM ({UNCORRECTED_SHIFTS}) AS shift
+    WHERE {IS_INCOMPLETE}
 """
 
-# Hours are expected under a wage rule, and on a date on which other workers have them.
+# A break that nobody ended lasts until the clock-out.
+LONG_BREAK = f"""
+    SELECT worker_id, work_date AS date, greatest(meal_seconds, rest_seconds) AS seconds
+    FROM ({UNCORRECTED_SHIFTS}) AS shift
+    WHERE greatest(meal_seconds, rest_seconds) > :long_break_seconds
+"""
+
+LONG_SHIFT = f"""
+    SELECT worker_id, work_date AS date, started_at AS occurred_at, paid_seconds AS seconds
+    FROM ({UNCORRECTED_SHIFTS}) AS shift
+    WHERE paid_seconds > :long_shift_seconds
+"""
+
+# Hours are expected under an hourly minimum, and on a date on which other workers have them.
 YIELD_WITHOUT_HOURS = f"""
+    WITH guaranteed_date AS (
+        SELECT work_date FROM (
+            SELECT DISTINCT work_date FROM yield_summary AS summary WHERE {IS_IN_PERIOD}
+        ) AS day
+        WHERE 0 < (
+            SELECT hourly_minimum FROM wage_rule
+            WHERE company_id = :company_id AND active AND valid_from <= work_date
+            ORDER BY valid_from DESC LIMIT 1
+        )
+    )
     SELECT worker_id, work_date AS date, sum(entry_count) AS entry_count
     FROM yield_summary AS summary
     WHERE {IS_IN_PERIOD} AND entry_count > 0
         AND (
-            work_date >= (
-                SELECT min(valid_from) FROM wage_rule WHERE company_id = :company_id AND active
-            )
+            work_date IN (TABLE guaranteed_date)
             OR work_date IN (
                 SELECT work_date FROM worked_time
                 WHERE company_id = :company_id AND work_date BETWEEN :date_from AND :date_to
@@ -183,6 +212,8 @@ QUERY_BY_KIND: dict[ExceptionKind, str] = {
     "unsyncedDevice": UNSYNCED_DEVICE,
     "noRate": NO_RATE,
     "missingClockOut": MISSING_CLOCK_OUT,
+    "longBreak": LONG_BREAK,
+    "longShift": LONG_SHIFT,
     "yieldWithoutHours": YIELD_WITHOUT_HOURS,
     "twoDevices": TWO_DEVICES,
     "movedTag": MOVED_TAG,

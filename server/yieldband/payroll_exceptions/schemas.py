@@ -15,6 +15,8 @@ ExceptionKind = Literal[
     "unsyncedDevice",
     "noRate",
     "missingClockOut",
+    "longBreak",
+    "longShift",
     "yieldWithoutHours",
     "twoDevices",
     "movedTag",
@@ -86,7 +88,7 @@ class PayrollException(ApiModel):
     other_quantity: DecimalString | None
     # The holder of a moved tag.
     other_worker_name: str | None
-    # The interval between two entries, or how far a clock was ahead.
+    # The interval between two entries, the length of a break or shift, or a clock's offset.
     seconds: int | None
     accepted_by: str | None
     accepted_at: Timestamp | None

@@ -26,6 +26,8 @@ from yieldband.payroll_exceptions.schemas import (
 
 BLOCKING_KIND: ExceptionKind = "handEnteredDuplicate"
 TWO_DEVICES_WINDOW = timedelta(seconds=30)
+LONG_BREAK_SECONDS = 2 * 3600
+LONG_SHIFT_SECONDS = 14 * 3600
 
 # The statements below follow this one, and read `exception`.
 WITH_EXCEPTION = """
@@ -92,6 +94,8 @@ def run_statement(
         "period_end": get_start_of_day(dates.date_to + timedelta(days=1), time_zone),
         "token_lifetime": TOKEN_LIFETIME,
         "two_devices_window": TWO_DEVICES_WINDOW,
+        "long_break_seconds": LONG_BREAK_SECONDS,
+        "long_shift_seconds": LONG_SHIFT_SECONDS,
         **values,
     }
     sql = WITH_EXCEPTION.format(query=QUERY_BY_KIND[kind]) + statement
