@@ -1,4 +1,5 @@
 /** What this phone knows about who is on the clock. The server pairs the events of all phones. */
+import { getLocalDate } from './dates';
 import { RuleError } from './errors';
 
 const MINUTE_MS = 60_000;
@@ -55,6 +56,12 @@ export function isOnBreak({ status }: CrewMember): boolean {
 
 export function isOnClock(member: CrewMember): boolean {
   return member.status === 'working' || isOnBreak(member);
+}
+
+/** Tells whether `member` is in a shift whose hours count on `date`. */
+export function isInShiftOf(member: CrewMember, date: string): boolean {
+  const clockIn = member.events.findLast(({ kind }) => kind === 'clockIn');
+  return isOnClock(member) && clockIn !== undefined && getLocalDate(clockIn.occurredAt) === date;
 }
 
 function toCrewMember(events: ClockEventGroup, now: number): CrewMember {

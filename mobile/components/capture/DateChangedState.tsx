@@ -6,6 +6,7 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { IconCircle } from '../common/IconCircle';
 import { useFormatters } from '../common/useFormatters';
+import { useResumeMessage } from '../session-setup/useResumeMessage';
 import { useChangeSession } from './useChangeSession';
 
 interface DateChangedStateProps {
@@ -18,12 +19,13 @@ export function DateChangedState({ session, onContinue }: DateChangedStateProps)
   const { t } = useTranslation('sessions');
   const { today, formatDate } = useFormatters();
   const changeSession = useChangeSession(session);
+  const message = useResumeMessage(session.date);
   const date = formatDate(session.date);
   return (
     <EmptyState
       image={<IconCircle icon="calendar-outline" tone="warning" size={80} />}
       title={t('resume.title')}
-      message={t('resume.message', { date })}
+      message={message}
     >
       <Button label={t('resume.startToday')} onPress={() => changeSession({ date: today })} />
       <Button label={t('resume.continue', { date })} variant="secondary" onPress={onContinue} />

@@ -10,6 +10,7 @@ import { ConfirmDialog } from '../common/ConfirmDialog';
 import { useSave } from '../common/useSave';
 import { useFormatters } from '../common/useFormatters';
 import { useServices } from '../common/useServices';
+import { useResumeMessage } from './useResumeMessage';
 
 interface ResumeSession {
   resumeSession(session: SessionDetails): void;
@@ -26,6 +27,7 @@ export function useResumeSession(): ResumeSession {
   const isExpired = useAppSelector((state) => state.auth.validity === 'expired');
   const [replaceSession] = useReplaceSessionMutation();
   const [pastSession, setPastSession] = useState<SessionDetails | null>(null);
+  const message = useResumeMessage(pastSession?.date);
 
   const openCapture = (sessionId: string) => {
     setPastSession(null);
@@ -50,7 +52,7 @@ export function useResumeSession(): ResumeSession {
       isVisible
       icon="calendar-outline"
       title={t('resume.title')}
-      message={t('resume.message', { date: formatDate(pastSession.date) })}
+      message={message}
       confirmLabel={t('resume.startToday')}
       onConfirm={() => startToday(pastSession)}
       alternative={{

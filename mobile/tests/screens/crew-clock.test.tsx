@@ -173,3 +173,15 @@ test('Sync Centre shows events that the server refused', async () => {
 
   expect(screen.getByText('Rosa Quispe · 1 clock time')).toBeOnTheScreen();
 });
+
+test('a night shift is told to keep the date of its hours after midnight', async () => {
+  jest.setSystemTime(new Date(2027, 0, 10, 22));
+  await phone.startSession();
+  await phone.call('recordClockAction', { kind: 'clockIn', workerIds: [rosa.id] });
+  jest.setSystemTime(new Date(2027, 0, 11, 1));
+  await phone.renderApp();
+
+  await homePage.resumeSession();
+
+  expect(await screen.findByText(/on the clock since 10 Jan/)).toBeOnTheScreen();
+});
