@@ -19,7 +19,7 @@ const TEST_BASES = ['day', 'period'] as const;
 
 function WageRuleForm({ path, record, onClose }: RecordFormProps<'/admin/wage-rules'>): ReactNode {
   const { t } = useTranslation('pay');
-  const { currency } = useAccount().company;
+  const { currency, usesCrewClock } = useAccount().company;
   const today = useFormat().getToday();
   const editor = useRecordForm({
     path,
@@ -37,6 +37,7 @@ function WageRuleForm({ path, record, onClose }: RecordFormProps<'/admin/wage-ru
   return (
     <RecordForm editor={editor} onCancel={onClose}>
       {record && <Banner tone="info">{t('terms.editHint')}</Banner>}
+      {!usesCrewClock && <Banner tone="warning">{t('wageRules.needsHours')}</Banner>}
       <Group align="flex-start" gap="sm">
         <DecimalInput
           flex={1}
