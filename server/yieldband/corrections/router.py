@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -14,15 +15,21 @@ from yieldband.corrections.schemas import (
     SelectionRequest,
 )
 from yieldband.database import DatabaseSession
+from yieldband.field_types import CorrectionKind
 from yieldband.live.publisher import publish_change
-from yieldband.models import Administrator
+from yieldband.models import Administrator, Correction
 
 router = APIRouter(prefix="/admin/corrections", tags=["corrections"])
 
 
-def commit_correction(
-    session: Session, administrator: Administrator, correction_id: UUID
+def save_correction(
+    session: Session,
+    administrator: Administrator,
+    kind: CorrectionKind,
+    request: service.RequestT,
+    apply: Callable[[Session, Correction, service.RequestT], service.AuditValues],
 ) -> SavedCorrection:
+    correction_id = service.make_correction(session, administrator, kind, request, apply)
     session.commit()
     publish_change(administrator.company_id)
     return SavedCorrection(id=correction_id)
@@ -40,10 +47,7 @@ def add_tally(
     request: AdditionRequest, administrator: CurrentAdministrator, session: DatabaseSession
 ) -> SavedCorrection:
     """Add entries that no phone has, such as those of a paper tally."""
-    correction_id = service.make_correction(
-        session, administrator, "addition", request, service.add_tally
-    )
-    return commit_correction(session, administrator, correction_id)
+    return save_correction(session, administrator, "addition", request, service.add_tally)
 
 
 @router.post("/exclusions")
@@ -51,10 +55,7 @@ def exclude_entries(
     request: SelectionRequest, administrator: CurrentAdministrator, session: DatabaseSession
 ) -> SavedCorrection:
     """The entries stay excluded whatever their phone later does to them."""
-    correction_id = service.make_correction(
-        session, administrator, "exclusion", request, service.exclude_entries
-    )
-    return commit_correction(session, administrator, correction_id)
+    return save_correction(session, administrator, "exclusion", request, service.exclude_entries)
 
 
 @router.post("/replacements")
@@ -62,10 +63,7 @@ def replace_entries(
     request: ReplacementRequest, administrator: CurrentAdministrator, session: DatabaseSession
 ) -> SavedCorrection:
     """Exclude the entries, and add a copy of each with `changes` applied."""
-    correction_id = service.make_correction(
-        session, administrator, "replacement", request, service.replace_entries
-    )
-    return commit_correction(session, administrator, correction_id)
+    return save_correction(session, administrator, "replacement", request, service.replace_entries)
 
 
 @router.post("/restorations")
@@ -73,7 +71,4 @@ def restore_entries(
     request: SelectionRequest, administrator: CurrentAdministrator, session: DatabaseSession
 ) -> SavedCorrection:
     """Count excluded entries again, and exclude what replaced them."""
-    correction_id = service.make_correction(
-        session, administrator, "restoration", request, service.restore_entries
-    )
-    return commit_correction(session, administrator, correction_id)
+    return save_correction(session, administrator, "restoration", request, service.restore_entries)

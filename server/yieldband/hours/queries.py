@@ -1,11 +1,10 @@
-"""Reads hours for the Hours page, the review list and statements."""
+"""Reads hours for the Hours page and the review list."""
 
 from collections import defaultdict
-from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import RowMapping, text
+from sqlalchemy import text
 from sqlmodel import Session, col, func, select
 
 from yieldband.hours.schemas import (
@@ -62,17 +61,6 @@ READ_TOTALS = text(f"""
 READ_SHIFTS = text(f"""
     SELECT * FROM ({DAY_ROWS}) AS day JOIN shift USING (worker_id, work_date)
     ORDER BY coalesce(started_at, ended_at)
-""")
-INCOMPLETE_SHIFTS = f"""
-    SELECT * FROM shift
-    WHERE {IS_IN_RANGE} AND {IS_INCOMPLETE} AND (worker_id, work_date) NOT IN (
-        SELECT worker_id, work_date FROM ({CORRECTIONS_IN_FORCE}) AS corrected
-    )
-"""
-READ_CORRECTIONS = text(f"""
-    SELECT corrected.*, administrator.name AS administrator_name
-    FROM ({CORRECTIONS_IN_FORCE}) AS corrected
-    JOIN administrator ON administrator.id = administrator_id
 """)
 
 
@@ -142,11 +130,3 @@ def get_day_history(session: Session, day: WorkerDay) -> WorkedDayHistory:
         for correction, name in rows
     ]
     return WorkedDayHistory(events=list_day_events(session, day), corrections=corrections)
-
-
-def list_hours_corrections(
-    session: Session, company_id: UUID, date_from: date, date_to: date
-) -> Sequence[RowMapping]:
-    """List the corrections in force: the columns of HoursCorrection, and `administrator_name`."""
-    parameters = {"company_id": company_id, "date_from": date_from, "date_to": date_to}
-    return session.connection().execute(READ_CORRECTIONS, parameters).mappings().all()
