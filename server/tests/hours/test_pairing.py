@@ -3,6 +3,8 @@ from itertools import pairwise
 from random import Random
 from uuid import uuid4
 
+import pytest
+
 from tests.clocking import MIDNIGHT
 from tests.factories import WORK_DATE
 from yieldband.hours.pairing import KIND_ORDER, Event, pair_events
@@ -92,8 +94,9 @@ def test_shift_can_start_when_the_previous_one_ends():
     assert get_hours(pair("A clockIn 6", "A clockOut 10", "A clockIn 10", "A clockOut 15")) == [9]
 
 
-def test_missing_clock_out_does_not_take_that_of_the_next_date():
-    complete, incomplete = pair("A clockIn 16", "A clockIn 30", "A clockOut 34")
+@pytest.mark.parametrize("device_id", ["A", "B"])
+def test_missing_clock_out_does_not_take_that_of_the_next_date(device_id):
+    complete, incomplete = pair("A clockIn 16", "A clockIn 30", f"{device_id} clockOut 34")
 
     assert get_hours([complete, incomplete]) == [4, 0]
     assert (incomplete.work_date, incomplete.ended_at) == (WORK_DATE, None)

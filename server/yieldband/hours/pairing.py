@@ -3,7 +3,7 @@
 Invariants: the result does not depend on the order of the input, and no instant is in two shifts.
 """
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from datetime import date, datetime, timedelta
 from itertools import pairwise
 from typing import NamedTuple
@@ -64,15 +64,27 @@ def match_on_same_device(events: list[Event]) -> dict[Event, Event]:
     return matches
 
 
+def list_clock_out_candidates(
+    clock_in: Event, later_events: list[Event], matches: dict[Event, Event]
+) -> Iterator[Event]:
+    """After a clock-in of a later date, only the clock-out matched with `clock_in` can end it."""
+    is_superseded = False
+    for event in later_events:
+        if event.kind == "clockIn" and event.work_date > clock_in.work_date:
+            is_superseded = True
+        elif (
+            event.kind == "clockOut"
+            and is_within_shift(clock_in, event)
+            and (not is_superseded or matches.get(event) == clock_in)
+        ):
+            yield event
+
+
 def find_clock_out(
     clock_in: Event, later_events: list[Event], matches: dict[Event, Event]
 ) -> Event | None:
     """Prefer the first clock-out that is not another clock-in's; else share one of the date."""
-    candidates = [
-        event
-        for event in later_events
-        if event.kind == "clockOut" and is_within_shift(clock_in, event)
-    ]
+    candidates = list(list_clock_out_candidates(clock_in, later_events, matches))
     for event in candidates:
         if matches.get(event, clock_in) == clock_in:
             return event
