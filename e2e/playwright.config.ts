@@ -25,6 +25,7 @@ export default defineConfig<Options>({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: '75%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
