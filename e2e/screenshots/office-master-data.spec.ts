@@ -9,11 +9,11 @@ import {
   fillFields,
   getDialog,
   pressDialogButton,
-  openPage,
   RECORD_PAGES,
   uploadRefusedEntry,
   uploadWorker,
 } from '../support/master-data';
+import { openLoadedPage } from '../support/office-loading';
 import { saveScreenshot } from '../support/screenshots';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -21,7 +21,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 const OTHER_PAGES = ['workers/review', 'refused-entries', 'cards'];
 
 async function capturePage(office: Page, path: string, name: string) {
-  await openPage(office, path);
+  await openLoadedPage(office, path);
   await saveScreenshot(office, name.replace('/', '-'));
 }
 

@@ -15,13 +15,6 @@ export const RECORD_PAGES = [
   'workers',
 ];
 
-/** Opens `path`, and waits until nothing on the page is loading. */
-export async function openPage(office: Page, path: string): Promise<void> {
-  await office.goto(`/${path}`);
-  await office.locator('h1').waitFor();
-  await expect(office.locator('.mantine-Skeleton-root')).toHaveCount(0);
-}
-
 /** Returns the topmost drawer or dialog. */
 export function getDialog(office: Page): Locator {
   return office.getByRole('dialog').last();

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { findSeriousViolations } from '../support/accessibility';
 import { uploadEntry } from '../support/farm';
 import { expect, test } from '../support/fixtures';
-import { openPage, RECORD_PAGES, uploadRefusedEntry, uploadWorker } from '../support/master-data';
+import { RECORD_PAGES, uploadRefusedEntry, uploadWorker } from '../support/master-data';
+import { openLoadedPage } from '../support/office-loading';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
@@ -11,7 +12,7 @@ async function findViolationsAt(office: Page, paths: string[]): Promise<string[]
   test.slow();
   const violations: string[] = [];
   for (const path of paths) {
-    await openPage(office, path);
+    await openLoadedPage(office, path);
     violations.push(...(await findSeriousViolations(office)).map((line) => `/${path} ${line}`));
   }
   return violations;
