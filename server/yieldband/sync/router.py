@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from yieldband.auth.dependencies import CurrentSupervisor
 from yieldband.database import DatabaseSession
@@ -25,14 +25,15 @@ def get_master_data(
     return master_data
 
 
-@router.post("/entries")
+@router.post("/entries", response_model=UploadResponse)
 def upload_entries(
     request: UploadRequest,
     identity: CurrentSupervisor,
     session: DatabaseSession,
     checkpoints: CheckpointQuery,
-) -> UploadResponse:
+) -> Response:
     response = store_upload(session, identity, request, checkpoints)
     session.commit()
     publish_change(identity.company_id)
-    return response
+    # Returning the model would cost a second trip to the thread pool, to validate it again.
+    return Response(response.model_dump_json(), media_type="application/json")

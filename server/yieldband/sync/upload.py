@@ -40,7 +40,7 @@ def store_records(session: Session, uploader: Uploader, request: UploadRequest) 
     keep_refused_records(session, uploader, "entry", entries, sessions)
     keep_refused_records(session, uploader, "clockEvent", clock_events, sessions)
 
-    return UploadResponse(
+    return UploadResponse.model_construct(
         worker_results=workers.build_results(),
         session_results=sessions.build_results(),
         entry_results=entries.build_results(),
