@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { findSeriousViolations } from '../support/accessibility';
+import { addTally } from '../support/corrections';
+import { uploadClockEvents } from '../support/crew-clock';
 import { uploadEntry } from '../support/farm';
 import { expect, test } from '../support/fixtures';
 import { openLoadedPage } from '../support/office-loading';
@@ -61,6 +63,43 @@ test('a wage rule is added in the settings', async ({ office }) => {
 
   const card = office.getByRole('region', { name: 'Hourly minimum' });
   await expect(card).toContainText(/\$16\.90\/h.*Each pay period/);
+});
+
+test('a wage rule warns while the crew clock is off', async ({ office }) => {
+  await office.goto('/settings');
+
+  await office.getByRole('link', { name: 'Add wage rule' }).click();
+
+  await expect(office.getByRole('dialog')).toContainText('A minimum needs hours');
+});
+
+test('a period that could pay work twice cannot be closed', async ({ office, farm, adminApi }) => {
+  await addTally(adminApi, farm, { date });
+  await uploadEntry(farm, { quantity: '11', date });
+  await office.goto(`/pay/${await createPayPeriod(adminApi, FIRST_WEEK)}`);
+
+  await office.getByRole('button', { name: 'Close period' }).click();
+
+  const dialog = office.getByRole('dialog');
+  await expect(dialog.getByRole('button', { name: 'Close period' })).toBeDisabled();
+});
+
+test('a meal break that nobody ended is fixed from the review list', async ({
+  office,
+  farm,
+  adminApi,
+}) => {
+  const times = { clockIn: '06:00', mealStart: '10:00', clockOut: '15:00' };
+  await uploadClockEvents(farm, farm.workers.rosa, date, times);
+  await office.goto(`/pay/${await createPayPeriod(adminApi, FIRST_WEEK)}?tab=review`);
+
+  const row = office.getByRole('listitem').filter({ hasText: '5 hours on break' });
+  await row.getByRole('link', { name: 'Correct hours' }).click();
+  await office.getByRole('textbox', { name: 'Paid hours' }).fill('8');
+  await office.getByLabel('Reason').fill('The meal took an hour');
+  await office.getByRole('button', { name: 'Save' }).click();
+
+  await expect(office.getByText('Nothing to review')).toBeVisible();
 });
 
 test('overlapping dates are refused at their field', async ({ office, adminApi }) => {
