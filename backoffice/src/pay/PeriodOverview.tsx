@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../api/client';
 import { Banner } from '../common/Banner';
 import { StatCard, StatGrid } from '../common/StatCard';
-import { listUsedParts, type PeriodPanelProps, type WorkerPay } from './pay-api';
+import { listUsedParts, type PeriodPanelProps } from './pay-api';
 import { usePayText } from './usePayText';
 
 const SECONDS_PER_HOUR = 3600;
@@ -50,11 +50,10 @@ function TotalCards({ total }: { total: Schemas['PayTotal'] }): ReactNode {
 /** What would be paid wrongly, or cannot be paid, if the period closed as it is. */
 export function PayWarnings({ period, summary }: PeriodPanelProps): ReactNode {
   const { t } = useTranslation('pay');
-  const countWorkers = (isCounted: (row: WorkerPay) => boolean): number =>
-    new Set(summary.workers.filter(isCounted).map(({ workerId }) => workerId)).size;
+  const unpricedRows = period.closedAt ? [] : summary.workers.filter((row) => row.hasUnpricedWork);
   const warnings = [
-    ['unpriced', period.closedAt ? 0 : countWorkers((row) => row.hasUnpricedWork)],
-    ['negative', countWorkers((row) => Number(row.pay) < 0)],
+    ['unpriced', new Set(unpricedRows.map(({ workerId }) => workerId)).size],
+    ['negative', summary.negativePayWorkerCount],
     ['otherCurrency', summary.otherCurrencyWorkerCount],
   ] as const;
   return warnings.map(

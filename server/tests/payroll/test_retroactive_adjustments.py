@@ -2,6 +2,7 @@ import pytest
 
 from tests.payroll.office import FIRST_WEEK, MONDAY, SECOND_WEEK, THIRD_WEEK, TUESDAY
 from tests.uploads import edit_record
+from yieldband.pricing.contractor_history import change_worker_contractor
 
 
 @pytest.fixture
@@ -59,7 +60,24 @@ def test_late_void_can_make_a_workers_pay_negative(office, factory, first, secon
 
     factory.upload([], [edit_record(entry, status="voided")])
 
-    assert office.read_summary(second)["workers"][0]["pay"] == "-35.00"
+    summary = office.read_summary(second)
+    assert (summary["workers"][0]["pay"], summary["negativePayWorkerCount"]) == ("-35.00", 1)
+
+
+def test_pay_moved_to_another_contractor_is_not_reported_as_negative(
+    office, factory, first, second
+):
+    office.record_yield("5")
+    office.close(first)
+
+    change_worker_contractor(
+        factory.session, factory.worker, factory.create_contractor().id, MONDAY
+    )
+    factory.session.commit()
+
+    summary = office.read_summary(second)
+    assert {row["pay"] for row in summary["workers"]} == {"-35.00", "35.00"}
+    assert summary["negativePayWorkerCount"] == 0
 
 
 def test_rate_change_reverses_the_old_price_and_pays_the_new(office, rate, first, second):

@@ -120,6 +120,7 @@ class PaySummary(ApiModel):
     settlements: list[Settlement]
     costs: list[FieldCost]
     adjustment_count: int
+    negative_pay_worker_count: int
     # Workers with piece pay in another currency than the wage rule's, which the test leaves out.
     other_currency_worker_count: int
 

@@ -161,6 +161,12 @@ def count_other_currency_workers(lines: Sequence[PayLine], wages: Sequence[WageT
     )
 
 
+def count_negative_pay_workers(rows: Sequence[WorkerPay]) -> int:
+    """Pay that only moved between contractors is negative in one row, but the worker owes none."""
+    groups = group_by(rows, lambda row: (row.worker_id, row.currency))
+    return len({id for (id, _), group in groups.items() if sum(row.pay for row in group) < 0})
+
+
 def build_summary(
     lines: Sequence[PayLine], wages: Sequence[WageTerms], directory: Directory
 ) -> PaySummary:
@@ -175,5 +181,6 @@ def build_summary(
         settlements=list_settlements(lines, rows, directory),
         costs=list_costs(lines, directory),
         adjustment_count=sum(line.source_period_id is not None for line in lines),
+        negative_pay_worker_count=count_negative_pay_workers(rows),
         other_currency_worker_count=count_other_currency_workers(lines, wages),
     )
