@@ -4,14 +4,15 @@ import { colors } from '@yieldband/shared/tokens';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Chip, Row, Section } from './control-panel/controls';
 import {
   applyDeviceSettings,
   loadDeviceSettings,
   saveDeviceSettings,
   type DeviceSettings,
 } from './control-panel/device-settings';
+import type { ObservedSqliteDriver } from './control-panel/observed-sqlite';
 import { SettingControls } from './control-panel/SettingControls';
-import type { ObservedSqliteDriver } from './control-panel/synced-workers';
 import { TagControls } from './control-panel/TagControls';
 import type { Fakes } from './fakes';
 
@@ -51,8 +52,8 @@ export function Preview({ services, fakes, sqlite, isHandleHidden }: PreviewProp
 
   useEffect(() => {
     // For e2e/support/control-panel.ts: the app's modals cover the panel and trap the focus.
-    Object.assign(globalThis, { controlPanel: { fakes, changeSettings } });
-  }, [changeSettings, fakes]);
+    Object.assign(globalThis, { controlPanel: { fakes, sqlite, changeSettings } });
+  }, [changeSettings, fakes, sqlite]);
 
   if (!settings) return null;
 
@@ -64,6 +65,11 @@ export function Preview({ services, fakes, sqlite, isHandleHidden }: PreviewProp
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panel}>
             <TagControls fakes={fakes} sqlite={sqlite} />
             <SettingControls settings={settings} onChange={changeSettings} />
+            <Section title="Database">
+              <Row>
+                <Chip text="Close open sessions" onPress={sqlite.closeOpenSessions} />
+              </Row>
+            </Section>
           </ScrollView>
         </View>
       )}

@@ -16,7 +16,7 @@ import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 import { createElement } from 'react';
 
-import { observeSqliteDriver } from './control-panel/synced-workers';
+import { observeSqliteDriver } from './control-panel/observed-sqlite';
 import { createFakes } from './fakes';
 import { failRequestsWhileOffline } from './fakes/network';
 import { Preview } from './Preview';
@@ -32,7 +32,7 @@ failRequestsWhileOffline(http, fakes.network);
 const services: Services = {
   ...fakes,
   http,
-  sqlite,
+  sqlite: fakes.disk.wrapDriver(sqlite),
   storage: asyncStorage,
   secureStorage: asyncStorage,
   system: {

@@ -65,9 +65,7 @@ test('Capture with the keypad', async ({ phone, logins, farm, adminApi }) => {
   await controls.changeSettings({ cameraPermission: 'denied' });
   await phone.pressButton('capture:identify.scanCard');
   await phone.saveScreenshot('capture-camera-denied', 'permissions:camera.denied.title');
-  await controls.shiftClock(DAY_MILLISECONDS);
-  await phone.saveScreenshot('capture-date-changed', 'sessions:resume.title');
-  await controls.shiftClock(7 * DAY_MILLISECONDS);
+  await controls.shiftClock(8 * DAY_MILLISECONDS);
   await phone.saveScreenshot('capture-expired', 'sign-in:expiry.expired.title');
 });
 

@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { pairScale } from '../support/scale';
 
 test('Scale Pairing', async ({ phone, logins, farm: _farm }) => {
   const { page, controls } = phone;
@@ -7,11 +8,11 @@ test('Scale Pairing', async ({ phone, logins, farm: _farm }) => {
   await controls.changeSettings({ bluetoothPermission: 'denied' });
   await phone.pressButton('sessions:tiles.scale');
   await phone.saveScreenshot('scale-permission-denied', 'permissions:bluetooth.denied.title');
-  await controls.changeSettings({ bluetoothPermission: 'requestable', isBluetoothOff: true });
+  await controls.changeSettings({ bluetoothPermission: 'requestable', bluetoothState: 'off' });
   await phone.saveScreenshot('scale-permission', 'permissions:bluetooth.requestable.title');
   await phone.pressButton('permissions:continue');
   await phone.saveScreenshot('scale-bluetooth-off', 'scale:bluetooth.off.title');
-  await controls.changeSettings({ isBluetoothOff: false, isScaleDisconnected: true });
+  await controls.changeSettings({ bluetoothState: 'on', isScaleDisconnected: true });
   await phone.saveScreenshot('scale-searching', 'scale:nearby.searchingEmpty.title');
   await controls.changeSettings({ isScaleDisconnected: false, isScaleSilent: true });
   await phone.saveScreenshot('scale-nearby', 'scale:nearby.weakSignal');
@@ -51,4 +52,26 @@ test('a scan that finds no scale', async ({ phone, logins, farm: _farm }) => {
   await phone.page.getByText(phone.translate('scale:nearby.searchingEmpty.title')).waitFor();
   await phone.page.clock.fastForward('00:31');
   await phone.saveScreenshot('scale-scan-finished', 'scale:nearby.finished.title');
+});
+
+test('a phone that cannot scan', async ({ phone, logins, farm: _farm }) => {
+  const { controls } = phone;
+  await phone.signIn(logins);
+  await controls.changeSettings({ scanFailure: 'failed' });
+  await phone.pressButton('sessions:tiles.scale');
+  await phone.saveScreenshot('scale-scan-failed', 'scale:nearby.failed.title');
+  await controls.changeSettings({ scanFailure: 'locationOff' });
+  await phone.pressButton('scale:nearby.searchAgain');
+  await phone.saveScreenshot('scale-location-off', 'scale:nearby.locationOff.title');
+  await controls.changeSettings({ bluetoothState: 'unsupported' });
+  await phone.saveScreenshot('scale-bluetooth-unsupported', 'scale:bluetooth.unsupported.title');
+});
+
+test('a scale that does not mark net weights', async ({ phone, logins, farm: _farm }) => {
+  await phone.signIn(logins);
+  await phone.controls.changeSettings({ isScaleMtSics: true });
+  await pairScale(phone);
+  await phone.pressButton('sessions:tiles.scale');
+  await phone.page.getByText(phone.translate('scale:confirm.paired')).waitFor({ state: 'hidden' });
+  await phone.saveScreenshot('scale-mt-sics', 'scale:tare.netUnknown');
 });

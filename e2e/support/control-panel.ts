@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import type { DeviceSettings } from '../../dev/mobile/control-panel/device-settings';
+import type { ObservedSqliteDriver } from '../../dev/mobile/control-panel/observed-sqlite';
 import type { Fakes } from '../../dev/mobile/fakes';
 
 declare const controlPanel: {
   fakes: Fakes;
+  sqlite: ObservedSqliteDriver;
   changeSettings(changes: Partial<DeviceSettings>): Promise<void>;
 };
 
@@ -30,6 +32,10 @@ export class ControlPanel {
       controlPanel.fakes.system.shiftClock(offset);
       controlPanel.fakes.system.enterForeground();
     }, milliseconds);
+  }
+
+  async closeOpenSessions(): Promise<void> {
+    await this.page.evaluate(() => controlPanel.sqlite.closeOpenSessions());
   }
 
   /** The settings survive a reload. */

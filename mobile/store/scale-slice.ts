@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { INITIAL_LOAD, trackLoad, type Load } from '../domain/scale/load';
+import { INITIAL_LOAD, recordTypedWeight, trackLoad, type Load } from '../domain/scale/load';
 import type { Mass } from '../domain/scale/mass';
 import type {
   ProtocolId,
@@ -16,7 +16,7 @@ import type { ScaleConnectionState } from '../services/scale/scale-controller';
 
 export type ScaleStatus = 'unavailable' | 'unpaired' | 'connecting' | 'connected';
 
-export interface ScaleState extends ScaleSettings {
+export interface ScaleState extends Pick<ScaleSettings, 'device' | 'tare'> {
   isRestored: boolean;
   permission: PermissionStatus | null;
   /** Null until `permission` is granted and the adapter reports. */
@@ -53,7 +53,9 @@ export const scaleSlice = createSlice({
   initialState,
   reducers: {
     scaleSettingsRestored(state, { payload }: PayloadAction<ScaleSettings>) {
-      Object.assign(state, payload, { isRestored: true });
+      const { device, tare, recordedWeight } = payload;
+      Object.assign(state, { device, tare, isRestored: true });
+      if (recordedWeight) state.load = { ...state.load, weight: recordedWeight, isRecorded: true };
     },
     bluetoothPermissionChanged(state, { payload }: PayloadAction<PermissionStatus>) {
       state.permission = payload;
@@ -98,9 +100,14 @@ export const scaleSlice = createSlice({
     scaleLoadRecorded(state, { payload }: PayloadAction<number>) {
       if (state.load.id === payload) state.load.isRecorded = true;
     },
+    /** Takes the gross weight of a typed entry. A scale that reads far less does not hold it. */
+    typedWeightRecorded(state, { payload }: PayloadAction<Mass>) {
+      state.load = trackLoad(recordTypedWeight(state.load, payload), state.reading, state.tare);
+    },
     /** Lets a load that is still on the scale be recorded again, after its entry is undone. */
     scaleLoadReleased(state, { payload }: PayloadAction<number>) {
-      if (state.load.id === payload) state.load.isRecorded = false;
+      if (state.load.id !== payload) return;
+      state.load = trackLoad({ ...state.load, isRecorded: false }, state.reading, state.tare);
     },
   },
   selectors: {
@@ -135,6 +142,7 @@ export const {
   scaleReadingChanged,
   scaleSettingsRestored,
   tareChanged,
+  typedWeightRecorded,
 } = scaleSlice.actions;
 
 export const { selectScale, selectScaleStatus, selectScaleTarget, selectWeighing } =

@@ -9,6 +9,22 @@ const PERMISSION_CHOICES = [
   ['granted', 'Allow'],
   ['denied', 'Deny'],
 ] as const;
+const BLUETOOTH_CHOICES = [
+  ['on', 'On'],
+  ['off', 'Off'],
+  ['unsupported', 'Unsupported'],
+] as const;
+const SCAN_CHOICES = [
+  [null, 'OK'],
+  ['failed', 'Fails'],
+  ['locationOff', 'Location off'],
+] as const;
+const DISK_CHOICES = [
+  ['normal', 'OK'],
+  ['stalled', 'Stalled'],
+  ['unreadable', 'Unreadable'],
+  ['full', 'Full'],
+] as const;
 
 interface SettingControlsProps {
   settings: DeviceSettings;
@@ -19,15 +35,19 @@ export function SettingControls({ settings, onChange }: SettingControlsProps): R
   const renderToggle = (label: string, key: keyof DeviceSettings & `is${string}`) => (
     <Toggle label={label} value={settings[key]} onChange={(value) => onChange({ [key]: value })} />
   );
-  const renderPermission = (label: string, key: keyof DeviceSettings & `${string}Permission`) => (
+  const renderChoices = <Key extends keyof DeviceSettings>(
+    label: string,
+    key: Key,
+    choices: readonly (readonly [value: DeviceSettings[Key], text: string])[],
+  ) => (
     <Row label={label}>
-      {PERMISSION_CHOICES.map(([status, text]) => (
+      {choices.map(([value, text]) => (
         <Chip
-          key={status}
+          key={text}
           text={text}
-          label={`${label} permission: ${text}`}
-          isSelected={settings[key] === status}
-          onPress={() => onChange({ [key]: status })}
+          label={`${label}: ${text}`}
+          isSelected={settings[key] === value}
+          onPress={() => onChange({ [key]: value })}
         />
       ))}
     </Row>
@@ -38,9 +58,9 @@ export function SettingControls({ settings, onChange }: SettingControlsProps): R
       <Section title="Phone">
         {renderToggle('Network off', 'isNetworkOff')}
         {renderToggle('NFC off', 'isNfcOff')}
-        {renderToggle('Bluetooth off', 'isBluetoothOff')}
-        {renderPermission('Camera', 'cameraPermission')}
-        {renderPermission('Bluetooth', 'bluetoothPermission')}
+        {renderChoices('Bluetooth', 'bluetoothState', BLUETOOTH_CHOICES)}
+        {renderChoices('Camera permission', 'cameraPermission', PERMISSION_CHOICES)}
+        {renderChoices('Bluetooth permission', 'bluetoothPermission', PERMISSION_CHOICES)}
       </Section>
       <Section title="Scale: Platform 150 kg">
         <Row>
@@ -61,8 +81,14 @@ export function SettingControls({ settings, onChange }: SettingControlsProps): R
         {renderToggle('Unstable', 'isScaleUnstable')}
         {renderToggle('Overloaded', 'isScaleOverloaded')}
         {renderToggle('Tared on the scale', 'isScaleNet')}
+        {renderToggle('MT-SICS format', 'isScaleMtSics')}
         {renderToggle('Silent', 'isScaleSilent')}
         {renderToggle('Disconnected', 'isScaleDisconnected')}
+      </Section>
+      <Section title="Faults">
+        {renderChoices('Scan', 'scanFailure', SCAN_CHOICES)}
+        {renderChoices('Disk', 'diskState', DISK_CHOICES)}
+        {renderToggle('Camera crashes', 'isCameraCrashing')}
       </Section>
     </>
   );

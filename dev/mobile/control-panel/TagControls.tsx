@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import type { Fakes } from '../fakes';
 import { Chip, Input, Row, Section } from './controls';
-import type { ObservedSqliteDriver, SyncedWorker } from './synced-workers';
+import type { ObservedSqliteDriver, SyncedWorker } from './observed-sqlite';
 
 const REFRESH_INTERVAL_MILLISECONDS = 2000;
 

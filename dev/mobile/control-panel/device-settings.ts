@@ -1,20 +1,26 @@
+import type { BluetoothState, ScanFailure } from '@yieldband/mobile/services/bluetooth/types';
 import type { PermissionStatus } from '@yieldband/mobile/services/permissions/types';
 import { asyncStorage } from '@yieldband/mobile/services/storage/async-storage';
 
 import type { Fakes } from '../fakes';
+import type { DiskState } from '../fakes/disk';
 
 const STORAGE_KEY = 'controlPanel';
 
 export interface DeviceSettings {
   isNetworkOff: boolean;
   isNfcOff: boolean;
-  isBluetoothOff: boolean;
+  bluetoothState: BluetoothState;
+  scanFailure: ScanFailure | null;
+  diskState: DiskState;
+  isCameraCrashing: boolean;
   cameraPermission: PermissionStatus;
   bluetoothPermission: PermissionStatus;
   scaleLoad: string;
   isScaleUnstable: boolean;
   isScaleOverloaded: boolean;
   isScaleNet: boolean;
+  isScaleMtSics: boolean;
   isScaleSilent: boolean;
   isScaleDisconnected: boolean;
 }
@@ -22,13 +28,17 @@ export interface DeviceSettings {
 const DEFAULT_SETTINGS: DeviceSettings = {
   isNetworkOff: false,
   isNfcOff: false,
-  isBluetoothOff: false,
+  bluetoothState: 'on',
+  scanFailure: null,
+  diskState: 'normal',
+  isCameraCrashing: false,
   cameraPermission: 'granted',
   bluetoothPermission: 'granted',
   scaleLoad: '0.00',
   isScaleUnstable: false,
   isScaleOverloaded: false,
   isScaleNet: false,
+  isScaleMtSics: false,
   isScaleSilent: false,
   isScaleDisconnected: false,
 };
@@ -44,11 +54,16 @@ export async function saveDeviceSettings(changes: Partial<DeviceSettings>): Prom
 
 /** Applies only the settings present in `changes`, so the other fakes emit no event. */
 export function applyDeviceSettings(fakes: Fakes, changes: Partial<DeviceSettings>): void {
-  const { network, nfc, bluetooth, permissions, scale, system } = fakes;
-  const { isNetworkOff, isNfcOff, isBluetoothOff, cameraPermission, bluetoothPermission } = changes;
+  const { network, nfc, bluetooth, permissions, scale, system, disk, camera } = fakes;
+  const { isNetworkOff, isNfcOff, bluetoothState, cameraPermission, bluetoothPermission } = changes;
   if (isNetworkOff !== undefined) network.setConnected(!isNetworkOff);
   if (isNfcOff !== undefined) nfc.setAvailability(isNfcOff ? 'disabled' : 'available');
-  if (isBluetoothOff !== undefined) bluetooth.setState(isBluetoothOff ? 'off' : 'on');
+  if (bluetoothState) bluetooth.setState(bluetoothState);
+
+  const { scanFailure, diskState, isCameraCrashing } = changes;
+  if (scanFailure !== undefined) bluetooth.setScanFailure(scanFailure);
+  if (diskState) disk.setState(diskState);
+  if (isCameraCrashing !== undefined) camera.setCrashing(isCameraCrashing);
 
   if (cameraPermission) permissions.statuses.camera = cameraPermission;
   if (bluetoothPermission) permissions.statuses.bluetooth = bluetoothPermission;
@@ -60,6 +75,7 @@ export function applyDeviceSettings(fakes: Fakes, changes: Partial<DeviceSetting
     isScaleUnstable,
     isScaleOverloaded,
     isScaleNet,
+    isScaleMtSics,
     isScaleSilent,
     isScaleDisconnected,
   } = changes;
@@ -67,6 +83,7 @@ export function applyDeviceSettings(fakes: Fakes, changes: Partial<DeviceSetting
   if (isScaleUnstable !== undefined) scale.isStable = !isScaleUnstable;
   if (isScaleOverloaded !== undefined) scale.isOverloaded = isScaleOverloaded;
   if (isScaleNet !== undefined) scale.isNet = isScaleNet;
+  if (isScaleMtSics !== undefined) scale.isMtSics = isScaleMtSics;
   if (isScaleSilent !== undefined) scale.isStreaming = !isScaleSilent;
   if (isScaleDisconnected !== undefined) {
     bluetooth.scales.forEach((each) => each.setPoweredOn(!isScaleDisconnected));

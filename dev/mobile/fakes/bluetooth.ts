@@ -1,4 +1,8 @@
-import type { BluetoothCentral, BluetoothState } from '@yieldband/mobile/services/bluetooth/types';
+import type {
+  BluetoothCentral,
+  BluetoothState,
+  ScanFailure,
+} from '@yieldband/mobile/services/bluetooth/types';
 
 import { createEmitter } from './emitter';
 import type { FakeScale } from './scale';
@@ -8,11 +12,14 @@ const ADVERTISING_INTERVAL_MILLISECONDS = 1000;
 export interface FakeBluetooth extends BluetoothCentral {
   scales: FakeScale[];
   setState(state: BluetoothState): void;
+  /** Applies to the scans that start afterwards. */
+  setScanFailure(failure: ScanFailure | null): void;
 }
 
 export function createFakeBluetooth(scales: FakeScale[]): FakeBluetooth {
   const stateChanges = createEmitter<BluetoothState>();
   let state: BluetoothState = 'on';
+  let scanFailure: ScanFailure | null = null;
   const getReachableScales = () => scales.filter((scale) => state === 'on' && scale.isPoweredOn);
 
   return {
@@ -21,7 +28,11 @@ export function createFakeBluetooth(scales: FakeScale[]): FakeBluetooth {
       listener(state);
       return stateChanges.subscribe(listener);
     },
-    scan(onDiscover) {
+    scan(onDiscover, onError) {
+      if (scanFailure) {
+        onError(scanFailure);
+        return () => {};
+      }
       const advertise = () =>
         getReachableScales().forEach(({ id, name, rssi }) => onDiscover({ id, name, rssi }));
       advertise();
@@ -37,6 +48,9 @@ export function createFakeBluetooth(scales: FakeScale[]): FakeBluetooth {
         write: async () => {},
         disconnect: async () => scale.closeConnection(),
       };
+    },
+    setScanFailure(failure) {
+      scanFailure = failure;
     },
     setState(value) {
       state = value;

@@ -6,6 +6,7 @@ import type { Services } from '@yieldband/mobile/services/services';
 import { createFakeBluetooth, type FakeBluetooth } from './bluetooth';
 import { createFakeCamera, type FakeCamera } from './camera';
 import { FakeDatePicker } from './date-picker';
+import { createFakeDisk, type FakeDisk } from './disk';
 import { createFakeFeedback, type FakeFeedback } from './feedback';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakeNfc, type FakeNfc } from './nfc';
@@ -23,6 +24,7 @@ export interface Fakes extends Omit<Services, 'http' | 'sqlite'> {
   feedback: FakeFeedback;
   system: FakeSystem;
   camera: FakeCamera;
+  disk: FakeDisk;
   /** The nearest of `bluetooth.scales`. */
   scale: FakeScale;
 }
@@ -46,6 +48,7 @@ export function createFakes(nfcMode: NfcReader['mode'] = 'continuous'): Fakes {
     QrScanner: camera.QrScanner,
     DatePicker: FakeDatePicker,
     camera,
+    disk: createFakeDisk(),
     scale,
   };
 }
@@ -64,6 +67,7 @@ export async function storePairedScale(
       lastConnected: null,
     },
     tare: tare ? { value: tare, unit: 'kg' } : null,
+    recordedWeight: null,
   };
   await storage.setItem(SCALE_STORAGE_KEY, JSON.stringify(settings));
 }

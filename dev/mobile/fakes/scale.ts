@@ -4,12 +4,14 @@ const FRAME_INTERVAL_MILLISECONDS = 200;
 // Shorter than a frame, so the app has to reassemble every frame.
 const NOTIFICATION_BYTE_COUNT = 12;
 
-/** An indicator that streams `ST,GS` frames in kilograms. Assign a property to change the stream. */
+/** An indicator that streams frames in kilograms. Assign a property to change the stream. */
 export class FakeScale {
   load = '0.00';
   isStable = true;
   isOverloaded = false;
   isNet = false;
+  /** Sends MT-SICS frames instead of `ST,GS` frames. */
+  isMtSics = false;
   /** When false, the scale sends only on `sendFrame` and `sendText`. */
   isStreaming = true;
   isPoweredOn = true;
@@ -27,9 +29,7 @@ export class FakeScale {
   }
 
   sendFrame(): void {
-    const stability = this.isStable ? 'ST' : 'US';
-    const status = this.isOverloaded ? 'OL' : stability;
-    this.sendText(`${status},${this.isNet ? 'NT' : 'GS'},${this.load.padStart(8)},kg\r\n`);
+    this.sendText(`${this.isMtSics ? this.formatMtSicsFrame() : this.formatStatusFrame()}\r\n`);
   }
 
   sendText(text: string): void {
@@ -64,5 +64,16 @@ export class FakeScale {
   closeConnection(): void {
     clearInterval(this.streamTimer);
     this.listeners = null;
+  }
+
+  private formatStatusFrame(): string {
+    const stability = this.isStable ? 'ST' : 'US';
+    const status = this.isOverloaded ? 'OL' : stability;
+    return `${status},${this.isNet ? 'NT' : 'GS'},${this.load.padStart(8)},kg`;
+  }
+
+  private formatMtSicsFrame(): string {
+    if (this.isOverloaded) return 'S +';
+    return `S ${this.isStable ? 'S' : 'D'} ${this.load.padStart(10)} kg`;
   }
 }

@@ -90,7 +90,7 @@ describe('entering a quantity', () => {
       typeKeys('12'),
       identify(mateo),
       events.saveRequested(),
-      events.entrySaved(['entry']),
+      events.entrySaved({ entryIds: ['entry'], loadId: null }),
     );
 
     expect(state.delivery).toMatchObject({ workers: [mateo], typedQuantity: '' });

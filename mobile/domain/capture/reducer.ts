@@ -25,7 +25,14 @@ import {
   serveWorker,
   startSaving,
 } from './transitions';
-import type { CaptureSettings, CaptureState, IdentifiedWorker, Question, Refusal } from './types';
+import type {
+  CaptureSettings,
+  CaptureState,
+  IdentifiedWorker,
+  Question,
+  Refusal,
+  SavedDelivery,
+} from './types';
 
 const initialState: CaptureState = {
   session: null,
@@ -180,10 +187,10 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
       if (state.delivery?.isAutomatic) state.delivery = null;
       serveQueue(state);
     },
-    entrySaved(state, { payload: entryIds }: PayloadAction<string[]>) {
+    entrySaved(state, { payload }: PayloadAction<Omit<SavedDelivery, 'workers'>>) {
       if (!state.delivery) return;
-      const { workers, measurement } = state.delivery;
-      state.lastSaved = { entryIds, workers, loadId: measurement?.loadId ?? null };
+      const { workers } = state.delivery;
+      state.lastSaved = { ...payload, workers };
       if (workers.length >= MINIMUM_TEAM_SIZE) state.lastTeam = workers;
       state.cue = { kind: 'saved' };
       endDelivery(state);

@@ -6,7 +6,7 @@ import type { ScaleReading } from './types';
 /** What is on the scale. Its `id` changes when it is taken off, so it can be recorded only once. */
 export interface Load {
   id: number;
-  /** The last stable weight. It no longer changes once the load is recorded. */
+  /** The last stable or typed gross weight. Readings do not change it once it is recorded. */
   weight: Mass | null;
   isRecorded: boolean;
 }
@@ -32,6 +32,20 @@ export function trackLoad(load: Load, reading: ScaleReading, tare: Mass | null):
       : load;
   if (reading.status !== 'stable' || current.isRecorded) return current;
   return { ...current, weight: reading.weight };
+}
+
+/**
+ * Records a weight that was typed instead of read. While an earlier recorded load may still be on
+ * the scale, the lighter weight applies, so that neither load counts as removed too early.
+ */
+export function recordTypedWeight(load: Load, typedWeight: Mass): Load {
+  const recordedWeight = getRecordedWeight(load);
+  if (recordedWeight && convertToGrams(recordedWeight).lt(convertToGrams(typedWeight))) return load;
+  return { ...load, weight: typedWeight, isRecorded: true };
+}
+
+export function getRecordedWeight(load: Load): Mass | null {
+  return load.isRecorded ? load.weight : null;
 }
 
 /** Returns the weight of `reading` if it is stable and above zero. */

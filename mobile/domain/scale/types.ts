@@ -48,4 +48,6 @@ export interface ScaleDevice extends ScaleTarget {
 export interface ScaleSettings {
   device: ScaleDevice | null;
   tare: Mass | null;
+  /** The weight of a recorded load that has not been seen leaving the scale. */
+  recordedWeight: Mass | null;
 }

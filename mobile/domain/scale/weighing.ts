@@ -51,16 +51,30 @@ function refuseWeighing(status: WeighingRefusal): Weighing {
   return { status, measurement: null };
 }
 
+function getTareGrams(scaleTare: Mass | null, { massUnit, containerTare }: WeighingOptions): Big {
+  const tare = containerTare ? { value: containerTare, unit: massUnit } : scaleTare;
+  return tare ? convertToGrams(tare) : new Big(0);
+}
+
+/** Returns what the scale reads for a net `quantity` in the task's unit. */
+export function getGrossWeight(
+  quantity: string,
+  scaleTare: Mass | null,
+  options: WeighingOptions,
+): Mass {
+  const netGrams = convertToGrams({ value: quantity, unit: options.massUnit });
+  return { value: netGrams.plus(getTareGrams(scaleTare, options)).toFixed(), unit: 'g' };
+}
+
 export function evaluateWeighing(scale: ScaleSnapshot, options: WeighingOptions): Weighing {
   const { deviceId, reading, load } = scale;
-  const { massUnit, decimals, containerTare } = options;
+  const { massUnit, decimals } = options;
   if (deviceId === null) return refuseWeighing('disconnected');
   if (!('weight' in reading)) {
     return refuseWeighing(reading.status === 'underload' ? 'negative' : reading.status);
   }
 
-  const tare = containerTare ? { value: containerTare, unit: massUnit } : scale.tare;
-  const tareGrams = tare ? convertToGrams(tare) : new Big(0);
+  const tareGrams = getTareGrams(scale.tare, options);
   const grossGrams = convertToGrams(reading.weight);
   const quantity = convertFromGrams(grossGrams.minus(tareGrams), massUnit, decimals);
   if (reading.isNet && tareGrams.gt(0)) return refuseWeighing('doubleTare');

@@ -5,7 +5,8 @@ export const SCALE_STORAGE_KEY = 'scale';
 
 export async function loadScaleSettings(storage: KeyValueStorage): Promise<ScaleSettings> {
   const json = await storage.getItem(SCALE_STORAGE_KEY);
-  return json === null ? { device: null, tare: null } : (JSON.parse(json) as ScaleSettings);
+  if (json === null) return { device: null, tare: null, recordedWeight: null };
+  return JSON.parse(json) as ScaleSettings;
 }
 
 export function saveScaleSettings(

@@ -11,10 +11,13 @@ import {
 
 import { captureEvents } from '../../domain/capture/reducer';
 import { isAwaitingWeight, joinNames } from '../../domain/capture/rules';
+import { getWeighingOptions } from '../../domain/capture/settings';
+import type { Delivery } from '../../domain/capture/types';
+import { getGrossWeight } from '../../domain/scale/weighing';
 import { storeCaptureSettings } from '../../services/capture/settings-storage';
 import { captureApi } from '../api/capture';
 import { observeClock } from '../auth-thunks';
-import { scaleLoadRecorded, selectScaleStatus } from '../scale-slice';
+import { scaleLoadRecorded, selectScaleStatus, typedWeightRecorded } from '../scale-slice';
 import type { ThunkExtra } from '../thunk';
 import { selectSessionWeighing, type CaptureRootState } from './selectors';
 
@@ -27,16 +30,29 @@ function isWeighing(state: CaptureRootState): boolean {
   return isAwaitingWeight(state.capture.delivery);
 }
 
-async function saveDelivery(_: UnknownAction, { dispatch, getState }: EffectApi): Promise<void> {
+/** Marks the load of a saved delivery as recorded. Returns the id that Undo may release, if any. */
+function recordLoad(delivery: Delivery, { dispatch, getState }: EffectApi): number | null {
+  if (delivery.measurement) {
+    dispatch(scaleLoadRecorded(delivery.measurement.loadId));
+    return delivery.measurement.loadId;
+  }
+  const { capture, scale } = getState();
+  const options = capture.session && getWeighingOptions(capture.session, capture.settings);
+  if (!options || !scale.device) return null;
+  dispatch(typedWeightRecorded(getGrossWeight(delivery.typedQuantity, scale.tare, options)));
+  // A load that was recorded before this delivery belongs to another entry.
+  return scale.load.isRecorded ? null : scale.load.id;
+}
+
+async function saveDelivery(_: UnknownAction, effectApi: EffectApi): Promise<void> {
+  const { dispatch, getState } = effectApi;
   const { session, delivery } = getState().capture;
   if (!session || !delivery) return;
 
   const { data: result, error } = await dispatch(
     captureApi.endpoints.recordDelivery.initiate({ session, delivery }, { track: false }),
   );
-  if (result && 'entryIds' in result && delivery.measurement) {
-    dispatch(scaleLoadRecorded(delivery.measurement.loadId));
-  }
+  const loadId = result && 'entryIds' in result ? recordLoad(delivery, effectApi) : null;
   const hasScreenBeenLeft = getState().capture.delivery !== delivery;
   if (hasScreenBeenLeft) return;
 
@@ -51,7 +67,7 @@ async function saveDelivery(_: UnknownAction, { dispatch, getState }: EffectApi)
   } else if ('question' in result) {
     dispatch(captureEvents.questionRaised(result.question));
   } else {
-    dispatch(captureEvents.entrySaved(result.entryIds));
+    dispatch(captureEvents.entrySaved({ entryIds: result.entryIds, loadId }));
   }
 }
 

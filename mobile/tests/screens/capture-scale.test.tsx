@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as textModule from '../../components/common/Text';
 import { advanceTime } from '../support/actions';
 import { CapturePage, testOnAndroid } from '../support/capture';
+import { homePage } from '../support/pages';
 import { TestPhone } from '../support/phone';
 
 const ALREADY_SAVED = /This load is already saved/;
@@ -103,6 +104,67 @@ describe('the weight button', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
+  test('does not take a load whose weight was typed while it was unstable', async () => {
+    Object.assign(scale, { load: '8.50', isStable: false });
+    await capture.openWithScale();
+    await advanceTime(1000);
+    await capture.record(farm.rosa, '8.5');
+
+    scale.isStable = true;
+    await advanceTime(1000);
+    await weighFor(farm.mateo);
+
+    expect(screen.getByText(ALREADY_SAVED)).toBeOnTheScreen();
+  });
+
+  test('does not take a load whose weight was typed while the scale was off', async () => {
+    await capture.openWithScale();
+    await act(async () => scale.setPoweredOn(false));
+    await capture.record(farm.rosa, '8.5');
+
+    scale.load = '8.50';
+    scale.setPoweredOn(true);
+    await advanceTime(6000);
+    await weighFor(farm.mateo);
+
+    expect(screen.getByText(ALREADY_SAVED)).toBeOnTheScreen();
+  });
+
+  test('takes the next load after a weight typed beside an empty tared bin', async () => {
+    await capture.openWithScale({ tare: '40' });
+    await capture.setLoad('40.02');
+    await capture.record(farm.rosa, '8.5');
+
+    await capture.setLoad('52.00');
+    await weighFor(farm.mateo);
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  });
+
+  test('takes a load again after its typed weight is undone', async () => {
+    await capture.openWithScale();
+    await capture.setLoad('8.50');
+    await capture.record(farm.rosa, '8.5');
+
+    await capture.press('Undo');
+    await weighFor(farm.mateo);
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  });
+
+  test('a typed weight and its Undo do not release a load that was saved before', async () => {
+    await capture.openWithScale();
+    await capture.setLoad('20.50');
+    await weighFor(farm.rosa);
+    await capture.press('Save');
+
+    await capture.record(farm.mateo, '50');
+    await capture.press('Undo');
+    await weighFor(farm.mateo);
+
+    expect(screen.getByText(ALREADY_SAVED)).toBeOnTheScreen();
+  });
+
   test('a disconnect discards the reading', async () => {
     await capture.openWithScale();
     await capture.setLoad('20.50');
@@ -196,6 +258,32 @@ describe('the weigh mode', () => {
     await capture.setLoad('0.00');
     await capture.setLoad('11.00');
     expect(await capture.listDeliveries()).toEqual([['Rosa Quispe', 20]]);
+  });
+
+  describe('after a restart with a saved crate on the scale', () => {
+    beforeEach(async () => {
+      await capture.setLoad('20.50');
+      await capture.tapWristband(farm.rosa);
+      await phone.restartApp();
+      await homePage.resumeSession();
+      await advanceTime(1000);
+    });
+
+    test('that crate is not recorded again', async () => {
+      await capture.tapWristband(farm.mateo);
+
+      expect(screen.getByRole('alert', { name: /Not recorded: Mateo Rojas/ })).toBeOnTheScreen();
+      expect(await capture.listDeliveries()).toEqual([['Rosa Quispe', 20]]);
+    });
+
+    test('the next crate is recorded', async () => {
+      await capture.setLoad('0.00');
+      await capture.setLoad('20.50');
+
+      await capture.tapWristband(farm.mateo);
+
+      expect(await capture.listDeliveries()).toContainEqual(['Mateo Rojas', 20]);
+    });
   });
 
   test('after Undo the crate on the scale can go to the right worker', async () => {
