@@ -42,7 +42,8 @@ export function NearbyScales(): ReactNode {
   // A connected scale stops advertising, so the remembered one often has no signal level.
   const rememberedScale = scales.find(({ id }) => id === device?.id);
   const hasFailed = status === 'failed' || status === 'locationOff';
-  const emptyKey = status === 'searching' ? 'searchingEmpty' : 'finished';
+  const isEmpty = !device && otherScales.length === 0;
+  const emptyKey = status === 'searching' ? 'searchingEmpty' : status;
 
   function selectScale({ id, name }: NearbyScale): void {
     dispatch(scaleCandidateChanged({ id, name, protocol: null, unit: 'kg' }));
@@ -62,7 +63,7 @@ export function NearbyScales(): ReactNode {
           <Button label={t('nearby.searchAgain')} variant="link" size="small" onPress={restart} />
         )}
       </View>
-      {hasFailed && (
+      {hasFailed && !isEmpty && (
         <Notice
           tone="warning"
           title={t(`nearby.${status}.title`)}
@@ -89,9 +90,15 @@ export function NearbyScales(): ReactNode {
           onPress={() => selectScale(scale)}
         />
       ))}
-      {!device && otherScales.length === 0 && !hasFailed && (
+      {isEmpty && (
         <EmptyState
-          image={<IconCircle icon="scale-outline" tone="success" size={96} />}
+          image={
+            <IconCircle
+              icon={status === 'locationOff' ? 'location-outline' : 'scale-outline'}
+              tone={hasFailed ? 'warning' : 'success'}
+              size={96}
+            />
+          }
           title={t(`nearby.${emptyKey}.title`)}
           message={t(`nearby.${emptyKey}.message`)}
         />

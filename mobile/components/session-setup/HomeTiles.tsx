@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,10 +7,11 @@ import { View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { Badge, type BadgeProps } from '../common/Badge';
 import { Card } from '../common/Card';
-import type { IconName } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
+import { useIsCompact } from '../common/useIsCompact';
 import { useSyncSummary } from '../sync/useSyncSummary';
 
 interface TileProps {
@@ -43,9 +45,18 @@ export function HomeTiles(): ReactNode {
 
 function Tile({ label, icon, route, badge }: TileProps): ReactNode {
   const navigation = useNavigation();
+  // A short screen needs the height for the Start button.
+  const isCompact = useIsCompact();
   return (
-    <Card className="flex-1 items-center gap-1.5 py-3" onPress={() => navigation.navigate(route)}>
-      <IconCircle icon={icon} tone="success" />
+    <Card
+      className={clsx('flex-1 items-center', isCompact ? 'py-1.5' : 'gap-1.5 py-3')}
+      onPress={() => navigation.navigate(route)}
+    >
+      {isCompact ? (
+        <Icon name={icon} size={22} color="success" />
+      ) : (
+        <IconCircle icon={icon} tone="success" />
+      )}
       <Text size="secondary" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>

@@ -43,7 +43,7 @@ export function NewSessionForm({ masterData, openSessions }: NewSessionFormProps
   );
 
   return (
-    <View className="gap-4">
+    <View className="gap-3">
       <SessionFields control={form.control} masterData={masterData} />
       <Button label={t('start')} isLoading={form.formState.isSubmitting} onPress={startSession} />
     </View>

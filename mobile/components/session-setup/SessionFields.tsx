@@ -37,7 +37,7 @@ export function SessionFields({
     { value: ALL_CREWS, label: t('allCrews') },
   ];
   return (
-    <View className="gap-2.5">
+    <View className="gap-2">
       <ChoiceField control={control} name="fieldId" options={masterData.fields.map(toOption)} />
       <ChoiceField control={control} name="taskId" options={taskOptions} />
       <ChoiceField
