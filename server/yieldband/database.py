@@ -1,12 +1,13 @@
 """The engine and the per-request session. A route commits once, before it returns."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator
 from functools import cache
 from typing import Annotated
 
 from alembic import command
 from alembic.config import Config
 from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import Engine
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlmodel import Session, create_engine
@@ -44,9 +45,16 @@ def begin_snapshot(session: Session) -> None:
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
-def get_session() -> Iterator[Session]:
-    with open_session() as session:
+async def get_session() -> AsyncIterator[Session]:
+    """Only rolling back an open transaction blocks, so nothing else costs a thread switch."""
+    session = open_session()
+    try:
         yield session
+    finally:
+        if session.in_transaction():
+            await run_in_threadpool(session.close)
+        else:
+            session.close()
 
 
 # Requests past the pool size wait here, without a thread, instead of timing out on the pool.

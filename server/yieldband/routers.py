@@ -27,6 +27,7 @@ ROUTERS = [
     health.router,
     phone_router.router,
     sync_router.router,
+    sync_router.upload_router,
     tags_router.router,
     admin_router.router,
     reports_router.router,

@@ -181,7 +181,7 @@ class CrewSimulator:
             self.send(UploadRequest(clock_events=events[start : start + MAXIMUM_BATCH_SIZE]))
 
     def send(self, request: UploadRequest) -> None:
-        for _, results in store_upload(self.session, self.identity, request):
+        for _, results in store_upload(self.session, self.identity.ids, request):
             for result in results:
                 if result["status"] != "ok":
                     raise RuntimeError(f"The server refused a seeded record: {result['message']}")

@@ -6,7 +6,12 @@ from fastapi import Depends, Request
 from fastapi.security import APIKeyCookie, HTTPAuthorizationCredentials, HTTPBearer
 
 from yieldband.auth.administrators import COOKIE_NAME, authenticate_administrator
-from yieldband.auth.supervisors import PhoneIdentity, authenticate_supervisor
+from yieldband.auth.supervisors import (
+    PhoneIdentity,
+    PhoneIds,
+    authenticate_phone_ids,
+    authenticate_supervisor,
+)
 from yieldband.database import DatabaseSession
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.models import Administrator
@@ -14,14 +19,23 @@ from yieldband.models import Administrator
 bearer_scheme = HTTPBearer(scheme_name="supervisorToken", auto_error=False)
 cookie_scheme = APIKeyCookie(name=COOKIE_NAME, scheme_name="administratorCookie", auto_error=False)
 
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
-def get_current_supervisor(
-    session: DatabaseSession,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> PhoneIdentity:
+
+def require_token(credentials: HTTPAuthorizationCredentials | None) -> str:
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The Authorization header has no bearer token")
-    return authenticate_supervisor(session, credentials.credentials)
+    return credentials.credentials
+
+
+def get_current_supervisor(
+    session: DatabaseSession, credentials: BearerCredentials
+) -> PhoneIdentity:
+    return authenticate_supervisor(session, require_token(credentials))
+
+
+def get_current_phone_ids(session: DatabaseSession, credentials: BearerCredentials) -> PhoneIds:
+    return authenticate_phone_ids(session, require_token(credentials))
 
 
 def get_current_administrator(
@@ -33,4 +47,5 @@ def get_current_administrator(
 
 
 CurrentSupervisor = Annotated[PhoneIdentity, Depends(get_current_supervisor)]
+CurrentPhoneIds = Annotated[PhoneIds, Depends(get_current_phone_ids)]
 CurrentAdministrator = Annotated[Administrator, Depends(get_current_administrator)]

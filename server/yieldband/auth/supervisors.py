@@ -1,6 +1,7 @@
 """Signing in on a phone, and checking the token of each later request."""
 
 from dataclasses import dataclass
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import bindparam
@@ -28,6 +29,18 @@ FIND_TOKEN_HOLDER = (
         col(Device.token_version) == bindparam("device_version"),
     )
 )
+FIND_TOKEN_HOLDER_IDS = FIND_TOKEN_HOLDER.with_only_columns(
+    col(Supervisor.active), col(Supervisor.company_id), col(Device.id), col(Supervisor.id)
+)
+
+RowT = TypeVar("RowT")
+
+
+@dataclass(frozen=True)
+class PhoneIds:
+    company_id: UUID
+    device_id: str
+    supervisor_id: UUID
 
 
 @dataclass(frozen=True)
@@ -38,6 +51,10 @@ class PhoneIdentity:
     @property
     def company_id(self) -> UUID:
         return self.supervisor.company_id
+
+    @property
+    def ids(self) -> PhoneIds:
+        return PhoneIds(self.company_id, self.device.id, self.supervisor.id)
 
 
 def record_contact(session: Session, supervisor: Supervisor, device_id: str) -> Device:
@@ -89,11 +106,28 @@ def sign_in_supervisor(
     return PhoneIdentity(supervisor, register_device(session, supervisor, login.device_id))
 
 
-def authenticate_supervisor(session: Session, token: str) -> PhoneIdentity:
-    row = session.exec(FIND_TOKEN_HOLDER, params=dict(decode_token(token))).first()
+def require_token_holder(row: RowT | None) -> RowT:
     if row is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The token was revoked")
-    supervisor, device = row
-    if not supervisor.active:
+    return row
+
+
+def require_active(is_active: bool) -> None:
+    if not is_active:
         raise ApiError(ErrorCode.NOT_AUTHORIZED, NOT_AUTHORIZED_MESSAGE)
+
+
+def authenticate_supervisor(session: Session, token: str) -> PhoneIdentity:
+    row = session.exec(FIND_TOKEN_HOLDER, params=dict(decode_token(token))).first()
+    supervisor, device = require_token_holder(row)
+    require_active(supervisor.active)
     return PhoneIdentity(supervisor, device)
+
+
+def authenticate_phone_ids(session: Session, token: str) -> PhoneIds:
+    """Make the checks of `authenticate_supervisor`, without the cost of loading two models."""
+    claims = dict(decode_token(token))
+    row = session.connection().execute(FIND_TOKEN_HOLDER_IDS, claims).first()
+    is_active, company_id, device_id, supervisor_id = require_token_holder(row)
+    require_active(is_active)
+    return PhoneIds(company_id, device_id, supervisor_id)

@@ -12,9 +12,15 @@ from sqlmodel import Session
 
 UPLOAD_LOCK_TIMEOUT = "2s"
 
-SET_LOCK_TIMEOUT = text("SELECT set_config('lock_timeout', :timeout, true)")
-LOCK_SHARED = text("SELECT pg_advisory_xact_lock_shared(hashtextextended(:company_id, 0))")
-LOCK_EXCLUSIVE = text("SELECT pg_advisory_xact_lock(hashtextextended(:company_id, 0))")
+LOCK_SHARED = "SELECT pg_advisory_xact_lock_shared(hashtextextended(:company_id, 0))"
+LOCK_EXCLUSIVE = "SELECT pg_advisory_xact_lock(hashtextextended(:company_id, 0))"
+# FROM is evaluated first, so the timeout applies to this lock as well as to later ones.
+WITH_TIMEOUT = " FROM set_config('lock_timeout', :timeout, true)"
+LOCK_BY_SHARED = {True: text(LOCK_SHARED), False: text(LOCK_EXCLUSIVE)}
+TIMED_LOCK_BY_SHARED = {
+    True: text(LOCK_SHARED + WITH_TIMEOUT),
+    False: text(LOCK_EXCLUSIVE + WITH_TIMEOUT),
+}
 ADVANCE_MASTER_TIMESTAMP = text("""
     UPDATE company
     SET master_updated_at = greatest(
@@ -26,14 +32,14 @@ ADVANCE_MASTER_TIMESTAMP = text("""
 """)
 
 
-def limit_lock_wait(session: Session) -> None:
-    """Answer 503 instead of queueing, so one company's long write cannot exhaust the pool."""
-    session.connection().execute(SET_LOCK_TIMEOUT, {"timeout": UPLOAD_LOCK_TIMEOUT})
-
-
 def lock_company(session: Session, company_id: UUID, *, shared: bool = False) -> None:
-    statement = LOCK_SHARED if shared else LOCK_EXCLUSIVE
-    session.connection().execute(statement, {"company_id": str(company_id)})
+    session.connection().execute(LOCK_BY_SHARED[shared], {"company_id": str(company_id)})
+
+
+def lock_company_with_timeout(session: Session, company_id: UUID, *, shared: bool = False) -> None:
+    """Answer 503 instead of queueing, so one company's long write cannot exhaust the pool."""
+    parameters = {"company_id": str(company_id), "timeout": UPLOAD_LOCK_TIMEOUT}
+    session.connection().execute(TIMED_LOCK_BY_SHARED[shared], parameters)
 
 
 def begin_master_write(session: Session, company_id: UUID) -> datetime:

@@ -1,6 +1,6 @@
 """Finds the price of a worker's work in a session. SQL then multiplies and rounds."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from datetime import date
 from decimal import Decimal
 from functools import cache, partial
@@ -8,12 +8,11 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import any_, bindparam, text
-from sqlmodel import Session, col, select
+from sqlalchemy import text
+from sqlmodel import Session
 from typing_extensions import TypedDict
 
-from yieldband.models import Rate
-from yieldband.pricing.selection import select_rate
+from yieldband.pricing.selection import RateRow, select_rate
 
 # The statements that apply prices read their `:prices` parameter through this table expression.
 PRICE_ROWS = """
@@ -37,15 +36,12 @@ READ_WORKERS = text("""
 """)
 
 # Narrows the candidates; `select_rate` decides.
-READ_RATES = (
-    select(Rate)
-    .where(
-        col(Rate.task_id) == any_(bindparam("task_ids")),
-        (col(Rate.field_id) == any_(bindparam("field_ids"))) | col(Rate.field_id).is_(None),
-        (col(Rate.valid_to) >= bindparam("earliest_date")) | col(Rate.valid_to).is_(None),
-    )
-    .execution_options(populate_existing=True)
-)
+READ_RATES = text(f"""
+    SELECT {", ".join(RateRow._fields)} FROM rate
+    WHERE task_id = ANY(:task_ids)
+        AND (field_id = ANY(:field_ids) OR field_id IS NULL)
+        AND (valid_to >= :earliest_date OR valid_to IS NULL)
+""")
 
 
 class PaidWorker(NamedTuple):
@@ -99,13 +95,15 @@ def load_paid_workers(
     return workers
 
 
-def load_rates(session: Session, works: Collection[Work]) -> Sequence[Rate]:
+def load_rates(session: Session, works: Collection[Work]) -> list[RateRow]:
     parameters = {
         "task_ids": list({work.task_id for work in works}),
         "field_ids": list({work.field_id for work in works}),
         "earliest_date": min(work.work_date for work in works),
     }
-    return session.exec(READ_RATES, params=parameters).all()
+    # A rate that the caller has just added or changed must be read too.
+    session.flush()
+    return [RateRow(*row) for row in session.connection().execute(READ_RATES, parameters)]
 
 
 def find_prices(session: Session, works: Collection[Work]) -> list[WorkPrice]:

@@ -2,23 +2,42 @@
 
 from collections.abc import Iterable
 from datetime import date
+from decimal import Decimal
+from typing import NamedTuple, TypeVar
 from uuid import UUID
 
 from yieldband.models import Rate
 
 
-def get_specificity(rate: Rate) -> tuple[bool, bool]:
+class RateRow(NamedTuple):
+    """The columns of a `Rate` that pricing reads. It is much cheaper to load than the model."""
+
+    id: UUID
+    active: bool
+    task_id: UUID
+    contractor_id: UUID | None
+    field_id: UUID | None
+    valid_from: date
+    valid_to: date | None
+    price_per_unit: Decimal
+    currency: str
+
+
+RateT = TypeVar("RateT", Rate, RateRow)
+
+
+def get_specificity(rate: Rate | RateRow) -> tuple[bool, bool]:
     return rate.contractor_id is not None, rate.field_id is not None
 
 
 def list_applicable_rates(
-    rates: Iterable[Rate],
+    rates: Iterable[RateT],
     *,
     task_id: UUID,
     contractor_id: UUID | None,
     field_id: UUID | None,
     work_date: date,
-) -> list[Rate]:
+) -> list[RateT]:
     """Return the rates that apply to the work, most specific first."""
     applicable = (
         rate
@@ -33,13 +52,13 @@ def list_applicable_rates(
 
 
 def select_rate(
-    rates: Iterable[Rate],
+    rates: Iterable[RateT],
     *,
     task_id: UUID,
     contractor_id: UUID | None,
     field_id: UUID | None,
     work_date: date,
-) -> Rate | None:
+) -> RateT | None:
     applicable = list_applicable_rates(
         rates, task_id=task_id, contractor_id=contractor_id, field_id=field_id, work_date=work_date
     )

@@ -13,7 +13,7 @@ from pydantic import Field
 from sqlalchemy import text
 from sqlmodel import Session
 
-from yieldband.auth.supervisors import PhoneIdentity
+from yieldband.auth.supervisors import PhoneIds
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.field_types import ApiModel
 
@@ -34,14 +34,14 @@ class Checkpoints(ApiModel):
 CheckpointQuery = Annotated[Checkpoints, Query()]
 
 
-def advance_checkpoint(session: Session, identity: PhoneIdentity, checkpoints: Checkpoints) -> None:
+def advance_checkpoint(session: Session, phone: PhoneIds, checkpoints: Checkpoints) -> None:
     """Record the request, and lock the device's row until the transaction ends."""
     result = session.connection().execute(
         ADVANCE_CHECKPOINT,
         {
-            "company_id": identity.company_id,
-            "device_id": identity.device.id,
-            "supervisor_id": identity.supervisor.id,
+            "company_id": phone.company_id,
+            "device_id": phone.device_id,
+            "supervisor_id": phone.supervisor_id,
             "checkpoint": checkpoints.checkpoint,
             "next_checkpoint": checkpoints.next_checkpoint,
         },

@@ -1,18 +1,29 @@
 """Checks, prices and stores uploaded entries, with a fixed number of queries per batch."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import date
+from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
-from pydantic import TypeAdapter
+from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session
 
 from yieldband.errors import ErrorCode
-from yieldband.pricing.prices import Work, find_prices, load_paid_workers, serialize_prices
+from yieldband.pricing.prices import (
+    PaidWorker,
+    Work,
+    find_prices,
+    load_paid_workers,
+    serialize_prices,
+)
 from yieldband.sync.batches import OTHER_DEVICE_REFUSAL, EntryOwner, Refusal, Refusals
-from yieldband.sync.entry_statements import DELETE_EMPTY_SUMMARY_ROWS, UPSERT_ENTRIES
+from yieldband.sync.entry_statements import (
+    DELETE_EMPTY_SUMMARY_ROWS,
+    UPLOADED_COLUMN_TYPES,
+    UPSERT_ENTRIES,
+)
 from yieldband.sync.references import build_unknown_refusal
 from yieldband.sync.schemas import EntryUpload
 
@@ -25,7 +36,7 @@ UNKNOWN_SESSION_REFUSAL = Refusal(
     ErrorCode.UNKNOWN_SESSION, "sessionId is neither stored nor in the batch"
 )
 
-entries_adapter = TypeAdapter(list[EntryUpload])
+get_uploaded_values = attrgetter(*UPLOADED_COLUMN_TYPES)
 
 
 class StoredSession(NamedTuple):
@@ -44,12 +55,46 @@ def load_sessions(
     return {row.id: StoredSession(*row) for row in rows}
 
 
-def check_task(entry: EntryUpload, work_session: StoredSession) -> Refusal | None:
-    if entry.task_id != work_session.task_id:
+def get_reference_key(entry: EntryUpload) -> tuple[int, ...]:
+    """Use integers, since hashing or comparing a UUID is a Python call."""
+    return entry.session_id.int, entry.worker_id.int, entry.task_id.int, entry.unit_id.int
+
+
+def resolve_work(
+    entry: EntryUpload,
+    work_session: StoredSession | None,
+    worker: PaidWorker | None,
+    session_refusals: Refusals,
+) -> Work | Refusal:
+    """An entry whose session was refused, and is not stored, is refused for the same reason."""
+    if work_session is None:
+        return session_refusals.get(entry.session_id, UNKNOWN_SESSION_REFUSAL)
+    if worker is None:
+        return build_unknown_refusal("worker", entry.worker_id)
+    session_id, task_id, unit_id, field_id, work_date = work_session
+    if entry.task_id != task_id:
         return Refusal(ErrorCode.TASK_MISMATCH, f"taskId {entry.task_id} is not the session's task")
-    if entry.unit_id != work_session.unit_id:
+    if entry.unit_id != unit_id:
         return Refusal(ErrorCode.UNKNOWN_UNIT, f"unitId {entry.unit_id} is not the task's unit")
-    return None
+    contractor_id = worker.get_contractor_id(work_date)
+    return Work(session_id, worker.id, task_id, field_id, work_date, contractor_id)
+
+
+def resolve_works(
+    session: Session, company_id: UUID, entries: Collection[EntryUpload], session_refusals: Refusals
+) -> list[Work | Refusal]:
+    """Return one outcome per entry, in order."""
+    work_sessions = load_sessions(session, company_id, {entry.session_id for entry in entries})
+    workers = load_paid_workers(session, company_id, {entry.worker_id for entry in entries})
+    return [
+        resolve_work(
+            entry,
+            work_sessions.get(entry.session_id),
+            workers.get(entry.worker_id),
+            session_refusals,
+        )
+        for entry in entries
+    ]
 
 
 def write_entries(
@@ -61,9 +106,7 @@ def write_entries(
         {
             "company_id": owner.company_id,
             "device_id": owner.device_id,
-            "entries": entries_adapter.dump_json(
-                entries, by_alias=False, exclude_none=True
-            ).decode(),
+            "entries": to_json([get_uploaded_values(entry) for entry in entries]).decode(),
             "prices": serialize_prices(find_prices(session, works)),
         },
     ).one()
@@ -75,31 +118,23 @@ def write_entries(
 def store_entries(
     session: Session, owner: EntryOwner, entries: Sequence[EntryUpload], session_refusals: Refusals
 ) -> Refusals:
-    """An entry whose session was refused, and is not stored, is refused for the same reason."""
-    company_id = owner.company_id
-    work_sessions = load_sessions(session, company_id, {entry.session_id for entry in entries})
-    workers = load_paid_workers(session, company_id, {entry.worker_id for entry in entries})
+    # Most entries share their references with others, so each combination is resolved once.
+    keys = [get_reference_key(entry) for entry in entries]
+    entry_by_key = dict(zip(keys, entries, strict=True))
+    outcomes = resolve_works(session, owner.company_id, entry_by_key.values(), session_refusals)
+    outcome_by_key = dict(zip(entry_by_key, outcomes, strict=True))
 
     refusals: Refusals = {}
     accepted: list[EntryUpload] = []
-    works: set[Work] = set()
-    for entry in entries:
-        work_session = work_sessions.get(entry.session_id)
-        worker = workers.get(entry.worker_id)
-        if work_session is None:
-            refusals[entry.id] = session_refusals.get(entry.session_id, UNKNOWN_SESSION_REFUSAL)
-        elif worker is None:
-            refusals[entry.id] = build_unknown_refusal("worker", entry.worker_id)
-        elif refusal := check_task(entry, work_session):
-            refusals[entry.id] = refusal
+    for key, entry in zip(keys, entries, strict=True):
+        outcome = outcome_by_key[key]
+        if isinstance(outcome, Refusal):
+            refusals[entry.id] = outcome
+        elif outcome.worker_id == entry.worker_id:
+            accepted.append(entry)
         else:
-            is_merged = worker.id != entry.worker_id
-            accepted.append(
-                entry.model_copy(update={"worker_id": worker.id}) if is_merged else entry
-            )
-            session_id, task_id, _, field_id, work_date = work_session
-            contractor_id = worker.get_contractor_id(work_date)
-            works.add(Work(session_id, worker.id, task_id, field_id, work_date, contractor_id))
+            accepted.append(entry.model_copy(update={"worker_id": outcome.worker_id}))
     if accepted:
+        works = {outcome for outcome in outcomes if isinstance(outcome, Work)}
         refusals |= write_entries(session, owner, accepted, works)
     return refusals

@@ -26,7 +26,11 @@ UPLOADED_COLUMN_TYPES = {
     "identification_method": "text",
     "tag_value": "text",
 }
-UPLOADED_DEFINITIONS = ", ".join(" ".join(column) for column in UPLOADED_COLUMN_TYPES.items())
+# `:entries` has one JSON array per entry, in this order. Objects take longer to parse.
+UPLOADED_COLUMNS = ", ".join(
+    f"CAST(entry ->> {index} AS {column_type}) AS {name}"
+    for index, (name, column_type) in enumerate(UPLOADED_COLUMN_TYPES.items())
+)
 WRITTEN_COLUMNS = [
     *UPLOADED_COLUMN_TYPES,
     *("contractor_id", "payable_rate_id", "payable_amount", "currency", "received_at"),
@@ -63,7 +67,7 @@ SUMMARY_COLUMNS = """
 # primary key, even with a plan that was cached while the table was small.
 UPSERT_ENTRIES = text(f"""
     WITH uploaded AS (
-        SELECT * FROM json_to_recordset(CAST(:entries AS json)) AS entry({UPLOADED_DEFINITIONS})
+        SELECT {UPLOADED_COLUMNS} FROM jsonb_array_elements(CAST(:entries AS jsonb)) AS entry
     ),
     price AS ({PRICE_ROWS}),
     previous AS (

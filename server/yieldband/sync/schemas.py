@@ -178,6 +178,18 @@ class UploadRequest(ApiModel):
     clock_events: Batch[ClockEventUpload] = Field(default_factory=list)
 
 
+ValidBatch = Annotated[list[UploadT], Field(max_length=MAXIMUM_BATCH_SIZE)]
+
+
+class ValidUploadRequest(UploadRequest):
+    """A request without an invalid item. It needs no `validate_alone`, and so is faster."""
+
+    workers: ValidBatch[WorkerUpload] = Field(default_factory=list)
+    sessions: ValidBatch[SessionUpload] = Field(default_factory=list)
+    entries: ValidBatch[EntryUpload] = Field(default_factory=list)
+    clock_events: ValidBatch[ClockEventUpload] = Field(default_factory=list)
+
+
 class UploadResult(TypedDict):
     """`id` is null when the item had no valid id."""
 

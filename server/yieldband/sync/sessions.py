@@ -1,33 +1,49 @@
 """Stores uploaded work sessions. The newest `updated_at` wins."""
 
-from collections.abc import Sequence
+from collections.abc import Container, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, literal, union_all
-from sqlmodel import Session, col, select
+from sqlalchemy import Row, text
+from sqlmodel import Session
 
 from yieldband.errors import ErrorCode
 from yieldband.field_types import ReferenceKind
-from yieldband.models import Contractor, MasterRecord, WorkSession
+from yieldband.models import Contractor, MasterRecord
 from yieldband.sync.batches import OTHER_DEVICE_REFUSAL, Refusal, Refusals, Uploader
 from yieldband.sync.references import REFERENCES, build_unknown_refusal
 from yieldband.sync.schemas import SessionUpload
 
 REFERENCE_KINDS: tuple[ReferenceKind, ...] = ("supervisor", "field", "costCenter", "task")
 IMMUTABLE_ATTRIBUTES = ("supervisor_id", "field_id", "cost_center_id", "task_id", "date")
-READ_SESSIONS = select(WorkSession).where(col(WorkSession.id) == any_(bindparam("ids")))
+WRITTEN_COLUMNS = (*SessionUpload.model_fields, "company_id", "device_id")
+
+READ_SESSIONS = text(f"""
+    SELECT id, company_id, device_id, updated_at, {", ".join(IMMUTABLE_ATTRIBUTES)}
+    FROM work_session WHERE id = ANY(:ids)
+""")
+INSERT_SESSION = text(f"""
+    INSERT INTO work_session ({", ".join(WRITTEN_COLUMNS)})
+    VALUES ({", ".join(f":{name}" for name in WRITTEN_COLUMNS)})
+""")
+UPDATE_SESSION = text("""
+    UPDATE work_session
+    SET contractor_filter = :contractor_filter, all_crews = :all_crews, status = :status,
+        created_at = :created_at, closed_at = :closed_at, updated_at = :updated_at
+    WHERE id = :id
+""")
 
 MODEL_BY_ATTRIBUTE: dict[str, type[MasterRecord]] = {
     **{REFERENCES[kind].attribute: REFERENCES[kind].model for kind in REFERENCE_KINDS},
     "contractor_filter": Contractor,
 }
 # One statement serves all five attributes. Inactive records count, as in `find_known_ids`.
-READ_KNOWN_REFERENCES = union_all(
-    *(
-        select(literal(attribute), model.id).where(
-            col(model.company_id) == bindparam("company_id"),
-            col(model.id) == any_(bindparam(attribute)),
-        )
+READ_KNOWN_REFERENCES = text(
+    " UNION ALL ".join(
+        f"""
+        SELECT '{attribute}', id FROM {model.__tablename__}
+        WHERE company_id = :company_id AND id = ANY(:{attribute})
+        """
         for attribute, model in MODEL_BY_ATTRIBUTE.items()
     )
 )
@@ -36,7 +52,7 @@ READ_KNOWN_REFERENCES = union_all(
 KnownReferences = set[tuple[str, UUID]]
 
 
-def check_update(stored: WorkSession, upload: SessionUpload, uploader: Uploader) -> Refusal | None:
+def check_update(stored: Row[Any], upload: SessionUpload, uploader: Uploader) -> Refusal | None:
     if (stored.company_id, stored.device_id) != (uploader.company_id, uploader.device_id):
         return OTHER_DEVICE_REFUSAL
     for attribute in IMMUTABLE_ATTRIBUTES:
@@ -65,10 +81,12 @@ def write_sessions(
     session: Session,
     uploader: Uploader,
     uploads: Sequence[SessionUpload],
-    stored_by_id: dict[UUID, WorkSession],
+    stored_ids: Container[UUID],
 ) -> Refusals:
     known_references = load_known_references(session, uploader.company_id, uploads)
     refusals: Refusals = {}
+    inserted: list[dict[str, Any]] = []
+    updated: list[dict[str, Any]] = []
     for upload in uploads:
         if refusal := check_references(upload, known_references):
             refusals[upload.id] = refusal
@@ -77,18 +95,18 @@ def write_sessions(
         # The filter affects no pay, so an unknown contractor is no reason to refuse the work.
         if ("contractor_filter", upload.contractor_filter) not in known_references:
             values["contractor_filter"] = None
-        stored = stored_by_id.get(upload.id)
-        session.add(
-            stored.sqlmodel_update(values) if stored else WorkSession.model_validate(values)
-        )
-    session.flush()
+        (updated if upload.id in stored_ids else inserted).append(values)
+    if updated:
+        session.connection().execute(UPDATE_SESSION, updated)
+    if inserted:
+        session.connection().execute(INSERT_SESSION, inserted)
     return refusals
 
 
 def store_sessions(
     session: Session, uploader: Uploader, uploads: Sequence[SessionUpload]
 ) -> Refusals:
-    rows = session.exec(READ_SESSIONS, params={"ids": [upload.id for upload in uploads]})
+    rows = session.connection().execute(READ_SESSIONS, {"ids": [upload.id for upload in uploads]})
     stored_by_id = {row.id: row for row in rows}
     refusals: Refusals = {}
     changed: list[SessionUpload] = []

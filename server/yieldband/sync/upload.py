@@ -6,8 +6,8 @@ version or a newer one, and the summary table equals the entries, as do the hour
 
 from sqlmodel import Session
 
-from yieldband.auth.supervisors import PhoneIdentity
-from yieldband.companies.locking import limit_lock_wait, lock_company
+from yieldband.auth.supervisors import PhoneIds
+from yieldband.companies.locking import lock_company_with_timeout
 from yieldband.sync.batches import RecordBatch, Uploader
 from yieldband.sync.checkpoints import Checkpoints, advance_checkpoint
 from yieldband.sync.clock_events import store_clock_events
@@ -50,14 +50,13 @@ def store_records(session: Session, uploader: Uploader, request: UploadRequest) 
 
 def store_upload(
     session: Session,
-    identity: PhoneIdentity,
+    phone: PhoneIds,
     request: UploadRequest,
     checkpoints: Checkpoints | None = None,
 ) -> UploadResponse:
-    limit_lock_wait(session)
     # Adding a worker is a master write, and upgrading a shared lock later could deadlock.
-    lock_company(session, identity.company_id, shared=not request.workers)
+    lock_company_with_timeout(session, phone.company_id, shared=not request.workers)
     # This locks the device's row, so a retry cannot run beside the original and count twice.
-    advance_checkpoint(session, identity, checkpoints or Checkpoints())
-    uploader = Uploader(identity.company_id, identity.device.id, identity.supervisor.id)
+    advance_checkpoint(session, phone, checkpoints or Checkpoints())
+    uploader = Uploader(phone.company_id, phone.device_id, phone.supervisor_id)
     return store_records(session, uploader, request)

@@ -3,7 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from yieldband.auth.dependencies import CurrentSupervisor
-from yieldband.companies.locking import limit_lock_wait, lock_company
+from yieldband.companies.locking import lock_company_with_timeout
 from yieldband.database import DatabaseSession
 from yieldband.errors import TagInUseResponse
 from yieldband.sync.checkpoints import CheckpointQuery, advance_checkpoint
@@ -20,9 +20,8 @@ def link_tag_from_phone(
     session: DatabaseSession,
     checkpoints: CheckpointQuery,
 ) -> TagLinkPublic:
-    limit_lock_wait(session)
-    lock_company(session, identity.company_id)
-    advance_checkpoint(session, identity, checkpoints)
+    lock_company_with_timeout(session, identity.company_id)
+    advance_checkpoint(session, identity.ids, checkpoints)
     link = store_phone_link(session, identity, request)
     session.commit()
     return TagLinkPublic.model_validate(link)
