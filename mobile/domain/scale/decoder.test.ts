@@ -13,6 +13,11 @@ function createWeight(value, unit, isStable, isNet) {
   return { kind: 'weight', value, unit, isStable, isNet };
 }
 
+function createNetAndTareFrame(status, net, tare) {
+  const counter = '0'.padStart(10);
+  return `1,${status},${net.padStart(10)},PT${tare.padStart(10)},${counter},${counter},Kg\r\n`;
+}
+
 describe('weights', () => {
   test.each([
     ['statusHeader', 'ST,+0012.340 kg\r\n', createWeight('12.340', 'kg', true, null)],
@@ -24,6 +29,29 @@ describe('weights', () => {
     ['statusHeader', '07ST,NT,    7.40,Kg\r\n', createWeight('7.40', 'kg', true, true)],
     ['statusHeader', 'ST,GS,+00041.25  lb\r\n', createWeight('41.25', 'lb', true, false)],
     ['statusHeader', 'ST,GS,+00041,25  lb\r\n', createWeight('41.25', 'lb', true, false)],
+    ['diniArgeo', 'ST,GS,   18.75,Kg\r\n', createWeight('18.75', 'kg', true, false)],
+    [
+      'diniArgeo',
+      'US,2,     18.75Kg,        1.20Kg\r\n',
+      createWeight('18.75', 'kg', false, false),
+    ],
+    [
+      'diniArgeo',
+      createNetAndTareFrame('ST', '17.55', '1.20'),
+      createWeight('17.55', 'kg', true, true),
+    ],
+    [
+      'diniArgeo',
+      createNetAndTareFrame('ST', '18.75', '0.00'),
+      createWeight('18.75', 'kg', true, false),
+    ],
+    ['kernBalance', '      18.750 kg \r\n', createWeight('18.750', 'kg', true, null)],
+    ['kernBalance', ' -     1.200 kg \r\n', createWeight('-1.200', 'kg', true, null)],
+    ['kernBalance', '      18.735    \r\n', createWeight('18.735', null, false, null)],
+    ['kernKet', 'SI ?      18.75 kg \r\n', createWeight('18.75', 'kg', false, null)],
+    ['kernKet', 'SI   -    120.5 g  \r\n', createWeight('-120.5', 'g', true, null)],
+    ['casValue', '00018.75\r\n', createWeight('18.75', null, null, null)],
+    ['casValue', '-   1.20\r\n', createWeight('-1.20', null, null, null)],
     ['ohaus', '    18.75 kg    G  \r\n', createWeight('18.75', 'kg', true, false)],
     ['ohaus', '-    1.20 lb   ?NET\r\n', createWeight('-1.20', 'lb', false, true)],
     ['adam', 'N/W: - 4.15 kg\r\n', createWeight('-4.15', 'kg', null, true)],
@@ -48,6 +76,13 @@ describe('frames that are not weights', () => {
     ['statusHeader', 'UL,GS,   -9.00,kg\r\n', 'underload'],
     ['statusHeader', 'ST,GS,    1.20, t\r\n', 'error'],
     ['statusHeader', 'ST,TR,+00001.20  kg\r\n', undefined],
+    ['statusHeader', 'QT,+00000048 PC\r\n', 'error'],
+    ['statusHeader', 'ST,+000087.5  %\r\n', 'error'],
+    ['diniArgeo', 'OL,1,    310.05Kg,PT      1.20Kg\r\n', 'overload'],
+    ['diniArgeo', createNetAndTareFrame('UL', '-9.00', '0.00'), 'underload'],
+    ['kernBalance', '          48 pcs\r\n', 'error'],
+    ['kernKet', 'SI         87.5 %  \r\n', 'error'],
+    ['casValue', '8.75\r\n', 'error'],
     ['ohaus', '     1.20 kg    T  \r\n', undefined],
     ['ohaus', '       48 PCS      \r\n', 'error'],
     ['adam', 'add: B\r\n', undefined],
@@ -95,6 +130,10 @@ describe('reassembly', () => {
 describe('protocol detection', () => {
   test.each([
     ['ST,GS,   18.75,kg\r\n', 'statusHeader'],
+    ['ST,1,     18.75Kg,PT      1.20Kg\r\n', 'diniArgeo'],
+    ['      18.750 kg \r\n', 'kernBalance'],
+    ['SI        18.75 kg \r\n', 'kernKet'],
+    ['00018.75\r\n', 'casValue'],
     ['    18.75 kg    G  \r\n', 'ohaus'],
     ['BSNG/W + 9.05 lb\r\n', 'adam'],
     ['S S     18.750 kg\r\n', 'mtSics'],

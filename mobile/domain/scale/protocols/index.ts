@@ -1,6 +1,9 @@
 import type { ProtocolId } from '../types';
 import { parseAdamFrame } from './adam';
+import { parseCasValueFrame } from './cas';
+import { parseDiniArgeoFrame } from './dini-argeo';
 import type { TextFrameParser } from './frame';
+import { parseKernBalanceFrame, parseKernKetFrame } from './kern';
 import { parseMtSicsFrame } from './mt-sics';
 import { parseOhausFrame } from './ohaus';
 import { parseStatusHeaderFrame } from './status-header';
@@ -27,10 +30,13 @@ const ETX = '\x03';
 export const serialProtocols: Record<SerialProtocolId, SerialProtocol> = {
   statusHeader: { delimiter: CRLF, parseFrame: parseStatusHeaderFrame },
   aAndD: { delimiter: CRLF, parseFrame: parseStatusHeaderFrame, pollCommand: `Q${CRLF}` },
-  diniArgeo: { delimiter: CRLF, parseFrame: parseStatusHeaderFrame, pollCommand: `READ${CRLF}` },
+  diniArgeo: { delimiter: CRLF, parseFrame: parseDiniArgeoFrame, pollCommand: `READ${CRLF}` },
+  kernBalance: { delimiter: CRLF, parseFrame: parseKernBalanceFrame, pollCommand: 'w' },
+  kernKet: { delimiter: CRLF, parseFrame: parseKernKetFrame, pollCommand: `SI${CRLF}` },
   ohaus: { delimiter: CRLF, parseFrame: parseOhausFrame, pollCommand: `IP${CRLF}` },
   adam: { delimiter: CRLF, parseFrame: parseAdamFrame, pollCommand: `G${CRLF}` },
   mtSics: { delimiter: CRLF, parseFrame: parseMtSicsFrame, pollCommand: `SI${CRLF}` },
+  casValue: { delimiter: CRLF, parseFrame: parseCasValueFrame },
   yaohuaA12: { delimiter: CRLF, parseFrame: parseYaohuaA12Frame },
   yaohuaStx: { delimiter: ETX, parseFrame: parseYaohuaStxFrame },
   yaohuaReversed: { delimiter: '=', parseFrame: parseYaohuaReversedFrame },

@@ -1,0 +1,27 @@
+import type { ScaleFrame } from '../types';
+import { createWeightFrame } from './frame';
+import { getRangeFrame, parseStatusHeaderFrame } from './status-header';
+
+// Status, scale number, gross weight with its unit, tare with its unit.
+const GROSS_AND_TARE_FRAME =
+  /^(?:\d\d)?(ST|US|OL|UL),\d,([- \d.]{10}) ?([a-z]+),(?:PT| {2})[ \d.]{10} ?[a-z]+$/i;
+// Scale number, status, net weight, tare, two counters, unit.
+const NET_AND_TARE_FRAME =
+  /^(?:\d\d)?\d,(ST|US|OL|UL),([- \d.]{10}),(?:PT| {2})([ \d.]{10})(?:,[ \d.]{10}){2}, ?([a-z]+)$/i;
+
+/** Parses the standard string and the two extended strings, which also carry the scale's tare. */
+export function parseDiniArgeoFrame(text: string): ScaleFrame | null {
+  const grossMatch = GROSS_AND_TARE_FRAME.exec(text);
+  if (grossMatch) {
+    const [, status = '', number = '', unit = ''] = grossMatch;
+    const flags = { isStable: status === 'ST', isNet: false };
+    return getRangeFrame(status, number) ?? createWeightFrame(number, unit, flags);
+  }
+  const netMatch = NET_AND_TARE_FRAME.exec(text);
+  if (netMatch) {
+    const [, status = '', number = '', tare = '', unit = ''] = netMatch;
+    const flags = { isStable: status === 'ST', isNet: Number(tare) !== 0 };
+    return getRangeFrame(status, number) ?? createWeightFrame(number, unit, flags);
+  }
+  return parseStatusHeaderFrame(text);
+}
