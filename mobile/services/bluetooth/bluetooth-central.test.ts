@@ -60,11 +60,17 @@ function installDevice(...characteristics) {
       return { remove: () => {} };
     },
   };
-  manager.connectToDevice = async () => device;
+  manager.connectToDevice = jest.fn(async () => device);
   return device;
 }
 
-const connect = () => bluetoothCentral.connect('scale', listeners);
+const connect = () => bluetoothCentral.connect('scale', listeners, 4000);
+
+test("the caller's timeout replaces the library's", async () => {
+  installDevice(createHm10());
+  await connect();
+  expect(manager.connectToDevice).toHaveBeenCalledWith('scale', { timeout: 4000 });
+});
 
 test('notifications arrive as bytes, including ones that are not UTF-8', async () => {
   const bridge = createHm10();

@@ -9,8 +9,6 @@ import type {
   ConnectionListeners,
 } from './types';
 
-const CONNECTION_TIMEOUT_MILLISECONDS = 9000;
-
 // `Unknown` and `Resetting` are transient, and another state follows them.
 const STATES: Partial<Record<State, BluetoothState>> = {
   [State.PoweredOn]: 'on',
@@ -102,10 +100,8 @@ export const bluetoothCentral: BluetoothCentral = {
     return () => void manager.stopDeviceScan();
   },
 
-  async connect(deviceId, listeners) {
-    const device = await getManager().connectToDevice(deviceId, {
-      timeout: CONNECTION_TIMEOUT_MILLISECONDS,
-    });
+  async connect(deviceId, listeners, timeoutMilliseconds) {
+    const device = await getManager().connectToDevice(deviceId, { timeout: timeoutMilliseconds });
     try {
       return monitorDevice(device, await discoverCharacteristics(device), listeners);
     } catch (error) {

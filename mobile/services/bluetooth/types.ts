@@ -32,5 +32,10 @@ export interface BluetoothCentral {
     onDiscover: (advertisement: Advertisement) => void,
     onError: (failure: ScanFailure) => void,
   ): Unsubscribe;
-  connect(deviceId: string, listeners: ConnectionListeners): Promise<BluetoothConnection>;
+  /** Rejects if the device has not answered within `timeoutMilliseconds`. */
+  connect(
+    deviceId: string,
+    listeners: ConnectionListeners,
+    timeoutMilliseconds: number,
+  ): Promise<BluetoothConnection>;
 }

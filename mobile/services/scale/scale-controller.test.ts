@@ -23,9 +23,9 @@ beforeEach(() => {
 
 afterEach(() => jest.clearAllTimers());
 
-async function connect(overrides = {}, elapsedMs = 1000) {
+async function connect(overrides = {}, elapsedMilliseconds = 1000) {
   controller.setTarget({ ...TARGET, ...overrides });
-  await jest.advanceTimersByTimeAsync(elapsedMs);
+  await jest.advanceTimersByTimeAsync(elapsedMilliseconds);
 }
 
 const getLastReading = () => listeners.onReading.mock.lastCall[0];
@@ -106,6 +106,17 @@ test('a lost connection is retried every 5 s', async () => {
   scale.setPoweredOn(false);
   await jest.advanceTimersByTimeAsync(14_999);
   expect(bluetooth.connect).toHaveBeenCalledTimes(2);
+});
+
+test('attempts that time out still start every 5 s', async () => {
+  const startTime = Date.now();
+  const attemptTimes = [];
+  bluetooth.connect.mockImplementation((_deviceId, _listeners, timeoutMilliseconds) => {
+    attemptTimes.push(Date.now() - startTime);
+    return new Promise((_, reject) => setTimeout(reject, timeoutMilliseconds));
+  });
+  await connect({}, 15_000);
+  expect(attemptTimes).toEqual([0, 5000, 10_000, 15_000]);
 });
 
 test('a lost connection is reported once, however many retries fail', async () => {

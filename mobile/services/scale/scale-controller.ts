@@ -1,8 +1,14 @@
 import type { ScaleTarget } from '../../domain/scale/types';
-import type { BluetoothCentral, BluetoothConnection } from '../bluetooth/types';
+import type {
+  BluetoothCentral,
+  BluetoothConnection,
+  ConnectionListeners,
+} from '../bluetooth/types';
 import { startScaleReader, type ScaleReader, type ScaleReaderOptions } from './scale-reader';
 
 const RETRY_INTERVAL_MILLISECONDS = 5000;
+// Shorter than the interval, because a pending attempt would make the next retry skip its turn.
+const CONNECTION_TIMEOUT_MILLISECONDS = 4500;
 
 /** `retrying`: an attempt failed or the connection was lost. */
 export type ScaleConnectionState = 'connecting' | 'connected' | 'retrying';
@@ -47,14 +53,19 @@ export class ScaleController {
     const deviceId = this.target?.id;
     if (deviceId === undefined || this.busyDeviceIds.has(deviceId)) return;
     const isCurrent = () => this.target?.id === deviceId;
+    const listeners: ConnectionListeners = {
+      onData: (bytes) => isCurrent() && this.reader?.receive(bytes),
+      onDisconnect: () => isCurrent() && this.handleConnectionLost(),
+    };
 
     this.busyDeviceIds.add(deviceId);
     this.restartReader();
     try {
-      const connection = await this.options.bluetooth.connect(deviceId, {
-        onData: (bytes) => isCurrent() && this.reader?.receive(bytes),
-        onDisconnect: () => isCurrent() && this.handleConnectionLost(),
-      });
+      const connection = await this.options.bluetooth.connect(
+        deviceId,
+        listeners,
+        CONNECTION_TIMEOUT_MILLISECONDS,
+      );
       if (isCurrent()) this.handleConnected(connection);
       else await connection.disconnect();
     } catch {
