@@ -4,6 +4,7 @@ import {
   IoCloudOfflineOutline,
   IoCopyOutline,
   IoGitCompareOutline,
+  IoGitMergeOutline,
   IoHourglassOutline,
   IoLogOutOutline,
   IoPhonePortraitOutline,
@@ -30,6 +31,7 @@ export const ICON_BY_KIND: Record<ExceptionKind, IconType> = {
   missingClockOut: IoLogOutOutline,
   longBreak: IoRestaurantOutline,
   longShift: IoHourglassOutline,
+  mergedHours: IoGitMergeOutline,
   yieldWithoutHours: IoTimeOutline,
   twoDevices: IoPhonePortraitOutline,
   movedTag: IoWatchOutline,
@@ -61,6 +63,7 @@ export function getFix(exception: PayrollException, dates: DateRange): Fix {
     case 'missingClockOut':
     case 'longBreak':
     case 'longShift':
+    case 'mergedHours':
     case 'yieldWithoutHours':
       return { type: 'page', path: `/hours/${workerId}/${date}` };
     case 'changedAfterCorrection':

@@ -15,17 +15,17 @@ from yieldband.hours.schemas import (
     WorkedDayHistory,
     WorkedDayList,
 )
-from yieldband.hours.worked_time import (
-    DAY_ROWS,
-    LATEST_CORRECTIONS,
-    WorkerDay,
-    build_day_parameters,
-)
+from yieldband.hours.worked_time import DAY_ROWS, WorkerDay, build_day_parameters
 from yieldband.master_data.listing import TEXT_COLLATION, build_search_conditions
 from yieldband.models import Administrator, ClockEvent, HoursCorrection, Shift, Supervisor, Worker
 
-CORRECTIONS_IN_FORCE = f"""
-    SELECT * FROM ({LATEST_CORRECTIONS}) AS latest WHERE paid_seconds IS NOT NULL
+# Has a row for each corrected worker and date. A null `paid_seconds` undoes earlier corrections.
+CORRECTIONS_IN_FORCE = """
+    SELECT * FROM (
+        SELECT DISTINCT ON (company_id, worker_id, work_date) * FROM hours_correction
+        ORDER BY company_id, worker_id, work_date, created_at DESC, id
+    ) AS latest
+    WHERE company_id = :company_id AND paid_seconds IS NOT NULL
 """
 IS_IN_RANGE = "company_id = :company_id AND work_date BETWEEN :date_from AND :date_to"
 IS_INCOMPLETE = "(started_at IS NULL OR ended_at IS NULL)"
@@ -42,7 +42,8 @@ MATCHING_DAYS = f"""
                 sum(rest_seconds) AS rest_seconds, bool_or({IS_INCOMPLETE}) AS is_incomplete
             FROM shift WHERE {IS_IN_RANGE} GROUP BY worker_id, work_date
         ) AS clocked
-        FULL JOIN ({CORRECTIONS_IN_FORCE}) AS corrected USING (worker_id, work_date)
+        FULL JOIN ({CORRECTIONS_IN_FORCE} AND {IS_IN_RANGE}) AS corrected
+            USING (worker_id, work_date)
     ) AS day
     WHERE worker_id = ANY(:matching_worker_ids) AND (is_incomplete OR NOT :incomplete)
 """

@@ -11,10 +11,9 @@ from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import text
-from sqlmodel import Session, col, update
+from sqlmodel import Session
 
 from yieldband.hours.pairing import Event, pair_events
-from yieldband.models import ClockEvent, HoursCorrection
 
 # An event can change the shifts of dates up to this many days from its own.
 AFFECTED_DAY_COUNT = 2
@@ -23,12 +22,6 @@ LOCK_HOURS = text("SELECT pg_advisory_xact_lock(hashtextextended(:company_id, 1)
 DAY_ROWS = """
     SELECT * FROM unnest(CAST(:worker_ids AS uuid[]), CAST(:work_dates AS date[]))
         AS day(worker_id, work_date)
-"""
-# The newest correction of each worker and date. `paid_seconds` is null where it was undone.
-LATEST_CORRECTIONS = """
-    SELECT DISTINCT ON (worker_id, work_date) * FROM hours_correction
-    WHERE company_id = :company_id AND work_date BETWEEN :date_from AND :date_to
-    ORDER BY worker_id, work_date, created_at DESC, id
 """
 READ_EVENTS = text(f"""
     SELECT worker_id, id, device_id, kind, occurred_at, work_date
@@ -113,14 +106,3 @@ def refresh_worked_time(
     connection.execute(DELETE_DAYS, parameters)
     connection.execute(INSERT_SHIFTS, {"shifts": to_json(shifts).decode()})
     connection.execute(INSERT_WORKED_TIME, parameters | {"company_id": company_id})
-
-
-def move_hours(session: Session, company_id: UUID, source_id: UUID, target_id: UUID) -> None:
-    """Give a merged worker's events and corrections to the remaining worker."""
-    work_dates: set[date] = set()
-    for model in (ClockEvent, HoursCorrection):
-        statement = update(model).where(col(model.worker_id) == source_id)
-        moved = session.exec(statement.values(worker_id=target_id).returning(col(model.work_date)))
-        work_dates.update(moved.scalars())
-    days = (WorkerDay(id, work_date) for id in (source_id, target_id) for work_date in work_dates)
-    refresh_worked_time(session, company_id, days)

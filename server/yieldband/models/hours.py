@@ -3,7 +3,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, false
 from sqlmodel import AutoString, Field, SQLModel
 
 from yieldband.field_types import ClockEventKind, EntryStatus
@@ -14,6 +14,8 @@ class ClockEvent(CompanyRecord, table=True):
     __tablename__ = "clock_event"
     __table_args__ = (
         Index(None, "worker_id", "work_date"),
+        # Finds the events that arrived after their pay period had closed.
+        Index(None, "company_id", "received_at"),
         build_choice_constraint("kind", ClockEventKind),
         build_choice_constraint("status", EntryStatus),
     )
@@ -60,5 +62,7 @@ class HoursCorrection(CompanyRecord, table=True):
     paid_seconds: int | None
     rest_seconds: int
     reason: str
+    # True if a merge added up two workers' time, which may overlap.
+    is_merged_sum: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     administrator_id: UUID = Field(foreign_key="administrator.id")
     created_at: datetime

@@ -1,11 +1,12 @@
-from datetime import date
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Literal
 from uuid import UUID
 
 from typing_extensions import TypedDict
 
 from yieldband.field_types import ApiModel, CalendarDate, DecimalString, Timestamp
 from yieldband.models.payroll import PayLineKind
-from yieldband.payroll.correction_notes import CorrectionNote
 from yieldband.reports.schemas import CurrencyTotal
 
 
@@ -123,6 +124,21 @@ class PaySummary(ApiModel):
     negative_pay_worker_count: int
     # Workers with piece pay in another currency than the wage rule's, which the test leaves out.
     other_currency_worker_count: int
+
+
+class CorrectionNote(ApiModel):
+    """One correction's effect on one worker's work date."""
+
+    worker_id: UUID
+    work_date: date
+    kind: Literal[
+        "entriesExcluded", "entriesAdded", "entriesRestored", "hoursCorrected", "hoursRestored"
+    ]
+    task_id: UUID | None = None
+    quantity: Decimal | None = None
+    reason: str
+    administrator_name: str
+    created_at: datetime
 
 
 class StatementNote(CorrectionNote):

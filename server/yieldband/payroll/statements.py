@@ -10,11 +10,11 @@ from sqlmodel import Session
 from yieldband.field_types import ApiModel
 from yieldband.master_data.listing import RecordList
 from yieldband.models import PayPeriod
-from yieldband.payroll.correction_notes import CorrectionNote, list_correction_notes
+from yieldband.payroll.correction_notes import list_correction_notes
 from yieldband.payroll.directory import AnyRow, Directory
 from yieldband.payroll.lines import PayLine, group_by
 from yieldband.payroll.period_lines import list_period_lines
-from yieldband.payroll.schemas import PayFigures, Statement, StatementNote
+from yieldband.payroll.schemas import CorrectionNote, PayFigures, Statement, StatementNote
 from yieldband.payroll.stored_lines import list_payees, load_paid_lines
 from yieldband.payroll.summary import add_figures, group_by_currency
 from yieldband.reports.filters import OWN_WORKERS
@@ -35,27 +35,6 @@ class StatementQuery(PageQuery):
 
     def matches_contractor(self, contractor_id: UUID | None) -> bool:
         return self.contractor_id in (None, contractor_id or OWN_WORKERS)
-
-
-def list_notes(
-    session: Session, period: PayPeriod, lines: Sequence[PayLine], directory: Directory
-) -> list[CorrectionNote]:
-    """List the corrections made before `period` closed, to its dates or to those it adjusts."""
-    source_by_day = {
-        (line.worker_id, line.work_date): directory.periods[line.source_period_id]
-        for line in lines
-        if line.source_period_id
-    }
-    date_from = min([period.date_from, *(source.date_from for source in source_by_day.values())])
-
-    def is_paid_here(note: CorrectionNote) -> bool:
-        source = source_by_day.get((note.worker_id, note.work_date))
-        return note.created_at > source.closed_at if source else note.work_date >= period.date_from
-
-    notes = list_correction_notes(
-        session, period.company_id, date_from, period.date_to, period.closed_at
-    )
-    return sorted(filter(is_paid_here, notes), key=lambda note: (note.work_date, note.created_at))
 
 
 def describe_note(note: CorrectionNote, directory: Directory) -> StatementNote:
@@ -101,7 +80,7 @@ def list_statements(
     if is_stored:
         lines = load_paid_lines(session, period, [worker.id for worker in page])
 
-    notes = list_notes(session, period, lines, directory)
+    notes = list_correction_notes(session, period, lines)
     notes_by_worker = group_by(notes, lambda note: note.worker_id)
     shown_lines = [line for line in lines if query.matches_contractor(line.contractor_id)]
     lines_by_worker = group_by(shown_lines, lambda line: line.worker_id)

@@ -2,6 +2,8 @@
 
 Each selects some of `FACT_COLUMNS`. The selected values identify the exception, so an acceptance
 lapses when one of them changes. None reads a period's entries without narrowing them first.
+
+Some also cover earlier dates, because a change to a closed period is paid in this one.
 """
 
 from yieldband.hours.queries import CORRECTIONS_IN_FORCE, IS_IN_RANGE, IS_INCOMPLETE
@@ -15,8 +17,7 @@ FACT_COLUMNS = """
 IS_IN_PERIOD = "summary.company_id = :company_id AND work_date BETWEEN :date_from AND :date_to"
 IS_COUNTED = "entry.status = 'active' AND NOT entry.is_excluded"
 
-# This kind and the next include earlier dates, because what a phone sends after its period was
-# closed is paid in this one. A replacement counts on the side that its original came from.
+# A replacement counts on the side that its original came from.
 HAND_ENTERED_DUPLICATE = f"""
     WITH tally AS (
         SELECT entry.worker_id, date, entry.task_id,
@@ -74,9 +75,31 @@ NO_RATE = f"""
     GROUP BY task_id
 """
 
+LAST_CLOSED_PERIOD = """
+    SELECT date_to, closed_at FROM pay_period
+    WHERE company_id = :company_id AND date_to < :date_from AND closed_at IS NOT NULL
+    ORDER BY date_to DESC LIMIT 1
+"""
+
+# The shifts of closed dates with an event that arrived after the last closing. The clock-out of a
+# night shift has the next date.
+LATE_SHIFTS = f"""
+    SELECT shift.*
+    FROM ({LAST_CLOSED_PERIOD}) AS closed, LATERAL (
+        SELECT worker_id, work_date, occurred_at FROM clock_event
+        WHERE company_id = :company_id AND received_at > closed.closed_at
+            AND work_date <= closed.date_to + 1
+    ) AS event, LATERAL (
+        SELECT * FROM shift
+        WHERE worker_id = event.worker_id AND work_date <= closed.date_to
+            AND work_date BETWEEN event.work_date - 1 AND event.work_date
+            AND (work_date = event.work_date OR ended_at = event.occurred_at)
+    ) AS shift
+"""
+
 UNCORRECTED_SHIFTS = f"""
-    SELECT * FROM shift
-    WHERE {IS_IN_RANGE} AND (worker_id, work_date) NOT IN (
+    SELECT * FROM (SELECT * FROM shift WHERE {IS_IN_RANGE} UNION {LATE_SHIFTS}) AS shift
+    WHERE (worker_id, work_date) NOT IN (
         SELECT worker_id, work_date FROM ({CORRECTIONS_IN_FORCE}) AS corrected
     )
 """
@@ -99,6 +122,12 @@ LONG_SHIFT = f"""
     SELECT worker_id, work_date AS date, started_at AS occurred_at, paid_seconds AS seconds
     FROM ({UNCORRECTED_SHIFTS}) AS shift
     WHERE paid_seconds > :long_shift_seconds
+"""
+
+MERGED_HOURS = f"""
+    SELECT worker_id, work_date AS date, paid_seconds AS seconds
+    FROM ({CORRECTIONS_IN_FORCE}) AS corrected
+    WHERE is_merged_sum AND work_date <= :date_to
 """
 
 # Hours are expected under an hourly minimum, and on a date on which other workers have them.
@@ -214,6 +243,7 @@ QUERY_BY_KIND: dict[ExceptionKind, str] = {
     "missingClockOut": MISSING_CLOCK_OUT,
     "longBreak": LONG_BREAK,
     "longShift": LONG_SHIFT,
+    "mergedHours": MERGED_HOURS,
     "yieldWithoutHours": YIELD_WITHOUT_HOURS,
     "twoDevices": TWO_DEVICES,
     "movedTag": MOVED_TAG,

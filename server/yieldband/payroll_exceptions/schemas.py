@@ -17,6 +17,7 @@ ExceptionKind = Literal[
     "missingClockOut",
     "longBreak",
     "longShift",
+    "mergedHours",
     "yieldWithoutHours",
     "twoDevices",
     "movedTag",
@@ -88,7 +89,7 @@ class PayrollException(ApiModel):
     other_quantity: DecimalString | None
     # The holder of a moved tag.
     other_worker_name: str | None
-    # The interval between two entries, the length of a break or shift, or a clock's offset.
+    # The interval between two entries, the length of a break, shift or day, or a clock's offset.
     seconds: int | None
     accepted_by: str | None
     accepted_at: Timestamp | None

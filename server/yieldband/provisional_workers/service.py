@@ -7,7 +7,7 @@ from sqlmodel import col, update
 
 from yieldband.companies.records import get_company_record
 from yieldband.errors import ApiError, ErrorCode
-from yieldband.hours.worked_time import move_hours
+from yieldband.hours.merging import merge_hours
 from yieldband.master_data.writing import MasterWrite, build_field_error
 from yieldband.models import Worker
 from yieldband.pricing.repricing import reprice_entries
@@ -79,4 +79,4 @@ def merge_worker(write: MasterWrite, worker_id: UUID, target_id: UUID) -> None:
     # The source is now paid as the target, so their totals share a price and can be added.
     reprice_entries(session, write.company_id, worker_ids=[source.id])
     session.connection().execute(MOVE_ENTRIES, {"source_id": source.id, "target_id": target.id})
-    move_hours(session, write.company_id, source.id, target.id)
+    merge_hours(write, source.id, target.id)
