@@ -63,7 +63,7 @@ class CrewSimulator:
         self.clock_events: list[ClockEventUpload] = []
         supervisor = self.crew.supervisor
         self.device = register_device(self.session, supervisor, self.crew.plan.device_id)
-        self.identity = PhoneIdentity(supervisor, self.device)
+        self.identity = PhoneIdentity(supervisor.company_id, self.device.id, supervisor.id)
 
     def record_season(self, time_zone: str) -> None:
         plan = self.crew.plan
@@ -181,7 +181,7 @@ class CrewSimulator:
             self.send(UploadRequest(clock_events=events[start : start + MAXIMUM_BATCH_SIZE]))
 
     def send(self, request: UploadRequest) -> None:
-        for _, results in store_upload(self.session, self.identity.ids, request):
+        for _, results in store_upload(self.session, self.identity, request):
             for result in results:
                 if result["status"] != "ok":
                     raise RuntimeError(f"The server refused a seeded record: {result['message']}")

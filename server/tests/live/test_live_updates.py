@@ -145,11 +145,23 @@ def test_the_socket_closes_when_redis_is_down(admin_client):
 def test_an_upload_does_not_wait_for_an_unresponsive_redis(factory, stopped_redis, monkeypatch):
     monkeypatch.setattr(publisher, "REDIS_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
     stopped_redis.listen()
+    publisher.publish_change(factory.company.id)
+    connection, _ = stopped_redis.accept()
 
-    upload_entry(factory)
+    with connection:
+        upload_entry(factory)
 
-    # The sign-in's message is still being sent, and the upload's is queued behind it.
-    assert factory.company.id in publisher.queued_company_ids
+        # The first message is still being sent, and the upload's is queued behind it.
+        assert factory.company.id in publisher.queued_company_ids
+
+
+def test_a_burst_of_changes_is_announced_once(admin_client, factory, monkeypatch):
+    monkeypatch.setattr(router, "HEARTBEAT_INTERVAL_SECONDS", 1)
+    with subscribe(admin_client) as websocket:
+        for _ in range(10):
+            publisher.publish_change(factory.company.id)
+
+        assert [websocket.receive_text(), websocket.receive_text()] == ["changed", "heartbeat"]
 
 
 def test_publishing_resumes_when_redis_is_back(admin_client, factory, stopped_redis, monkeypatch):

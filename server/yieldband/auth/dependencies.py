@@ -6,12 +6,8 @@ from fastapi import Depends, Request
 from fastapi.security import APIKeyCookie, HTTPAuthorizationCredentials, HTTPBearer
 
 from yieldband.auth.administrators import COOKIE_NAME, authenticate_administrator
-from yieldband.auth.supervisors import (
-    PhoneIdentity,
-    PhoneIds,
-    authenticate_phone_ids,
-    authenticate_supervisor,
-)
+from yieldband.auth.supervisors import PhoneIdentity, authenticate_phone
+from yieldband.auth.tokens import TokenClaims, decode_token
 from yieldband.database import DatabaseSession
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.models import Administrator
@@ -19,23 +15,21 @@ from yieldband.models import Administrator
 bearer_scheme = HTTPBearer(scheme_name="supervisorToken", auto_error=False)
 cookie_scheme = APIKeyCookie(name=COOKIE_NAME, scheme_name="administratorCookie", auto_error=False)
 
-BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
-
-def require_token(credentials: HTTPAuthorizationCredentials | None) -> str:
+async def get_token_claims(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> TokenClaims:
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The Authorization header has no bearer token")
-    return credentials.credentials
+    return decode_token(credentials.credentials)
 
 
-def get_current_supervisor(
-    session: DatabaseSession, credentials: BearerCredentials
-) -> PhoneIdentity:
-    return authenticate_supervisor(session, require_token(credentials))
+# Signed and unexpired, but possibly revoked: only `CurrentPhone` authenticates a request.
+SignedClaims = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
-def get_current_phone_ids(session: DatabaseSession, credentials: BearerCredentials) -> PhoneIds:
-    return authenticate_phone_ids(session, require_token(credentials))
+def get_current_phone(claims: SignedClaims, session: DatabaseSession) -> PhoneIdentity:
+    return authenticate_phone(session, claims)
 
 
 def get_current_administrator(
@@ -46,6 +40,5 @@ def get_current_administrator(
     return authenticate_administrator(session, request)
 
 
-CurrentSupervisor = Annotated[PhoneIdentity, Depends(get_current_supervisor)]
-CurrentPhoneIds = Annotated[PhoneIds, Depends(get_current_phone_ids)]
+CurrentPhone = Annotated[PhoneIdentity, Depends(get_current_phone)]
 CurrentAdministrator = Annotated[Administrator, Depends(get_current_administrator)]

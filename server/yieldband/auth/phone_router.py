@@ -1,12 +1,18 @@
 from fastapi import APIRouter
 
-from yieldband.auth.dependencies import CurrentSupervisor
+from yieldband.auth.dependencies import CurrentPhone, SignedClaims
 from yieldband.auth.schemas import DeviceReport, SupervisorLogin, SupervisorToken
-from yieldband.auth.supervisors import record_contact, record_report, sign_in_supervisor
+from yieldband.auth.supervisors import (
+    record_contact,
+    record_report,
+    register_device,
+    sign_in_supervisor,
+)
 from yieldband.auth.throttling import ClientAddress
-from yieldband.auth.tokens import issue_token
+from yieldband.auth.tokens import issue_token, sign_claims
 from yieldband.database import DatabaseSession
 from yieldband.live.publisher import publish_change
+from yieldband.models import Supervisor
 from yieldband.payroll_exceptions.clock_offsets import record_clock_offset
 
 router = APIRouter(prefix="/auth", tags=["phone"])
@@ -16,23 +22,28 @@ router = APIRouter(prefix="/auth", tags=["phone"])
 def log_in_supervisor(
     login: SupervisorLogin, client_address: ClientAddress, session: DatabaseSession
 ) -> SupervisorToken:
-    identity = sign_in_supervisor(session, login, client_address)
-    token, expires_at = issue_token(identity.supervisor, identity.device)
+    supervisor = sign_in_supervisor(session, login, client_address)
+    device = register_device(session, supervisor, login.device_id)
+    token, expires_at = issue_token(supervisor, device)
     session.commit()
-    publish_change(identity.company_id)
-    return SupervisorToken(token=token, expires_at=expires_at, supervisor=identity.supervisor)
+    publish_change(supervisor.company_id)
+    return SupervisorToken(token=token, expires_at=expires_at, supervisor=supervisor)
 
 
 @router.post("/refresh")
 def refresh_token(
-    identity: CurrentSupervisor, session: DatabaseSession, report: DeviceReport | None = None
+    phone: CurrentPhone,
+    claims: SignedClaims,
+    session: DatabaseSession,
+    report: DeviceReport | None = None,
 ) -> SupervisorToken:
-    # Issued before the device row is read again, so a concurrent revocation applies to it too.
-    token, expires_at = issue_token(identity.supervisor, identity.device)
-    device = record_contact(session, identity.supervisor, identity.device.id)
+    # The new token keeps the old one's versions, so a concurrent revocation applies to it too.
+    token, expires_at = sign_claims(claims)
+    supervisor = session.get_one(Supervisor, phone.supervisor_id)
+    device = record_contact(session, supervisor, phone.device_id)
     if report:
         record_report(device, report)
         record_clock_offset(session, device)
     session.commit()
-    publish_change(identity.company_id)
-    return SupervisorToken(token=token, expires_at=expires_at, supervisor=identity.supervisor)
+    publish_change(phone.company_id)
+    return SupervisorToken(token=token, expires_at=expires_at, supervisor=supervisor)

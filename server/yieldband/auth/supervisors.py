@@ -1,7 +1,6 @@
 """Signing in on a phone, and checking the token of each later request."""
 
 from dataclasses import dataclass
-from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import bindparam
@@ -11,7 +10,7 @@ from sqlmodel import Session, col, select
 from yieldband.auth.passwords import verify_password
 from yieldband.auth.schemas import DeviceReport, SupervisorLogin
 from yieldband.auth.throttling import clear_attempts, count_attempt
-from yieldband.auth.tokens import decode_token
+from yieldband.auth.tokens import TokenClaims
 from yieldband.clock import get_current_time
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.models import Company, Device, Supervisor
@@ -20,7 +19,7 @@ NOT_AUTHORIZED_MESSAGE = "Not authorised for this company"
 
 # Its parameters are the token's claims.
 FIND_TOKEN_HOLDER = (
-    select(Supervisor, Device)
+    select(Supervisor.company_id, Supervisor.active)
     .join(Device, col(Device.company_id) == Supervisor.company_id)
     .where(
         col(Supervisor.id) == bindparam("sub"),
@@ -29,32 +28,13 @@ FIND_TOKEN_HOLDER = (
         col(Device.token_version) == bindparam("device_version"),
     )
 )
-FIND_TOKEN_HOLDER_IDS = FIND_TOKEN_HOLDER.with_only_columns(
-    col(Supervisor.active), col(Supervisor.company_id), col(Device.id), col(Supervisor.id)
-)
-
-RowT = TypeVar("RowT")
-
-
-@dataclass(frozen=True)
-class PhoneIds:
-    company_id: UUID
-    device_id: str
-    supervisor_id: UUID
 
 
 @dataclass(frozen=True)
 class PhoneIdentity:
-    supervisor: Supervisor
-    device: Device
-
-    @property
-    def company_id(self) -> UUID:
-        return self.supervisor.company_id
-
-    @property
-    def ids(self) -> PhoneIds:
-        return PhoneIds(self.company_id, self.device.id, self.supervisor.id)
+    company_id: UUID
+    device_id: str
+    supervisor_id: UUID
 
 
 def record_contact(session: Session, supervisor: Supervisor, device_id: str) -> Device:
@@ -89,9 +69,7 @@ def get_account_name(company_code: str, username: str) -> str:
     return f"supervisor:{company_code}:{username}"
 
 
-def sign_in_supervisor(
-    session: Session, login: SupervisorLogin, client_address: str
-) -> PhoneIdentity:
+def sign_in_supervisor(session: Session, login: SupervisorLogin, client_address: str) -> Supervisor:
     account_name = get_account_name(login.company_code, login.username)
     count_attempt(session, account_name, client_address)
     supervisor = session.exec(
@@ -103,31 +81,13 @@ def sign_in_supervisor(
     if supervisor is None or not is_verified or not supervisor.active:
         raise ApiError(ErrorCode.NOT_AUTHORIZED, NOT_AUTHORIZED_MESSAGE)
     clear_attempts(session, account_name)
-    return PhoneIdentity(supervisor, register_device(session, supervisor, login.device_id))
+    return supervisor
 
 
-def require_token_holder(row: RowT | None) -> RowT:
-    if row is None:
+def authenticate_phone(session: Session, claims: TokenClaims) -> PhoneIdentity:
+    holder = session.connection().execute(FIND_TOKEN_HOLDER, dict(claims)).first()
+    if holder is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The token was revoked")
-    return row
-
-
-def require_active(is_active: bool) -> None:
-    if not is_active:
+    if not holder.active:
         raise ApiError(ErrorCode.NOT_AUTHORIZED, NOT_AUTHORIZED_MESSAGE)
-
-
-def authenticate_supervisor(session: Session, token: str) -> PhoneIdentity:
-    row = session.exec(FIND_TOKEN_HOLDER, params=dict(decode_token(token))).first()
-    supervisor, device = require_token_holder(row)
-    require_active(supervisor.active)
-    return PhoneIdentity(supervisor, device)
-
-
-def authenticate_phone_ids(session: Session, token: str) -> PhoneIds:
-    """Make the checks of `authenticate_supervisor`, without the cost of loading two models."""
-    claims = dict(decode_token(token))
-    row = session.connection().execute(FIND_TOKEN_HOLDER_IDS, claims).first()
-    is_active, company_id, device_id, supervisor_id = require_token_holder(row)
-    require_active(is_active)
-    return PhoneIds(company_id, device_id, supervisor_id)
+    return PhoneIdentity(holder.company_id, claims.device_id, claims.sub)

@@ -29,17 +29,21 @@ def get_signing_key() -> jwt.Key:
     return jwt.Key.load(get_settings().secret_key.get_secret_value(), ALGORITHM)
 
 
-def issue_token(supervisor: Supervisor, device: Device) -> tuple[str, datetime]:
+def sign_claims(claims: TokenClaims) -> tuple[str, datetime]:
     """Return a token and the time at which it expires."""
     expires_at = get_current_time().replace(microsecond=0) + TOKEN_LIFETIME
+    payload = {**claims.model_dump(mode="json"), "aud": AUDIENCE, "exp": expires_at}
+    return jwt.encode(payload, get_signing_key(), ALGORITHM), expires_at
+
+
+def issue_token(supervisor: Supervisor, device: Device) -> tuple[str, datetime]:
     claims = TokenClaims(
         sub=supervisor.id,
         device_id=device.id,
         supervisor_version=supervisor.token_version,
         device_version=device.token_version,
     )
-    payload = {**claims.model_dump(mode="json"), "aud": AUDIENCE, "exp": expires_at}
-    return jwt.encode(payload, get_signing_key(), ALGORITHM), expires_at
+    return sign_claims(claims)
 
 
 def decode_token(token: str) -> TokenClaims:

@@ -12,15 +12,13 @@ from sqlmodel import Session
 
 UPLOAD_LOCK_TIMEOUT = "2s"
 
-LOCK_SHARED = "SELECT pg_advisory_xact_lock_shared(hashtextextended(:company_id, 0))"
-LOCK_EXCLUSIVE = "SELECT pg_advisory_xact_lock(hashtextextended(:company_id, 0))"
 # FROM is evaluated first, so the timeout applies to this lock as well as to later ones.
-WITH_TIMEOUT = " FROM set_config('lock_timeout', :timeout, true)"
-LOCK_BY_SHARED = {True: text(LOCK_SHARED), False: text(LOCK_EXCLUSIVE)}
-TIMED_LOCK_BY_SHARED = {
-    True: text(LOCK_SHARED + WITH_TIMEOUT),
-    False: text(LOCK_EXCLUSIVE + WITH_TIMEOUT),
-}
+LOCK_COMPANY = text("""
+    SELECT CASE WHEN :shared
+        THEN pg_advisory_xact_lock_shared(key) ELSE pg_advisory_xact_lock(key) END
+    FROM hashtextextended(:company_id, 0) AS key,
+        set_config('lock_timeout', coalesce(:timeout, current_setting('lock_timeout')), true)
+""")
 ADVANCE_MASTER_TIMESTAMP = text("""
     UPDATE company
     SET master_updated_at = greatest(
@@ -32,14 +30,16 @@ ADVANCE_MASTER_TIMESTAMP = text("""
 """)
 
 
-def lock_company(session: Session, company_id: UUID, *, shared: bool = False) -> None:
-    session.connection().execute(LOCK_BY_SHARED[shared], {"company_id": str(company_id)})
+def lock_company(
+    session: Session, company_id: UUID, *, shared: bool = False, timeout: str | None = None
+) -> None:
+    parameters = {"company_id": str(company_id), "shared": shared, "timeout": timeout}
+    session.connection().execute(LOCK_COMPANY, parameters)
 
 
 def lock_company_with_timeout(session: Session, company_id: UUID, *, shared: bool = False) -> None:
     """Answer 503 instead of queueing, so one company's long write cannot exhaust the pool."""
-    parameters = {"company_id": str(company_id), "timeout": UPLOAD_LOCK_TIMEOUT}
-    session.connection().execute(TIMED_LOCK_BY_SHARED[shared], parameters)
+    lock_company(session, company_id, shared=shared, timeout=UPLOAD_LOCK_TIMEOUT)
 
 
 def begin_master_write(session: Session, company_id: UUID) -> datetime:

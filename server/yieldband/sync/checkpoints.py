@@ -13,7 +13,7 @@ from pydantic import Field
 from sqlalchemy import text
 from sqlmodel import Session
 
-from yieldband.auth.supervisors import PhoneIds
+from yieldband.auth.supervisors import PhoneIdentity
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.field_types import ApiModel
 
@@ -34,7 +34,7 @@ class Checkpoints(ApiModel):
 CheckpointQuery = Annotated[Checkpoints, Query()]
 
 
-def advance_checkpoint(session: Session, phone: PhoneIds, checkpoints: Checkpoints) -> None:
+def advance_checkpoint(session: Session, phone: PhoneIdentity, checkpoints: Checkpoints) -> None:
     """Record the request, and lock the device's row until the transaction ends."""
     result = session.connection().execute(
         ADVANCE_CHECKPOINT,

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from datetime import date
-from operator import attrgetter
+from operator import itemgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -36,7 +36,7 @@ UNKNOWN_SESSION_REFUSAL = Refusal(
     ErrorCode.UNKNOWN_SESSION, "sessionId is neither stored nor in the batch"
 )
 
-get_uploaded_values = attrgetter(*UPLOADED_COLUMN_TYPES)
+get_uploaded_values = itemgetter(*UPLOADED_COLUMN_TYPES)
 
 
 class StoredSession(NamedTuple):
@@ -106,7 +106,7 @@ def write_entries(
         {
             "company_id": owner.company_id,
             "device_id": owner.device_id,
-            "entries": to_json([get_uploaded_values(entry) for entry in entries]).decode(),
+            "entries": to_json([get_uploaded_values(vars(entry)) for entry in entries]).decode(),
             "prices": serialize_prices(find_prices(session, works)),
         },
     ).one()

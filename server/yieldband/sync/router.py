@@ -1,8 +1,6 @@
-from uuid import UUID
+from fastapi import APIRouter, Response
 
-from fastapi import APIRouter, BackgroundTasks, Response
-
-from yieldband.auth.dependencies import CurrentPhoneIds
+from yieldband.auth.dependencies import CurrentPhone
 from yieldband.database import DatabaseSession
 from yieldband.field_types import Timestamp
 from yieldband.live.publisher import publish_change
@@ -18,7 +16,7 @@ upload_router = APIRouter(prefix="/sync", tags=["phone"], route_class=UploadRout
 
 @router.get("/master")
 def get_master_data(
-    phone: CurrentPhoneIds,
+    phone: CurrentPhone,
     session: DatabaseSession,
     checkpoints: CheckpointQuery,
     since: Timestamp | None = None,
@@ -29,22 +27,15 @@ def get_master_data(
     return master_data
 
 
-async def announce_upload(company_id: UUID) -> None:
-    """A synchronous background task would take a thread, for a call that never blocks."""
-    publish_change(company_id)
-
-
 @upload_router.post("/entries", response_model=UploadResponse)
 def upload_entries(
     request: UploadRequest,
-    phone: CurrentPhoneIds,
+    phone: CurrentPhone,
     session: DatabaseSession,
     checkpoints: CheckpointQuery,
-    background_tasks: BackgroundTasks,
 ) -> Response:
     response = store_upload(session, phone, request, checkpoints)
     session.commit()
-    # After the response, with which the publisher's thread would compete for the GIL.
-    background_tasks.add_task(announce_upload, phone.company_id)
+    publish_change(phone.company_id)
     # Returning the model would cost a second trip to the thread pool, to validate it again.
     return Response(response.model_dump_json(), media_type="application/json")

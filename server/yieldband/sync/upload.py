@@ -6,7 +6,7 @@ version or a newer one, and the summary table equals the entries, as do the hour
 
 from sqlmodel import Session
 
-from yieldband.auth.supervisors import PhoneIds
+from yieldband.auth.supervisors import PhoneIdentity
 from yieldband.companies.locking import lock_company_with_timeout
 from yieldband.sync.batches import RecordBatch, Uploader
 from yieldband.sync.checkpoints import Checkpoints, advance_checkpoint
@@ -50,7 +50,7 @@ def store_records(session: Session, uploader: Uploader, request: UploadRequest) 
 
 def store_upload(
     session: Session,
-    phone: PhoneIds,
+    phone: PhoneIdentity,
     request: UploadRequest,
     checkpoints: Checkpoints | None = None,
 ) -> UploadResponse:

@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from yieldband.auth.dependencies import CurrentSupervisor
+from yieldband.auth.dependencies import CurrentPhone
 from yieldband.companies.locking import lock_company_with_timeout
 from yieldband.database import DatabaseSession
 from yieldband.errors import TagInUseResponse
@@ -16,12 +16,12 @@ router = APIRouter(prefix="/tags", tags=["phone"])
 @router.post("/link", responses={HTTPStatus.CONFLICT: {"model": TagInUseResponse}})
 def link_tag_from_phone(
     request: TagLinkRequest,
-    identity: CurrentSupervisor,
+    phone: CurrentPhone,
     session: DatabaseSession,
     checkpoints: CheckpointQuery,
 ) -> TagLinkPublic:
-    lock_company_with_timeout(session, identity.company_id)
-    advance_checkpoint(session, identity.ids, checkpoints)
-    link = store_phone_link(session, identity, request)
+    lock_company_with_timeout(session, phone.company_id)
+    advance_checkpoint(session, phone, checkpoints)
+    link = store_phone_link(session, phone, request)
     session.commit()
     return TagLinkPublic.model_validate(link)
