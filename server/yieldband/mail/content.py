@@ -75,7 +75,7 @@ class DailySummary:
         ]
 
     def format_quantities(self, totals: YieldTotals) -> list[str]:
-        unit_names = {unit.id: unit.name for unit in self.report.units}
+        unit_names = {str(unit.id): unit.name for unit in self.report.units}
         return [
             f"{self.format_number(total['quantity'])} {unit_names[total['unit_id']]}"
             for total in totals["quantities"]

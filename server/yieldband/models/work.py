@@ -17,6 +17,7 @@ class WorkSession(CompanyRecord, table=True):
     __tablename__ = "work_session"
     __table_args__ = (
         Index(None, "company_id", "date"),
+        Index("work_session_office_idx", "company_id", postgresql_where=text("device_id IS NULL")),
         build_choice_constraint("status", SessionStatus),
     )
 
@@ -114,6 +115,11 @@ class YieldSummary(SQLModel, table=True):
             "yield_summary_unpriced_idx",
             *("company_id", "work_date"),
             postgresql_where=text("unpriced_entry_count > 0"),
+        ),
+        Index(
+            "yield_summary_excluded_idx",
+            *("company_id", "work_date"),
+            postgresql_where=text("excluded_entry_count > 0"),
         ),
     )
 

@@ -33,7 +33,7 @@ def write_groups(
     for key in ("entry_count", "unpriced_entry_count"):
         columns.append((labels[key], func.sum(subtotals[key])))
     for unit in report.units:
-        quantity = func.sum(subtotals.quantity).filter(subtotals.unit_id == unit.id)
+        quantity = func.sum(subtotals.quantity).filter(subtotals.unit_id == str(unit.id))
         columns.append((f"{labels['yield']} ({unit.name})", csv_format.format_quantity(quantity)))
     for currency in (total["currency"] for total in report.totals["amounts"]):
         amount = func.sum(subtotals.amount).filter(subtotals.currency == currency)

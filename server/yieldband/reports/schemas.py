@@ -1,6 +1,8 @@
 import datetime as dt
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import WithJsonSchema
 from typing_extensions import TypedDict
 
 from yieldband.field_types import (
@@ -14,6 +16,9 @@ from yieldband.field_types import (
     Timestamp,
 )
 
+# Hashing a UUID is a Python call, and adding up a season would make thousands of them.
+UuidString = Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]
+
 
 # A season has thousands of these, and dictionaries are built several times faster than models.
 class CurrencyTotal(TypedDict):
@@ -22,7 +27,7 @@ class CurrencyTotal(TypedDict):
 
 
 class UnitTotal(TypedDict):
-    unit_id: UUID
+    unit_id: UuidString
     quantity: DecimalString
 
 

@@ -40,7 +40,7 @@ class Subtotal(NamedTuple):
     """A row of `select_subtotals`. Its attributes are read ten times faster than a Row's."""
 
     key: str | None
-    unit_id: UUID
+    unit_id: str
     currency: str | None
     entry_count: int
     unpriced_entry_count: int
@@ -65,8 +65,8 @@ def select_subtotals(
         .group_by(*dimensions)
         .subquery()
     )
-    key = cast(sums.c.key, Text).label("key")
-    subtotals = select(key, *sums.c["unit_id", "currency", *SUMMED_COLUMNS])
+    ids = (cast(sums.c[name], Text).label(name) for name in ("key", "unit_id"))
+    subtotals = select(*ids, *sums.c["currency", *SUMMED_COLUMNS])
     if grouping == "day":
         return subtotals.add_columns(cast(sums.c.key, Text).label("name"))
 
@@ -84,7 +84,7 @@ def select_subtotals(
 def add_subtotals(rows: Sequence[Subtotal]) -> YieldTotals:
     entry_count = unpriced_entry_count = voided_entry_count = excluded_entry_count = 0
     amounts: dict[str, Decimal] = defaultdict(Decimal)
-    quantities: dict[UUID, Decimal] = defaultdict(Decimal)
+    quantities: dict[str, Decimal] = defaultdict(Decimal)
     for row in rows:
         entry_count += row.entry_count
         unpriced_entry_count += row.unpriced_entry_count
@@ -114,8 +114,8 @@ def build_group(rows: Sequence[Subtotal], grouping: Grouping) -> ReportGroup:
     }
 
 
-def list_units(session: Session, unit_ids: list[UUID]) -> list[ReportUnit]:
-    statement = select(unit).where(unit.c.id.in_(unit_ids)).order_by(unit.c.name)
+def list_units(session: Session, unit_ids: list[str]) -> list[ReportUnit]:
+    statement = select(unit).where(unit.c.id.in_(map(UUID, unit_ids))).order_by(unit.c.name)
     return [ReportUnit.model_validate(row) for row in session.connection().execute(statement)]
 
 
