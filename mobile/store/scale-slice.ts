@@ -1,6 +1,12 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { INITIAL_LOAD, recordTypedWeight, trackLoad, type Load } from '../domain/scale/load';
+import {
+  INITIAL_LOAD,
+  recordLoad,
+  trackLoad,
+  type Load,
+  type SavedWeight,
+} from '../domain/scale/load';
 import type { Mass } from '../domain/scale/mass';
 import type {
   ProtocolId,
@@ -48,6 +54,10 @@ function getScaleStatus(state: ScaleState): ScaleStatus {
   return connection === 'connected' ? 'connected' : 'connecting';
 }
 
+function restoreLoad(state: ScaleState, grossWeight: Mass): void {
+  state.load = recordLoad(state, { grossWeight, loadId: null });
+}
+
 export const scaleSlice = createSlice({
   name: 'scale',
   initialState,
@@ -55,7 +65,10 @@ export const scaleSlice = createSlice({
     scaleSettingsRestored(state, { payload }: PayloadAction<ScaleSettings>) {
       const { device, tare, recordedWeight } = payload;
       Object.assign(state, { device, tare, isRestored: true });
-      if (recordedWeight) state.load = { ...state.load, weight: recordedWeight, isRecorded: true };
+      if (recordedWeight) restoreLoad(state, recordedWeight);
+    },
+    recordedLoadRestored(state, { payload }: PayloadAction<Mass>) {
+      restoreLoad(state, payload);
     },
     bluetoothPermissionChanged(state, { payload }: PayloadAction<PermissionStatus>) {
       state.permission = payload;
@@ -96,13 +109,8 @@ export const scaleSlice = createSlice({
     tareChanged(state, { payload }: PayloadAction<Mass | null>) {
       state.tare = payload;
     },
-    /** Takes the `loadId` of the saved measurement. */
-    scaleLoadRecorded(state, { payload }: PayloadAction<number>) {
-      if (state.load.id === payload) state.load.isRecorded = true;
-    },
-    /** Takes the gross weight of a typed entry. A scale that reads far less does not hold it. */
-    typedWeightRecorded(state, { payload }: PayloadAction<Mass>) {
-      state.load = trackLoad(recordTypedWeight(state.load, payload), state.reading, state.tare);
+    scaleLoadRecorded(state, { payload }: PayloadAction<SavedWeight>) {
+      state.load = recordLoad(state, payload);
     },
     /** Lets a load that is still on the scale be recorded again, after its entry is undone. */
     scaleLoadReleased(state, { payload }: PayloadAction<number>) {
@@ -132,6 +140,7 @@ export const scaleSlice = createSlice({
 export const {
   bluetoothPermissionChanged,
   bluetoothStateChanged,
+  recordedLoadRestored,
   scaleCandidateChanged,
   scaleConnectionChanged,
   scaleForgotten,
@@ -142,7 +151,6 @@ export const {
   scaleReadingChanged,
   scaleSettingsRestored,
   tareChanged,
-  typedWeightRecorded,
 } = scaleSlice.actions;
 
 export const { selectScale, selectScaleStatus, selectScaleTarget, selectWeighing } =

@@ -67,7 +67,6 @@ export async function storePairedScale(
       lastConnected: null,
     },
     tare: tare ? { value: tare, unit: 'kg' } : null,
-    recordedWeight: null,
   };
   await storage.setItem(SCALE_STORAGE_KEY, JSON.stringify(settings));
 }

@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toTimestamp } from '../../domain/dates';
-import { getRecordedWeight } from '../../domain/scale/load';
 import { ScaleController } from '../../services/scale/scale-controller';
 import { loadScaleSettings, saveScaleSettings } from '../../services/scale/scale-storage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -24,15 +23,14 @@ function useStoredScaleSettings(): void {
   const isRestored = useAppSelector((state) => state.scale.isRestored);
   const device = useAppSelector((state) => state.scale.device);
   const tare = useAppSelector((state) => state.scale.tare);
-  const recordedWeight = useAppSelector((state) => getRecordedWeight(state.scale.load));
 
   useEffect(() => {
     void loadScaleSettings(storage).then((settings) => dispatch(scaleSettingsRestored(settings)));
   }, [dispatch, storage]);
 
   useEffect(() => {
-    if (isRestored) void saveScaleSettings(storage, { device, tare, recordedWeight });
-  }, [device, isRestored, recordedWeight, storage, tare]);
+    if (isRestored) void saveScaleSettings(storage, { device, tare });
+  }, [device, isRestored, storage, tare]);
 }
 
 function useBluetoothAvailability(): boolean {

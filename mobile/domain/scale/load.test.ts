@@ -1,4 +1,4 @@
-import { trackLoad } from './load';
+import { recordLoad, trackLoad } from './load';
 
 const toMass = (value) => ({ value, unit: 'kg' });
 const createReading = (status, value) => ({ status, weight: toMass(value), isNet: false });
@@ -15,6 +15,15 @@ test('a recorded load stays recorded when some of it is taken off', () => {
 test('leaning on a recorded load and letting go does not make it a new load', () => {
   const readings = [createReading('stable', '70'), createReading('stable', '20')];
   expect(trackReadings(readings).isRecorded).toBe(true);
+});
+
+test('leaning on a load during its save and letting go does not make it a new load', () => {
+  const load = { id: 1, weight: toMass('70'), isRecorded: false };
+  const scale = { load, reading: createReading('stable', '70'), tare: null };
+
+  const recordedLoad = recordLoad(scale, { grossWeight: toMass('20'), loadId: 1 });
+
+  expect(trackReadings([createReading('stable', '20')], recordedLoad).isRecorded).toBe(true);
 });
 
 test('a recorded load stays recorded through a gap in the readings', () => {

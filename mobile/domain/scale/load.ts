@@ -6,9 +6,15 @@ import type { ScaleReading } from './types';
 /** What is on the scale. Its `id` changes when it is taken off, so it can be recorded only once. */
 export interface Load {
   id: number;
-  /** The last stable or typed gross weight. Readings do not change it once it is recorded. */
+  /** The last stable gross weight, or the saved one once the load is recorded. */
   weight: Mass | null;
   isRecorded: boolean;
+}
+
+export interface SavedWeight {
+  grossWeight: Mass;
+  /** Null when the weight was typed, or was read before the app restarted. */
+  loadId: number | null;
 }
 
 export const INITIAL_LOAD: Load = { id: 0, weight: null, isRecorded: false };
@@ -34,14 +40,20 @@ export function trackLoad(load: Load, reading: ScaleReading, tare: Mass | null):
   return { ...current, weight: reading.weight };
 }
 
-/**
- * Records a weight that was typed instead of read. While an earlier recorded load may still be on
- * the scale, the lighter weight applies, so that neither load counts as removed too early.
- */
-export function recordTypedWeight(load: Load, typedWeight: Mass): Load {
+/** The lighter weight applies while an earlier recorded load may remain, so neither leaves early. */
+function recordTypedWeight(load: Load, typedWeight: Mass): Load {
   const recordedWeight = getRecordedWeight(load);
   if (recordedWeight && convertToGrams(recordedWeight).lt(convertToGrams(typedWeight))) return load;
   return { ...load, weight: typedWeight, isRecorded: true };
+}
+
+/** Returns the load after a save. A scale that reads far less than a typed weight does not hold it. */
+export function recordLoad(
+  { load, reading, tare }: { load: Load; reading: ScaleReading; tare: Mass | null },
+  { grossWeight, loadId }: SavedWeight,
+): Load {
+  if (loadId === null) return trackLoad(recordTypedWeight(load, grossWeight), reading, tare);
+  return loadId === load.id ? { ...load, weight: grossWeight, isRecorded: true } : load;
 }
 
 export function getRecordedWeight(load: Load): Mass | null {

@@ -51,6 +51,6 @@ export interface ScaleDevice extends ScaleTarget {
 export interface ScaleSettings {
   device: ScaleDevice | null;
   tare: Mass | null;
-  /** The weight of a recorded load that has not been seen leaving the scale. */
-  recordedWeight: Mass | null;
+  /** Only version 1.0.0 wrote this. The `recorded_load` table replaces it. */
+  recordedWeight?: Mass | null;
 }

@@ -12,14 +12,18 @@ import { sumDecimals, type DayEntry } from '../../domain/capture/worker-day';
 import { requireRecord } from '../../domain/errors';
 import { requireQuantity } from '../../domain/quantity';
 import type { SessionDetails, WorkerDetails } from '../../domain/records';
+import type { Mass } from '../../domain/scale/mass';
 import type { Queries, WriteContext } from './database';
 import { saveEntries, type NewEntry } from './entries';
+import { storeRecordedWeight } from './recorded-load';
 import { tasks, units, workers, workSessions, yieldEntries } from './schema';
 import { getWorkerStanding } from './worker-standing';
 
 export interface DeliveryRequest {
   session: SessionDetails;
   delivery: Delivery;
+  /** The weight that the scale holds as recorded once this delivery is saved, if any. */
+  recordedWeight: Mass | null;
 }
 
 export type DeliveryResult = { entryIds: string[] } | { question: Question };
@@ -71,7 +75,7 @@ export async function recordDelivery(
   request: DeliveryRequest,
   context: WriteContext,
 ): Promise<DeliveryResult> {
-  const { session, delivery } = request;
+  const { session, delivery, recordedWeight } = request;
   const quantity = requireQuantity(getDeliveryQuantityText(delivery), session.unit.decimals);
   const question = [
     findRangeQuestion(quantity, session.task),
@@ -82,6 +86,7 @@ export async function recordDelivery(
   const groupId = delivery.workers.length > 1 ? context.createUuid() : null;
   const entries = createEntries(delivery, quantity, groupId);
   const savedEntries = await saveEntries(db, { sessionId: session.id, entries }, context);
+  if (recordedWeight) await storeRecordedWeight(db, recordedWeight);
   return { entryIds: savedEntries.map(({ id }) => id) };
 }
 

@@ -5,7 +5,7 @@ export const SCALE_STORAGE_KEY = 'scale';
 
 export async function loadScaleSettings(storage: KeyValueStorage): Promise<ScaleSettings> {
   const json = await storage.getItem(SCALE_STORAGE_KEY);
-  if (json === null) return { device: null, tare: null, recordedWeight: null };
+  if (json === null) return { device: null, tare: null };
   return JSON.parse(json) as ScaleSettings;
 }
 

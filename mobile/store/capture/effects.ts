@@ -3,45 +3,37 @@
 import {
   createListenerMiddleware,
   isAnyOf,
-  type ListenerEffectAPI,
   type Middleware,
-  type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
 import { captureEvents } from '../../domain/capture/reducer';
 import { isAwaitingWeight, joinNames } from '../../domain/capture/rules';
-import { getWeighingOptions } from '../../domain/capture/settings';
-import type { Delivery } from '../../domain/capture/types';
-import { getGrossWeight } from '../../domain/scale/weighing';
+import { getRecordedWeight, recordLoad, type SavedWeight } from '../../domain/scale/load';
 import { storeCaptureSettings } from '../../services/capture/settings-storage';
 import { captureApi } from '../api/capture';
 import { observeClock } from '../auth-thunks';
-import { scaleLoadRecorded, selectScaleStatus, typedWeightRecorded } from '../scale-slice';
+import { scaleLoadRecorded, selectScaleStatus } from '../scale-slice';
 import type { ThunkExtra } from '../thunk';
+import { getSavedWeight, listenForRecordedLoad } from './recorded-load';
 import { selectSessionWeighing, type CaptureRootState } from './selectors';
+import type { CaptureDispatch, EffectApi } from './types';
 
 const WEIGHING_TIMEOUT_MILLISECONDS = 5000;
-
-type Dispatch = ThunkDispatch<CaptureRootState, ThunkExtra, UnknownAction>;
-type EffectApi = ListenerEffectAPI<CaptureRootState, Dispatch, ThunkExtra>;
 
 function isWeighing(state: CaptureRootState): boolean {
   return isAwaitingWeight(state.capture.delivery);
 }
 
-/** Marks the load of a saved delivery as recorded. Returns the id that Undo may release, if any. */
-function recordLoad(delivery: Delivery, { dispatch, getState }: EffectApi): number | null {
-  if (delivery.measurement) {
-    dispatch(scaleLoadRecorded(delivery.measurement.loadId));
-    return delivery.measurement.loadId;
-  }
-  const { capture, scale } = getState();
-  const options = capture.session && getWeighingOptions(capture.session, capture.settings);
-  if (!options || !scale.device) return null;
-  dispatch(typedWeightRecorded(getGrossWeight(delivery.typedQuantity, scale.tare, options)));
+/** Marks a saved load as recorded. Returns the id that Undo may release, if any. */
+function markLoadRecorded(
+  savedWeight: SavedWeight,
+  { dispatch, getState }: EffectApi,
+): number | null {
+  const { load } = getState().scale;
+  dispatch(scaleLoadRecorded(savedWeight));
   // A load that was recorded before this delivery belongs to another entry.
-  return scale.load.isRecorded ? null : scale.load.id;
+  return load.isRecorded ? null : (savedWeight.loadId ?? load.id);
 }
 
 async function saveDelivery(_: UnknownAction, effectApi: EffectApi): Promise<void> {
@@ -49,10 +41,15 @@ async function saveDelivery(_: UnknownAction, effectApi: EffectApi): Promise<voi
   const { session, delivery } = getState().capture;
   if (!session || !delivery) return;
 
+  const savedWeight = getSavedWeight(delivery, getState());
+  const recordedWeight =
+    savedWeight && getRecordedWeight(recordLoad(getState().scale, savedWeight));
+  const request = { session, delivery, recordedWeight };
   const { data: result, error } = await dispatch(
-    captureApi.endpoints.recordDelivery.initiate({ session, delivery }, { track: false }),
+    captureApi.endpoints.recordDelivery.initiate(request, { track: false }),
   );
-  const loadId = result && 'entryIds' in result ? recordLoad(delivery, effectApi) : null;
+  const isSaved = result !== undefined && 'entryIds' in result;
+  const loadId = isSaved && savedWeight ? markLoadRecorded(savedWeight, effectApi) : null;
   const hasScreenBeenLeft = getState().capture.delivery !== delivery;
   if (hasScreenBeenLeft) return;
 
@@ -97,7 +94,7 @@ async function storeSettings(_: UnknownAction, { getState, extra }: EffectApi): 
 export function createCaptureMiddleware(extra: ThunkExtra): Middleware {
   const { middleware, startListening } = createListenerMiddleware<
     CaptureRootState,
-    Dispatch,
+    CaptureDispatch,
     ThunkExtra
   >({ extra });
 
@@ -125,5 +122,6 @@ export function createCaptureMiddleware(extra: ThunkExtra): Middleware {
     matcher: isAnyOf(captureEvents.settingsChanged, captureEvents.sessionOpened),
     effect: storeSettings,
   });
+  listenForRecordedLoad(startListening);
   return middleware as Middleware;
 }

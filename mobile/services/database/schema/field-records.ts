@@ -6,6 +6,7 @@ import type { ClockEventKind } from '../../../domain/crew-clock';
 import type {
   EntrySource,
   IdentificationMethod,
+  MassUnit,
   SyncState,
   TagKind,
 } from '../../../domain/records';
@@ -142,6 +143,12 @@ export const syncProgress = sqliteTable('sync_progress', {
   issuedCheckpoint: integer().notNull().default(0),
   needsFullDownload: integer({ mode: 'boolean' }).notNull().default(true),
   lastSyncAt: text(),
+});
+
+/** At most one row: the gross weight of a saved load that has not been seen leaving the scale. */
+export const recordedLoad = sqliteTable('recorded_load', {
+  value: text().notNull(),
+  unit: text().$type<MassUnit>().notNull(),
 });
 
 // Triggers on `yield_entries` maintain the tables below, so no total scans the entries.
