@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
+import { findChromium } from '../dev/tooling/chromium';
 import type { Options } from './support/fixtures';
 
 function createPhoneProject(width: number, height: number, locale: string) {
@@ -34,7 +34,7 @@ export default defineConfig<Options>({
     timezoneId: 'UTC',
     viewport: { width: 1280, height: 800 },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
