@@ -53,6 +53,17 @@ test('a bonus reaches the statement with its reason', async ({ office, farm, adm
   await expect(statement).toContainText('Gross pay$19.50');
 });
 
+test('pay in another currency names that currency once', async ({ office, farm, adminApi }) => {
+  const { id, updatedAt } = farm.rate;
+  const body = { currency: 'EUR', updatedAt };
+  await adminApi.PATCH('/admin/rates/{id}', { params: { path: { id } }, body });
+  await uploadEntry(farm, { quantity: '12', date });
+
+  await office.goto(`/statements/${await createPayPeriod(adminApi, FIRST_WEEK)}`);
+
+  await expect(office.getByRole('definition').last()).toHaveText('EUR 12.00');
+});
+
 test('a wage rule is added in the settings', async ({ office }) => {
   await office.goto('/settings');
 

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import { replace, type RouteObject } from 'react-router';
 
+import { DashboardPage } from '../dashboard/DashboardPage';
+
 /** Downloads the module on the first visit to `path`, and renders its `exportName`. */
 function createPageRoute<Name extends string>(
   path: string,
@@ -13,7 +15,8 @@ function createPageRoute<Name extends string>(
 /** The pages of a signed-in administrator. Paths under /admin/ belong to the API. */
 export const pageRoutes: RouteObject[] = [
   { index: true, loader: () => replace('/today') },
-  createPageRoute('today', () => import('../dashboard/DashboardPage'), 'DashboardPage'),
+  // The start page is in the main bundle, which saves the first load several round trips.
+  { path: 'today', Component: DashboardPage },
   createPageRoute('yield', () => import('../reports/YieldReportPage'), 'YieldReportPage'),
   createPageRoute('pay/new?', () => import('../pay/PayPeriodsPage'), 'PayPeriodsPage'),
   createPageRoute('pay/:periodId/:action?', () => import('../pay/PayPeriodPage'), 'PayPeriodPage'),

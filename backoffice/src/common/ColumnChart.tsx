@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useFormat } from './useFormat';
 
-interface ColumnChartProps {
+export interface ColumnChartProps {
   /** The chart's accessible name. */
   title: string;
   /** Each `value` is a decimal string. */
@@ -34,7 +34,7 @@ export function ColumnChart(props: ColumnChartProps): ReactNode {
 
   return (
     <BarChart
-      h="clamp(140px, 18dvh, 220px)"
+      h="100%"
       data={data.map(({ key, value }) => ({ label: key, value: Number(value) }))}
       dataKey="label"
       series={[{ name: 'value', color: colors.primary }]}
@@ -51,7 +51,7 @@ export function ColumnChart(props: ColumnChartProps): ReactNode {
         onClick: ({ activeLabel }) => activeLabel && onSelect?.(String(activeLabel)),
       }}
       xAxisProps={{ height: 24, tickFormatter: formatTick }}
-      yAxisProps={{ width: 48, tickCount: 3, tickFormatter: tickFormat.format }}
+      yAxisProps={{ width: 'auto', tickCount: 3, tickFormatter: tickFormat.format }}
       tooltipProps={{ cursor: { fill: colors.surfaceMuted, radius: 8 }, content: renderTooltip }}
     />
   );

@@ -32,3 +32,11 @@ test("only the company's currency is shown by its symbol", () => {
 
   expect(amounts).toEqual(['$12.50', 'USD\u00a012.50']);
 });
+
+test.each([
+  [27_000, '7:30'],
+  [3590, '1:00'],
+  [-300, '-0:05'],
+])('%i seconds read "%s"', (seconds, expected) => {
+  expect(format.hours(seconds)).toBe(expected);
+});

@@ -9,15 +9,20 @@ export interface Format {
   /** Many currencies share the symbol $, so any but the company's is shown by its code. */
   money: (value: string, currency: string) => string;
   date: (date: string, options?: Intl.DateTimeFormatOptions) => string;
+  /** A date with its weekday and without its year. */
+  day: (date: string) => string;
   dateRange: (dateFrom: string, dateTo: string) => string;
   time: (timestamp: string) => string;
   dateTime: (timestamp: string) => string;
+  /** Hours and minutes, such as 7:30. */
+  hours: (seconds: number) => string;
   /** Returns the current date in the company's time zone, as YYYY-MM-DD. */
   getToday: () => string;
 }
 
 const RECENT_MONTH_COUNT = 6;
 const DAY_OPTIONS = { day: 'numeric', month: 'short' } as const;
+const WEEKDAY_OPTIONS = { ...DAY_OPTIONS, weekday: 'short' } as const;
 const DATE_OPTIONS = { ...DAY_OPTIONS, year: 'numeric' } as const;
 const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 
@@ -31,6 +36,7 @@ export function createFormat(locale: string, timeZone: string, companyCurrency: 
     timeZone,
   });
   const dayFormat = new Intl.DateTimeFormat(locale, { ...DAY_OPTIONS, timeZone: 'UTC' });
+  const weekdayFormat = new Intl.DateTimeFormat(locale, { ...WEEKDAY_OPTIONS, timeZone: 'UTC' });
 
   function getToday(): string {
     // Swedish dates are written in ISO 8601 order.
@@ -49,6 +55,12 @@ export function createFormat(locale: string, timeZone: string, companyCurrency: 
       .join(' – ');
   }
 
+  function formatHours(seconds: number): string {
+    const minutes = Math.round(Math.abs(seconds) / 60);
+    const wholeHours = formatCount(Math.floor(minutes / 60), locale);
+    return `${seconds < 0 ? '-' : ''}${wholeHours}:${String(minutes % 60).padStart(2, '0')}`;
+  }
+
   return {
     locale,
     count: (count) => formatCount(count, locale),
@@ -59,9 +71,11 @@ export function createFormat(locale: string, timeZone: string, companyCurrency: 
       options
         ? new Date(date).toLocaleDateString(locale, { ...options, timeZone: 'UTC' })
         : dateFormat.format(new Date(date)),
+    day: (date) => weekdayFormat.format(new Date(date)),
     dateRange: formatDateRange,
     time: (timestamp) => timeFormat.format(new Date(timestamp)),
     dateTime: (timestamp) => dateTimeFormat.format(new Date(timestamp)),
+    hours: formatHours,
     getToday,
   };
 }

@@ -1,12 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../api/client';
-import { Card } from '../common/Card';
-import { ColumnChart } from '../common/ColumnChart';
-import { SegmentedPills } from '../common/SegmentedPills';
 import { useFormat } from '../common/useFormat';
-import { useMeasures } from '../reports/useMeasures';
+import { MeasureChartCard } from '../reports/MeasureChartCard';
+import { useMeasures, type Measure } from '../reports/useMeasures';
 import type { YieldReport } from '../reports/useYieldReport';
 import { listHours } from './hours';
 
@@ -17,42 +15,25 @@ interface HourlyChartProps {
 }
 
 export function HourlyChart({ report, hours }: HourlyChartProps): ReactNode {
-  const { t } = useTranslation(['dashboard', 'reports']);
+  const { t } = useTranslation('dashboard');
   const format = useFormat();
   const { quantities, entryCount } = useMeasures(report);
-  const [measureId, setMeasureId] = useState<string>();
-  const measures = [...quantities, entryCount];
-  const measure = measures.find(({ id }) => id === measureId) ?? quantities[0] ?? entryCount;
-  const title = t('chartTitle', { measure: measure.label });
+  const hourStarts = listHours(hours.map((row) => row.startsAt));
 
-  function getValue(startsAt: string): string {
+  function getValue(measure: Measure, startsAt: string): string {
     const rows = hours.filter((row) => row.startsAt === startsAt);
     const count = rows.reduce((sum, row) => sum + row.entryCount, 0);
     return measure.getValue({ entryCount: count, amounts: [], quantities: rows }) ?? '0';
   }
 
   return (
-    <Card
-      title={title}
-      actions={
-        <SegmentedPills
-          label={t('reports:chart.measure')}
-          options={measures.map(({ id, label }) => ({ value: id, label }))}
-          value={measure.id}
-          onChange={setMeasureId}
-        />
-      }
-    >
-      <ColumnChart
-        title={title}
-        data={listHours(hours.map((row) => row.startsAt)).map((key) => ({
-          key,
-          value: getValue(key),
-        }))}
-        formatTick={format.time}
-        formatKey={format.time}
-        formatValue={measure.formatValue}
-      />
-    </Card>
+    <MeasureChartCard
+      measures={[...quantities, entryCount]}
+      defaultMeasure={quantities[0] ?? entryCount}
+      getTitle={({ label }) => t('chartTitle', { measure: label })}
+      getData={(measure) => hourStarts.map((key) => ({ key, value: getValue(measure, key) }))}
+      formatTick={format.time}
+      formatKey={format.time}
+    />
   );
 }

@@ -8,7 +8,6 @@ import { QueryState } from '../common/QueryState';
 import { FormDrawer } from '../common/records/FormDrawer';
 import { useRecord } from '../common/records/record-api';
 import { useFormat } from '../common/useFormat';
-import { usePayText } from '../pay/usePayText';
 import { DayStatusBadge } from './DayCells';
 import { HoursForm } from './HoursForm';
 import type { DayKey } from './worked-day';
@@ -16,14 +15,13 @@ import type { DayKey } from './worked-day';
 function DayHistory({ events, corrections }: Schemas['WorkedDayHistory']): ReactNode {
   const { t } = useTranslation('hours');
   const format = useFormat();
-  const { formatHours } = usePayText();
   return (
     <Stack gap={6}>
       {corrections.length > 0 && <Title order={2}>{t('history.corrections')}</Title>}
       {corrections.map(({ paidSeconds, reason, administratorName, createdAt }) => (
         <div key={createdAt}>
           <Text size="sm">
-            {`${paidSeconds === null ? t('history.undone') : t('history.set', { hours: formatHours(paidSeconds) })} · ${reason}`}
+            {`${paidSeconds === null ? t('history.undone') : t('history.set', { hours: format.hours(paidSeconds) })} · ${reason}`}
           </Text>
           <Text size="xs" c="dimmed">{`${administratorName} · ${format.dateTime(createdAt)}`}</Text>
         </div>

@@ -18,7 +18,6 @@ import { StatCard, StatGrid } from '../common/StatCard';
 import { useFormat } from '../common/useFormat';
 import { useUrlDateRange } from '../common/useUrlDateRange';
 import { useLiveUpdates } from '../live/useLiveUpdates';
-import { usePayText } from '../pay/usePayText';
 import { DayDrawer } from './DayDrawer';
 import { HoursForm } from './HoursForm';
 import { HoursTable } from './HoursTable';
@@ -27,12 +26,11 @@ import { addDayId, PAGE_PATH, SELECTION_PATH, type WorkedDay } from './worked-da
 function HoursTotals({ totals }: { totals: Schemas['WorkedDayList'] }): ReactNode {
   const { t } = useTranslation('hours');
   const format = useFormat();
-  const { formatHours } = usePayText();
   return (
     <StatGrid>
       <StatCard
         label={t('paid')}
-        value={formatHours(totals.paidSeconds)}
+        value={format.hours(totals.paidSeconds)}
         caption={t('totals.paidHint')}
         isHighlighted
       />

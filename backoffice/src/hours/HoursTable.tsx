@@ -10,7 +10,7 @@ import type { RecordList } from '../common/records/record-api';
 import { RecordListCard } from '../common/records/RecordListCard';
 import type { ListState } from '../common/records/useListState';
 import { useAccount } from '../common/useAccount';
-import { usePayText } from '../pay/usePayText';
+import { useFormat } from '../common/useFormat';
 import { DayStatusBadge, ShiftTimes } from './DayCells';
 import { PAGE_PATH, type WorkedDay } from './worked-day';
 
@@ -33,8 +33,8 @@ export function HoursTable({
 }: HoursTableProps): ReactNode {
   const { t } = useTranslation('hours');
   const { usesCrewClock } = useAccount().company;
-  const { formatHours, formatDay } = usePayText();
-  const formatBreak = (seconds: number) => seconds > 0 && formatHours(seconds);
+  const format = useFormat();
+  const formatBreak = (seconds: number) => seconds > 0 && format.hours(seconds);
   return (
     <RecordListCard
       list={list}
@@ -50,7 +50,7 @@ export function HoursTable({
           accessor: 'workDate',
           title: t('date'),
           noWrap: true,
-          render: (day) => formatDay(day.workDate),
+          render: (day) => format.day(day.workDate),
         },
         {
           accessor: 'shifts',
@@ -77,7 +77,7 @@ export function HoursTable({
           textAlign: 'right',
           render: (day) => (
             <Text span inherit fw={600}>
-              {day.isIncomplete && day.paidSeconds === 0 ? '–' : formatHours(day.paidSeconds)}
+              {day.isIncomplete && day.paidSeconds === 0 ? '–' : format.hours(day.paidSeconds)}
             </Text>
           ),
         },
@@ -88,7 +88,7 @@ export function HoursTable({
         selectionTrigger: 'cell',
         allRecordsSelectionCheckboxProps: { 'aria-label': t('selectPage') },
         getRecordSelectionCheckboxProps: ({ workerName, workDate }) => ({
-          'aria-label': t('select', { name: workerName, date: formatDay(workDate) }),
+          'aria-label': t('select', { name: workerName, date: format.day(workDate) }),
         }),
       }}
       emptyState={

@@ -13,14 +13,14 @@ import { RecordTable, type RecordTableProps } from '../common/records/RecordTabl
 import { ActivationMenuItem, RowMenu } from '../common/records/RowMenu';
 import { useActivation } from '../common/records/useActivation';
 import { useListState } from '../common/records/useListState';
+import { useFormat } from '../common/useFormat';
 import type { PeriodPanelProps } from './pay-api';
-import { usePayText } from './usePayText';
 
 const PATH = '/admin/extra-pay';
 
 function useColumns(): RecordTableProps<RecordOf<typeof PATH>>['columns'] {
   const { t } = useTranslation(['pay', 'records']);
-  const { formatAmount, formatDay } = usePayText();
+  const format = useFormat();
   return [
     {
       accessor: 'workerName',
@@ -33,7 +33,7 @@ function useColumns(): RecordTableProps<RecordOf<typeof PATH>>['columns'] {
       title: t('columns.date'),
       sortable: true,
       noWrap: true,
-      render: ({ workDate }) => formatDay(workDate),
+      render: ({ workDate }) => format.day(workDate),
     },
     {
       accessor: 'reason',
@@ -52,11 +52,11 @@ function useColumns(): RecordTableProps<RecordOf<typeof PATH>>['columns'] {
       noWrap: true,
       render: ({ amount, currency, active }) =>
         active ? (
-          <b>{formatAmount(amount, currency)}</b>
+          <b>{format.money(amount, currency)}</b>
         ) : (
           <>
             <Badge color="neutral">{t('records:status.inactive')}</Badge>{' '}
-            <del>{formatAmount(amount, currency)}</del>
+            <del>{format.money(amount, currency)}</del>
           </>
         ),
     },

@@ -54,14 +54,44 @@ body:has(.sheet) {
   overflow-wrap: anywhere;
 }
 
-/* Tabular figures also widen the hyphens of a description. */
-.lines td:not(.number) {
-  font-variant-numeric: normal;
+.lines {
+  width: 100%;
+  border-collapse: collapse;
+  text-align: left;
+
+  :where(th, td) {
+    padding: 12px 10px;
+  }
+
+  th {
+    color: var(--color-text-muted);
+    font-weight: 500;
+    white-space: nowrap;
+  }
+
+  tbody tr {
+    border-top: 1px solid var(--color-border);
+  }
 }
 
 .number {
+  font-variant-numeric: tabular-nums;
   text-align: right;
   white-space: nowrap;
+}
+
+.amount {
+  composes: number;
+  font-weight: 600;
+}
+
+.payee {
+  min-width: 160px;
+  font-weight: 600;
+}
+
+.caption {
+  color: var(--color-text-muted);
 }
 
 .date {

@@ -1,11 +1,10 @@
-import { Table, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../common/useFormat';
+import { describeLine } from './describe-line';
 import type { PayLine } from './pay-api';
 import classes from './PayDocument.module.css';
-import { usePayText } from './usePayText';
 
 interface PayLineTableProps {
   lines: PayLine[];
@@ -34,58 +33,56 @@ function buildRows(lines: PayLine[]): Row[] {
   });
 }
 
+/** Uses plain elements, because a batch of statements has tens of thousands of cells. */
 export function PayLineTable({ lines, showsPayee }: PayLineTableProps): ReactNode {
   const { t } = useTranslation('pay');
   const format = useFormat();
-  const { describeLine, formatAmount, formatDay, formatHours } = usePayText();
   const rows = buildRows(lines);
   const hasDates = lines.some(({ workDate }) => workDate);
   const hasHours = rows.some(({ hours }) => hours);
 
   function renderRow({ line, hours }: Row, index: number): ReactNode {
-    const { title, detail, quantity, rate } = describeLine(line);
+    const { title, detail, quantity, rate } = describeLine(line, t, format);
     const { workDate, sourcePeriod: source } = line;
     const dates = source && format.dateRange(source.dateFrom, source.dateTo);
     const caption = [detail, dates && t('adjustments.label', { dates })].filter(Boolean);
     const repeatsDate = !showsPayee && isSameDay(line, rows[index - 1]?.line);
     return (
-      <Table.Tr key={index}>
-        {showsPayee && <Table.Td fw={600}>{line.workerName ?? line.contractorName}</Table.Td>}
+      <tr key={index}>
+        {showsPayee && <td className={classes.payee}>{line.workerName ?? line.contractorName}</td>}
         {hasDates && (
-          <Table.Td className={classes.date}>
-            {!repeatsDate && (workDate ? formatDay(workDate) : t('wholePeriod'))}
-          </Table.Td>
+          <td className={classes.date}>
+            {!repeatsDate && (workDate ? format.day(workDate) : t('wholePeriod'))}
+          </td>
         )}
-        {hasHours && <Table.Td>{hours && formatHours(hours.paidSeconds)}</Table.Td>}
-        <Table.Td>
+        {hasHours && <td>{hours && format.hours(hours.paidSeconds)}</td>}
+        <td>
           {title}
-          <Text span inherit c="dimmed">
-            {caption.map((text) => ` · ${text}`).join('')}
-          </Text>
-        </Table.Td>
-        <Table.Td className={classes.number}>{line !== hours && quantity}</Table.Td>
-        <Table.Td className={classes.number}>{rate}</Table.Td>
-        <Table.Td className={classes.number} fw={600}>
-          {line.currency && formatAmount(line.amount, line.currency)}
-        </Table.Td>
-      </Table.Tr>
+          <span className={classes.caption}>{caption.map((text) => ` · ${text}`).join('')}</span>
+        </td>
+        <td className={classes.number}>{line !== hours && quantity}</td>
+        <td className={classes.number}>{rate}</td>
+        <td className={classes.amount}>
+          {line.currency && format.money(line.amount, line.currency)}
+        </td>
+      </tr>
     );
   }
 
   return (
-    <Table verticalSpacing="sm" className={classes.lines}>
-      <Table.Thead>
-        <Table.Tr>
-          {showsPayee && <Table.Th>{t('columns.payee')}</Table.Th>}
-          {hasDates && <Table.Th>{t('columns.date')}</Table.Th>}
-          {hasHours && <Table.Th>{t('columns.hours')}</Table.Th>}
-          <Table.Th>{t('columns.description')}</Table.Th>
-          <Table.Th className={classes.number}>{t('columns.quantity')}</Table.Th>
-          <Table.Th className={classes.number}>{t('columns.rate')}</Table.Th>
-          <Table.Th className={classes.number}>{t('columns.amount')}</Table.Th>
-        </Table.Tr>
-      </Table.Thead>
-      <Table.Tbody>{rows.map(renderRow)}</Table.Tbody>
-    </Table>
+    <table className={classes.lines}>
+      <thead>
+        <tr>
+          {showsPayee && <th>{t('columns.payee')}</th>}
+          {hasDates && <th>{t('columns.date')}</th>}
+          {hasHours && <th>{t('columns.hours')}</th>}
+          <th>{t('columns.description')}</th>
+          <th className={classes.number}>{t('columns.quantity')}</th>
+          <th className={classes.number}>{t('columns.rate')}</th>
+          <th className={classes.number}>{t('columns.amount')}</th>
+        </tr>
+      </thead>
+      <tbody>{rows.map(renderRow)}</tbody>
+    </table>
   );
 }

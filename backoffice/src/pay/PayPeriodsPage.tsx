@@ -18,14 +18,13 @@ import { usePaySummary, type PayPeriod } from './pay-api';
 import { suggestPeriodDates } from './period-dates';
 import { PeriodForm } from './PeriodForm';
 import { PeriodStatus } from './PeriodStatus';
-import { usePayText } from './usePayText';
 
 type PeriodList = Schemas['PayPeriodList'];
 type Row = PayPeriod | Schemas['UncoveredDates'];
 
 function Totals({ totals }: { totals: Schemas['CurrencyTotal'][] }): ReactNode {
-  const { formatAmount } = usePayText();
-  const texts = totals.map(({ amount, currency }) => formatAmount(amount, currency));
+  const format = useFormat();
+  const texts = totals.map(({ amount, currency }) => format.money(amount, currency));
   return <b>{texts.join(' · ') || '–'}</b>;
 }
 

@@ -25,14 +25,12 @@ import { useOpenExceptions } from '../payroll-exceptions/useExceptionCounts';
 import { RefusedEntriesBanner } from '../refused-entries/RefusedEntriesBanner';
 import type { PayPeriod, PeriodPanelProps } from './pay-api';
 import { PayWarnings } from './PeriodOverview';
-import { usePayText } from './usePayText';
 
 type DialogProps = PeriodPanelProps & { onDone: () => void };
 
 function CloseDialog({ period, summary, onDone }: DialogProps): ReactNode {
   const { t } = useTranslation('pay');
   const format = useFormat();
-  const { formatAmount } = usePayText();
   const { mutate, isPending, error } = api.useMutation('post', '/admin/pay-periods/{id}/close', {
     onSuccess() {
       notifySuccess(t('close.done'));
@@ -40,7 +38,7 @@ function CloseDialog({ period, summary, onDone }: DialogProps): ReactNode {
     },
   });
   const { isBlocking } = useOpenExceptions(period);
-  const totals = summary.totals.map(({ pay, currency }) => formatAmount(pay, currency));
+  const totals = summary.totals.map(({ pay, currency }) => format.money(pay, currency));
   const workerCount = new Set(summary.workers.map(({ workerId }) => workerId)).size;
   return (
     <ConfirmDialog

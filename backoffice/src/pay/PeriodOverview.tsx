@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../api/client';
 import { Banner } from '../common/Banner';
 import { StatCard, StatGrid } from '../common/StatCard';
+import { useFormat } from '../common/useFormat';
 import { listUsedParts, type PeriodPanelProps } from './pay-api';
-import { usePayText } from './usePayText';
 
 const SECONDS_PER_HOUR = 3600;
 
 function TotalCards({ total }: { total: Schemas['PayTotal'] }): ReactNode {
   const { t } = useTranslation('pay');
-  const { formatAmount } = usePayText();
+  const format = useFormat();
   const hours = Math.round(total.paidSeconds / SECONDS_PER_HOUR);
   const captions = [
     t('workerCount', { count: total.workerCount }),
@@ -25,22 +25,22 @@ function TotalCards({ total }: { total: Schemas['PayTotal'] }): ReactNode {
       <StatCard
         isHighlighted
         label={t('figures.pay')}
-        value={formatAmount(total.pay, total.currency)}
+        value={format.money(total.pay, total.currency)}
         caption={captions.filter(Boolean).join(' · ')}
       />
       {parts.map((part) => (
         <StatCard
           key={part}
           label={t(`figures.${part}`)}
-          value={formatAmount(total[part], total.currency)}
+          value={format.money(total[part], total.currency)}
           caption={t(`captions.${part}`)}
         />
       ))}
       {hasCommission && (
         <StatCard
           label={t('figures.cost')}
-          value={formatAmount(total.cost, total.currency)}
-          caption={t('captions.cost', { amount: formatAmount(total.commission, total.currency) })}
+          value={format.money(total.cost, total.currency)}
+          caption={t('captions.cost', { amount: format.money(total.commission, total.currency) })}
         />
       )}
     </StatGrid>

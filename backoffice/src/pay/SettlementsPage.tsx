@@ -8,6 +8,7 @@ import type { Schemas } from '../api/client';
 import { EmptyState } from '../common/EmptyState';
 import { PrintPage } from '../common/PrintPage';
 import { QueryState } from '../common/QueryState';
+import { useFormat } from '../common/useFormat';
 import { useUrlParameters } from '../common/useUrlParameters';
 import {
   listUsedParts,
@@ -19,11 +20,10 @@ import {
 import { PayDocument } from './PayDocument';
 import classes from './PayDocument.module.css';
 import { PayLineTable } from './PayLineTable';
-import { usePayText } from './usePayText';
 
 function WorkerTable({ rows }: { rows: WorkerPay[] }): ReactNode {
   const { t } = useTranslation('pay');
-  const { formatAmount } = usePayText();
+  const format = useFormat();
   const figures = [...listUsedParts(rows), 'pay' as const];
   return (
     <Table>
@@ -48,7 +48,7 @@ function WorkerTable({ rows }: { rows: WorkerPay[] }): ReactNode {
             </Table.Td>
             {figures.map((name) => (
               <Table.Td key={name} className={classes.number} fw={name === 'pay' ? 600 : undefined}>
-                {Number(row[name]) ? formatAmount(row[name], row.currency) : '–'}
+                {Number(row[name]) ? format.money(row[name], row.currency) : '–'}
               </Table.Td>
             ))}
           </Table.Tr>
@@ -64,14 +64,14 @@ function SettlementSheet(
   const { period, summary, settlement } = props;
   const { contractorId, currency, lines } = settlement;
   const { t } = useTranslation('pay');
-  const { formatAmount } = usePayText();
+  const format = useFormat();
   const rows = summary.workers.filter(
     (row) => row.contractorId === contractorId && row.currency === currency,
   );
   const commission = Number(settlement.commission) ? (['commission'] as const) : [];
   const parts = [...listUsedParts([settlement]), ...commission].map((name): [string, string] => [
     t(`figures.${name}`),
-    formatAmount(settlement[name], currency),
+    format.money(settlement[name], currency),
   ]);
   return (
     <PayDocument
@@ -79,7 +79,7 @@ function SettlementSheet(
       period={period}
       payeeName={settlement.contractorName}
       payeeDetails={[settlement.taxId, t('workerCount', { count: settlement.workerCount })]}
-      totals={[[...parts, [t('settlement.total'), formatAmount(settlement.cost, currency)]]]}
+      totals={[[...parts, [t('settlement.total'), format.money(settlement.cost, currency)]]]}
     >
       {lines.length > 0 && <PayLineTable lines={lines} />}
       {rows.length > 0 && (

@@ -8,20 +8,18 @@ import { listUsedParts, type PayFigures, type PayPeriod } from './pay-api';
 import { PayDocument, type TotalRows } from './PayDocument';
 import classes from './PayDocument.module.css';
 import { PayLineTable } from './PayLineTable';
-import { usePayText } from './usePayText';
 
 type Statement = Schemas['Statement'];
 
 function NoteTable({ notes }: Pick<Statement, 'notes'>): ReactNode {
   const { t } = useTranslation('pay');
   const format = useFormat();
-  const { formatDay } = usePayText();
   return (
-    <Table className={classes.lines}>
+    <Table>
       <Table.Tbody>
         {notes.map((note, index) => (
           <Table.Tr key={index}>
-            <Table.Td className={classes.date}>{formatDay(note.workDate)}</Table.Td>
+            <Table.Td className={classes.date}>{format.day(note.workDate)}</Table.Td>
             <Table.Td>
               {t(`notes.${note.kind}`, {
                 task: note.taskName,
@@ -41,7 +39,7 @@ function NoteTable({ notes }: Pick<Statement, 'notes'>): ReactNode {
 export function StatementSheet(props: { statement: Statement; period: PayPeriod }): ReactNode {
   const { statement, period } = props;
   const { t } = useTranslation(['pay', 'common']);
-  const { formatAmount, formatHours } = usePayText();
+  const format = useFormat();
   const ownLines = statement.lines.filter(({ sourcePeriod }) => !sourcePeriod);
   const adjustments = statement.lines.filter(({ sourcePeriod }) => sourcePeriod);
 
@@ -49,10 +47,10 @@ export function StatementSheet(props: { statement: Statement; period: PayPeriod 
     const times = (['paidSeconds', 'restSeconds'] as const).filter((name) => figures[name] > 0);
     const amounts = [...listUsedParts([figures]), 'pay' as const];
     return [
-      ...times.map((name): TotalRows[0] => [t(`statement.${name}`), formatHours(figures[name])]),
+      ...times.map((name): TotalRows[0] => [t(`statement.${name}`), format.hours(figures[name])]),
       ...amounts.map((name): TotalRows[0] => [
         t(`figures.${name}`),
-        formatAmount(figures[name], figures.currency),
+        format.money(figures[name], figures.currency),
       ]),
     ];
   }

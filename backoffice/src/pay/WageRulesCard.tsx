@@ -13,7 +13,6 @@ import { useRecordForm } from '../common/records/useRecordForm';
 import { useAccount } from '../common/useAccount';
 import { useFormat } from '../common/useFormat';
 import { TermsCard } from './TermsCard';
-import { usePayText } from './usePayText';
 
 const TEST_BASES = ['day', 'period'] as const;
 
@@ -76,14 +75,13 @@ function WageRuleForm({ path, record, onClose }: RecordFormProps<'/admin/wage-ru
 export function WageRulesCard(): ReactNode {
   const { t } = useTranslation('pay');
   const format = useFormat();
-  const { formatAmount } = usePayText();
   return (
     <TermsCard
       path="/admin/wage-rules"
       texts={t('wageRules', { returnObjects: true })}
       Form={WageRuleForm}
       describe={(rule) => ({
-        title: t('perHour', { rate: formatAmount(rule.hourlyMinimum, rule.currency) }),
+        title: t('perHour', { rate: format.money(rule.hourlyMinimum, rule.currency) }),
         caption: [
           t('terms.from', { date: format.date(rule.validFrom) }),
           t(`wageRules.bases.${rule.testBasis}`),

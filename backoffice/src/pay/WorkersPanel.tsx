@@ -7,10 +7,10 @@ import { Link } from 'react-router';
 import { EmptyState } from '../common/EmptyState';
 import { Person } from '../common/Person';
 import { SearchInput } from '../common/records/SearchInput';
+import { useFormat } from '../common/useFormat';
 import { PagedTable } from './PagedTable';
 import { listUsedParts, type PeriodPanelProps, type WorkerPay } from './pay-api';
 import { useAmountColumn } from './useAmountColumn';
-import { usePayText } from './usePayText';
 
 function normalizeText(text: string): string {
   return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
@@ -48,7 +48,7 @@ function WorkerLink({ row, periodId }: { row: WorkerPay; periodId: string }): Re
 
 export function WorkersPanel({ period, summary }: PeriodPanelProps): ReactNode {
   const { t } = useTranslation(['pay', 'common', 'records']);
-  const { formatHours } = usePayText();
+  const format = useFormat();
   const createAmountColumn = useAmountColumn();
   const [search, setSearch] = useState('');
   const rows = filterRows(summary.workers, search);
@@ -89,7 +89,7 @@ export function WorkersPanel({ period, summary }: PeriodPanelProps): ReactNode {
               title: t('columns.hours'),
               textAlign: 'right',
               hidden: !summary.totals.some(({ paidSeconds }) => paidSeconds > 0),
-              render: ({ paidSeconds }) => (paidSeconds ? formatHours(paidSeconds) : '–'),
+              render: ({ paidSeconds }) => (paidSeconds ? format.hours(paidSeconds) : '–'),
             },
             ...listUsedParts(summary.workers).map((part) => createAmountColumn(part)),
             createAmountColumn('pay', { isTotal: true }),

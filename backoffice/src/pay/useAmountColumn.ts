@@ -1,8 +1,8 @@
 import type { DataTableColumn } from 'mantine-datatable';
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '../common/useFormat';
 import type translations from '../i18n/translations/en/pay.json';
-import { usePayText } from './usePayText';
 
 type Figure = keyof typeof translations.figures;
 
@@ -13,7 +13,7 @@ type CreateAmountColumn = <Name extends Figure>(
 
 export function useAmountColumn(): CreateAmountColumn {
   const { t } = useTranslation('pay');
-  const { formatAmount } = usePayText();
+  const format = useFormat();
   return (name, options) => ({
     accessor: name,
     title: t(`figures.${name as Figure}`),
@@ -24,6 +24,6 @@ export function useAmountColumn(): CreateAmountColumn {
       color: Number(row[name]) < 0 ? 'var(--color-danger)' : undefined,
     }),
     render: (row) =>
-      Number(row[name]) || options?.isTotal ? formatAmount(row[name], row.currency) : '–',
+      Number(row[name]) || options?.isTotal ? format.money(row[name], row.currency) : '–',
   });
 }

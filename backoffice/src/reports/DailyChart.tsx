@@ -1,12 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../common/Card';
-import { ColumnChart } from '../common/ColumnChart';
 import { listDates, type DateRange } from '../common/date-range';
-import { SegmentedPills } from '../common/SegmentedPills';
 import { useFormat } from '../common/useFormat';
-import { useMeasures } from './useMeasures';
+import { MeasureChartCard } from './MeasureChartCard';
+import { useMeasures, type Measure } from './useMeasures';
 import type { YieldReport } from './useYieldReport';
 
 interface DailyChartProps {
@@ -23,40 +21,25 @@ export function DailyChart({ report, range, onSelectDay }: DailyChartProps): Rea
   const { t } = useTranslation('reports');
   const format = useFormat();
   const { amounts, quantities, entryCount } = useMeasures(report);
-  const [measureId, setMeasureId] = useState<string>();
   const measures = [...amounts, ...quantities, entryCount];
-  const measure =
-    measures.find(({ id }) => id === measureId) ??
-    measures.find(({ getValue }) => getValue(report.totals) !== undefined) ??
-    entryCount;
-
-  const values = new Map(report.groups.map((group) => [group.key, measure.getValue(group)]));
+  const recordedMeasure = measures.find(({ getValue }) => getValue(report.totals) !== undefined);
   const dates = listDates(range, MAXIMUM_DAY_COUNT);
   const month = dates.length > MAXIMUM_DAY_COUNT_WITHOUT_MONTH ? 'short' : undefined;
-  const title = t('chart.title', { measure: measure.label });
+
+  function getData(measure: Measure) {
+    const values = new Map(report.groups.map((group) => [group.key, measure.getValue(group)]));
+    return dates.map((key) => ({ key, value: values.get(key) ?? '0' }));
+  }
 
   return (
-    <Card
-      title={title}
-      actions={
-        <SegmentedPills
-          label={t('chart.measure')}
-          options={measures.map(({ id, label }) => ({ value: id, label }))}
-          value={measure.id}
-          onChange={setMeasureId}
-        />
-      }
-    >
-      <ColumnChart
-        title={title}
-        data={dates.map((key) => ({ key, value: values.get(key) ?? '0' }))}
-        formatTick={(date) => format.date(date, { day: 'numeric', month })}
-        formatKey={(date) =>
-          format.date(date, { weekday: 'short', day: 'numeric', month: 'short' })
-        }
-        formatValue={measure.formatValue}
-        onSelect={onSelectDay}
-      />
-    </Card>
+    <MeasureChartCard
+      measures={measures}
+      defaultMeasure={recordedMeasure ?? entryCount}
+      getTitle={({ label }) => t('chart.title', { measure: label })}
+      getData={getData}
+      formatTick={(date) => format.date(date, { day: 'numeric', month })}
+      formatKey={format.day}
+      onSelect={onSelectDay}
+    />
   );
 }
