@@ -46,6 +46,9 @@ test('pay pages of a new company', async ({ office, farm, adminApi }) => {
   await openLoadedPage(office, '/pay');
   await saveScreenshot(office, 'pay-periods-empty');
 
+  await openLoadedPage(office, '/settings/wage-rules/new');
+  await saveScreenshot(office, 'pay-wage-rule-without-hours');
+
   await openLoadedPage(office, `/pay/${await createPayPeriod(adminApi, SECOND_WEEK)}`);
   await saveScreenshot(office, 'pay-period-empty');
 
