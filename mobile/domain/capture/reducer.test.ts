@@ -166,6 +166,22 @@ describe('weighing', () => {
     expect(state).toMatchObject({ queue: [], refusal: { reason: 'scaleBusy' } });
   });
 
+  test("a weight that arrives after a second worker's tap needs a tap on Save", () => {
+    const state = run(identify(rosa), identify(mateo), events.weightStabilized(WEIGHT));
+
+    expect(state.delivery).toMatchObject({ workers: [rosa], measurement: WEIGHT, isSaving: false });
+  });
+
+  test('a weight read after the question about another contractor needs a tap on Save', () => {
+    const state = run(
+      identify(contractorWorker),
+      events.questionAccepted(),
+      events.weightStabilized(WEIGHT),
+    );
+
+    expect(state.delivery).toMatchObject({ measurement: WEIGHT, isSaving: false });
+  });
+
   test('a weight that arrives after the timeout needs a tap on Save', () => {
     const state = run(identify(rosa), events.weighingTimedOut(), events.weightStabilized(WEIGHT));
 

@@ -21,6 +21,7 @@ import {
   getEditableDelivery,
   isBusy,
   refuse,
+  requireSaveForWeight,
   serveQueue,
   serveWorker,
   startSaving,
@@ -134,8 +135,8 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
     weighingTimedOut(state) {
       const { delivery } = state;
       if (!isAwaitingWeight(delivery)) return;
-      // The worker may have left, so a weight that arrives later needs a tap on Save.
-      delivery.isAutomatic = false;
+      // The worker may have left, so a weight that arrives later can be somebody else's.
+      requireSaveForWeight(state);
       delivery.hasWeighingTimedOut = true;
       state.cue = { kind: 'confirmation' };
     },
@@ -175,6 +176,8 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
       state.question = null;
       if (question?.kind === 'otherContractor') {
         acceptWorker(state, question.worker);
+        // The load can have changed while the question was open.
+        requireSaveForWeight(state);
         serveQueue(state);
       } else if (question) {
         state.delivery?.acceptedQuestions.push(question.kind);

@@ -1,6 +1,6 @@
 /** Steps that several events of the capture reducer share. Each mutates an Immer draft. */
 
-import { findDeliveryError, isOutsideCrew } from './rules';
+import { findDeliveryError, isAwaitingWeight, isOutsideCrew } from './rules';
 import type { CaptureState, Delivery, IdentifiedWorker, Question, Refusal } from './types';
 
 export function createDelivery(workers: IdentifiedWorker[], step: Delivery['step']): Delivery {
@@ -41,6 +41,11 @@ export function startSaving(state: CaptureState): void {
     delivery.isAutomatic = false;
     state.cue = { kind: 'refused' };
   }
+}
+
+/** Makes the awaited weight need a tap on Save, for when it may not be this worker's load. */
+export function requireSaveForWeight({ delivery }: CaptureState): void {
+  if (isAwaitingWeight(delivery)) delivery.isAutomatic = false;
 }
 
 /** Whether a worker who is identified now has to wait. */
@@ -89,6 +94,7 @@ export function deferWorker(state: CaptureState, worker: IdentifiedWorker): void
   if (state.settings.mode === 'weigh' && state.delivery?.step !== 'team') {
     // By the time a queued worker was served, the scale could hold somebody else's load.
     refuse(state, { reason: 'scaleBusy', workerName: worker.fullName });
+    requireSaveForWeight(state);
     return;
   }
   state.queue.push(worker);
