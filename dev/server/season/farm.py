@@ -13,7 +13,6 @@ from yieldband.companies.creation import CompanyCreate, create_company
 LAST_DATE = date(2026, 3, 31)
 TIME_ZONE = "America/Santiago"
 CREW_SIZE = 25
-SCRIPT_PATH = Path(__file__).with_name("farm.sql")
 
 
 @dataclass(frozen=True)
@@ -27,6 +26,11 @@ class FarmSize:
         return LAST_DATE - timedelta(self.day_count - 1)
 
 
+def run_script(session: Session, file_name: str, **parameters: object) -> None:
+    for statement in Path(__file__).with_name(file_name).read_text().split(";\n\n"):
+        session.connection().execute(text(statement), parameters)
+
+
 def generate_farm(session: Session, size: FarmSize) -> None:
     request = CompanyCreate(
         code=LOGINS["companyCode"],
@@ -37,6 +41,9 @@ def generate_farm(session: Session, size: FarmSize) -> None:
         admin_password=LOGINS["password"],
     )
     create_company(session, request)
-    parameters = asdict(size) | {"crew_size": CREW_SIZE, "last_date": LAST_DATE}
-    for statement in SCRIPT_PATH.read_text().split(";\n\n"):
-        session.connection().execute(text(statement), parameters)
+    run_script(session, "farm.sql", **asdict(size), crew_size=CREW_SIZE, last_date=LAST_DATE)
+
+
+def generate_hours(session: Session) -> None:
+    """Add a shift for each worker's day of work, a wage rule and commissions."""
+    run_script(session, "hours.sql", last_date=LAST_DATE)
