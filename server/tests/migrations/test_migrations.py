@@ -5,14 +5,16 @@ import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from fastapi.testclient import TestClient
-from sqlmodel import SQLModel
+from sqlmodel import SQLModel, col, select
 
 from tests.databases import use_temporary_database
 from tests.factories import PASSWORD
 from tests.migrations.write_fixture import FIXTURE_DIRECTORY
 from tests.queries import assert_summary_equals_entries, read_only_row, read_rows
-from yieldband.database import get_engine, migrate_database
-from yieldband.models import Administrator, YieldEntry
+from yieldband.database import get_engine, migrate_database, open_session
+from yieldband.models import Administrator, PayInputChange, PayPeriod, YieldEntry
+from yieldband.payroll.input_changes import compute_input_digest
+from yieldband.payroll.inputs import load_terms
 
 
 def find_schema_differences():
@@ -53,6 +55,19 @@ class TestUpgradeFromReleasedSchema:
 
     def test_summary_equals_the_entries(self):
         assert_summary_equals_entries()
+
+    def test_closed_periods_are_checked_for_changes(self):
+        closed_ids = [period.id for period in read_rows(PayPeriod) if period.closed_at]
+
+        assert [change.period_id for change in read_rows(PayInputChange)] == closed_ids
+
+    def test_stored_digests_stay_valid(self):
+        with open_session() as session:
+            for period in session.exec(
+                select(PayPeriod).where(col(PayPeriod.closed_at).is_not(None))
+            ):
+                terms = load_terms(session, period.company_id)
+                assert compute_input_digest(session, period, terms) == period.input_digest
 
     def test_administrator_can_sign_in(self, app):
         login = {"email": read_only_row(Administrator).email, "password": PASSWORD}

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.clocking import correct_hours
 from tests.payroll.office import FIRST_WEEK, MONDAY, SECOND_WEEK, THIRD_WEEK, TUESDAY
 from tests.uploads import edit_record
 from yieldband.pricing.contractor_history import change_worker_contractor
@@ -87,6 +88,61 @@ def test_rate_change_reverses_the_old_price_and_pays_the_new(office, rate, first
     office.update("rates", rate, pricePerUnit="8")
 
     assert office.read_adjustments(second) == [("piece", "-35.00"), ("piece", "40.00")]
+
+
+def test_hours_added_after_closing_are_carried(office, first, second):
+    office.create_wage_rule()
+    office.close(first)
+
+    office.record_hours(8)
+
+    assert office.read_adjustments(second) == [
+        ("hours", "0.00"),
+        ("minimumWageAdjustment", "80.00"),
+    ]
+
+
+def test_hours_removed_after_closing_are_carried(office, factory, first, second):
+    office.create_wage_rule()
+    correct_hours(office.client, factory.worker, 8)
+    office.close(first)
+
+    correct_hours(office.client, factory.worker, 0)
+
+    assert office.read_summary(second)["workers"][0]["pay"] == "-80.00"
+
+
+def test_wage_rule_postponed_after_closing_is_carried(office, first, second):
+    wage_rule = office.create_wage_rule()
+    office.record_hours(8)
+    office.close(first)
+
+    office.update("wage-rules", wage_rule, validFrom=SECOND_WEEK[0])
+
+    assert office.read_adjustments(second) == [("minimumWageAdjustment", "-80.00")]
+
+
+def test_top_up_without_yield_follows_a_change_of_contractor(office, factory, first, second):
+    contractor = factory.create_contractor()
+    office.create_wage_rule()
+    office.record_hours(8)
+    office.close(first)
+
+    change_worker_contractor(factory.session, factory.worker, contractor.id, MONDAY)
+    factory.session.commit()
+
+    assert office.read_summary(second)["settlements"][0]["pay"] == "80.00"
+
+
+def test_bonus_follows_a_merge_to_another_contractor(office, factory, first, second):
+    duplicate = factory.create_worker(provisional=True)
+    target = factory.create_worker(contractor_id=factory.create_contractor().id)
+    office.add_bonus("20", workerId=duplicate.id)
+    office.close(first)
+
+    office.post(f"workers/{duplicate.id}/merge", targetId=target.id).raise_for_status()
+
+    assert office.read_summary(second)["settlements"][0]["pay"] == "20.00"
 
 
 def test_wage_rule_added_after_closing_is_carried(office, first, second):

@@ -32,6 +32,7 @@ from yieldband.models.master_data import (
 from yieldband.models.payroll import (
     Commission,
     ExtraPay,
+    PayInputChange,
     PayPeriod,
     StoredPayLine,
     WageRule,
@@ -63,6 +64,7 @@ __all__ = [
     "MailKind",
     "MailMessage",
     "MasterRecord",
+    "PayInputChange",
     "PayPeriod",
     "PayrollExceptionAcceptance",
     "Rate",

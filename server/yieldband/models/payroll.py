@@ -113,6 +113,19 @@ class PayPeriod(CompanyRecord, table=True):
     input_digest: str | None = None
 
 
+class PayInputChange(SQLModel, table=True):
+    """Says that an input of a closed period was written after its `input_digest` was stored.
+
+    The triggers of migration 0010 insert these. `period_id` is not unique, because concurrent
+    uploads would then wait for each other.
+    """
+
+    __tablename__ = "pay_input_change"
+
+    id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
+    period_id: UUID = Field(foreign_key="pay_period.id", index=True, ondelete="CASCADE")
+
+
 class StoredPayLine(SQLModel, table=True):
     """A `payroll.lines.PayLine` of a closed period. It is never updated or deleted."""
 

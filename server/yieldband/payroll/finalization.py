@@ -7,7 +7,12 @@ from sqlmodel import Session
 from yieldband.clock import get_current_time
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.models import Administrator, PayPeriod
-from yieldband.payroll.inputs import compute_input_digests, load_terms
+from yieldband.payroll.input_changes import (
+    clear_input_changes,
+    compute_input_digest,
+    find_changed_periods,
+)
+from yieldband.payroll.inputs import load_terms
 from yieldband.payroll.lines import sum_by_currency
 from yieldband.payroll.period_lines import (
     calculate_adjustments,
@@ -35,12 +40,13 @@ def close_period(session: Session, administrator: Administrator, period_id: UUID
 
     terms = load_terms(session, period.company_id)
     source_periods = list_source_periods(session, period)
-    digests = compute_input_digests(session, [period, *source_periods], terms)
+    changed_periods = find_changed_periods(session, source_periods, terms)
     lines = calculate_period(session, period, terms)
-    lines += calculate_adjustments(session, source_periods, terms, digests)
+    lines += calculate_adjustments(session, changed_periods, terms)
     store_lines(session, period, lines)
-    for settled_period in [period, *source_periods]:
-        settled_period.input_digest = digests[settled_period.id]
+    for settled_period in [period, *changed_periods]:
+        settled_period.input_digest = compute_input_digest(session, settled_period, terms)
+    clear_input_changes(session, source_periods)
 
     totals = sum_by_currency(line for line in lines if line.worker_id)
     period.totals = {currency: str(amount) for currency, amount in totals.items()}

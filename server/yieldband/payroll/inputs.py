@@ -1,8 +1,10 @@
-"""Reads what the calculation takes. No statement here reads an entry."""
+"""Reads what the calculation takes. No statement here reads an entry.
 
-from collections.abc import Sequence
+Every table that is read here needs a trigger for `input_changes.py`.
+"""
+
 from dataclasses import dataclass
-from hashlib import sha256
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import text
@@ -10,7 +12,7 @@ from sqlmodel import Session, col, select
 
 from yieldband.models import Commission, PayPeriod, WageRule
 from yieldband.payroll.calculation import CommissionTerms, WageTerms
-from yieldband.payroll.lines import PayLine
+from yieldband.payroll.lines import Payee, PayLine
 
 IN_RANGE = """
     source.company_id = :company_id AND source.work_date BETWEEN :date_from AND :date_to
@@ -60,16 +62,12 @@ READ_WORK_LINES = text(f"""
         rate, sum(quantity), sum(paid_seconds), sum(rest_seconds),
         task_id, field_id, cost_center_id, extra_pay_id
     FROM ({WORK_LINES}) AS line
-    WHERE CAST(:worker_id AS uuid) IS NULL OR worker_id = :worker_id
+    WHERE CAST(:worker_ids AS uuid[]) IS NULL OR worker_id = ANY(:worker_ids)
     GROUP BY kind, worker_id, contractor_id, work_date, currency, rate,
         task_id, field_id, cost_center_id, extra_pay_id
 """)
 
-HASH_WORK_LINES = text(f"""
-    SELECT work_date, sum(hashtextextended(CAST(line AS text), 0))
-    FROM ({WORK_LINES}) AS line
-    GROUP BY work_date
-""")
+READ_WORK_PAYEES = text(f"SELECT DISTINCT worker_id, contractor_id FROM ({WORK_LINES}) AS line")
 
 
 @dataclass(frozen=True)
@@ -97,33 +95,18 @@ def load_terms(session: Session, company_id: UUID) -> PayTerms:
     )
 
 
-def load_work_lines(session: Session, period: PayPeriod, worker_id: UUID | None) -> list[PayLine]:
-    parameters = period.model_dump(include={"company_id", "date_from", "date_to"})
-    rows = session.connection().execute(READ_WORK_LINES, {**parameters, "worker_id": worker_id})
+def get_period_parameters(period: PayPeriod) -> dict[str, Any]:
+    return period.model_dump(include={"company_id", "date_from", "date_to"})
+
+
+def load_work_lines(
+    session: Session, period: PayPeriod, worker_ids: list[UUID] | None
+) -> list[PayLine]:
+    parameters = get_period_parameters(period) | {"worker_ids": worker_ids}
+    rows = session.connection().execute(READ_WORK_LINES, parameters)
     return [PayLine(*row) for row in rows.all()]
 
 
-def compute_input_digests(
-    session: Session, periods: Sequence[PayPeriod], terms: PayTerms
-) -> dict[UUID, str]:
-    """Hash everything that each period's calculation reads.
-
-    A closed period whose digest is unchanged needs no recalculation, and no code that changes an
-    input has to announce it.
-    """
-    if not periods:
-        return {}
-    parameters = {
-        "company_id": periods[0].company_id,
-        "date_from": min(period.date_from for period in periods),
-        "date_to": max(period.date_to for period in periods),
-    }
-    day_hashes = session.connection().execute(HASH_WORK_LINES, parameters).all()
-    all_terms: list[WageTerms | CommissionTerms] = [*terms.wages, *terms.commissions]
-
-    def compute_digest(period: PayPeriod) -> str:
-        work = sum(value for day, value in day_hashes if period.date_from <= day <= period.date_to)
-        started_terms = [tuple(item) for item in all_terms if item.valid_from <= period.date_to]
-        return sha256(repr((work, started_terms)).encode()).hexdigest()
-
-    return {period.id: compute_digest(period) for period in periods}
+def list_work_payees(session: Session, period: PayPeriod) -> list[Payee]:
+    rows = session.connection().execute(READ_WORK_PAYEES, get_period_parameters(period))
+    return [Payee(*row) for row in rows]

@@ -48,6 +48,13 @@ class PayLine(NamedTuple):
     source_period_id: UUID | None = None
 
 
+class Payee(NamedTuple):
+    """The fields of a `PayLine` that say whom it pays."""
+
+    worker_id: UUID | None
+    contractor_id: UUID | None
+
+
 def round_amount(amount: Decimal) -> Decimal:
     return amount.quantize(AMOUNT_STEP, ROUND_HALF_UP)
 

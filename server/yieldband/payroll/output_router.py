@@ -14,7 +14,7 @@ from yieldband.models import PayPeriod
 from yieldband.payroll.directory import Directory
 from yieldband.payroll.export import build_payroll_workbook, get_file_stem, write_payroll_csv
 from yieldband.payroll.inputs import load_terms
-from yieldband.payroll.period_lines import list_period_lines
+from yieldband.payroll.period_lines import list_adjustments, list_period_lines
 from yieldband.payroll.schemas import PayLinePublic, PaySummary, Statement, WorkerPay
 from yieldband.payroll.statements import PageQuery, StatementQuery, list_statements
 from yieldband.payroll.summary import build_summary, list_worker_pay
@@ -57,9 +57,7 @@ def list_retroactive_adjustments(
     query: Annotated[PageQuery, Query()], period: RequestedPeriod, session: DatabaseSession
 ) -> AdjustmentList:
     directory = Directory(session, period.company_id)
-    lines = directory.sort_lines(
-        line for line in list_period_lines(session, period) if line.source_period_id
-    )
+    lines = directory.sort_lines(list_adjustments(session, period))
     page = lines[query.offset : query.offset + query.limit]
     return AdjustmentList(items=directory.describe_lines(page), total_count=len(lines))
 

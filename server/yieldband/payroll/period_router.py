@@ -44,7 +44,7 @@ def list_pay_periods(
     periods = list_periods(session, company_id)
     return PayPeriodList(
         items=[describe_period(session, period) for period in periods],
-        uncovered_dates=list_uncovered_dates(session, company_id, periods),
+        uncovered_dates=list_uncovered_dates(session, company_id),
         has_waiting_adjustments=has_waiting_adjustments(session, company_id),
     )
 

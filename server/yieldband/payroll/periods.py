@@ -12,19 +12,33 @@ from yieldband.companies.records import get_company_record
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.master_data.writing import build_field_error
 from yieldband.models import PayPeriod
-from yieldband.payroll.lines import group_by
 from yieldband.payroll.schemas import UncoveredDates
 
 MAXIMUM_PERIOD_DAYS = 93
 
-READ_WORK_DATES = text("""
-    SELECT work_date FROM yield_summary
-    WHERE company_id = :company_id AND entry_count > 0 GROUP BY work_date
-    UNION
-    SELECT work_date FROM worked_time WHERE company_id = :company_id GROUP BY work_date
-    UNION
-    SELECT work_date FROM extra_pay WHERE company_id = :company_id AND active
-    ORDER BY work_date
+# Reads only the gaps between periods, and so none of the work that a period covers.
+READ_UNCOVERED_DATES = text("""
+    WITH gap AS (
+        SELECT unnest(
+            datemultirange(daterange('0001-01-01', '9999-01-01'))
+            - coalesce(range_agg(daterange(date_from, date_to, '[]')), '{}')
+        ) AS dates
+        FROM pay_period WHERE company_id = :company_id
+    )
+    SELECT work.* FROM gap, LATERAL (
+        SELECT min(work_date) AS date_from, max(work_date) AS date_to, count(*) AS day_count
+        FROM (
+            SELECT DISTINCT work_date FROM (
+                SELECT company_id, work_date FROM yield_summary WHERE entry_count > 0
+                UNION ALL SELECT company_id, work_date FROM worked_time
+                UNION ALL SELECT company_id, work_date FROM extra_pay WHERE active
+            ) AS source
+            WHERE company_id = :company_id
+                AND work_date >= lower(dates) AND work_date < upper(dates)
+        ) AS day
+    ) AS work
+    WHERE day_count > 0
+    ORDER BY date_from
 """)
 
 
@@ -58,18 +72,7 @@ def validate_dates(session: Session, period: PayPeriod, date_from: date, date_to
             raise build_field_error(field, code, message, code)
 
 
-def list_uncovered_dates(
-    session: Session, company_id: UUID, periods: Sequence[PayPeriod]
-) -> list[UncoveredDates]:
-    """List the work that no period pays, as one range for each gap around `periods`."""
-    work_dates = session.connection().scalars(READ_WORK_DATES, {"company_id": company_id})
-    uncovered_dates = [
-        day
-        for day in work_dates
-        if not any(period.date_from <= day <= period.date_to for period in periods)
-    ]
-    gaps = group_by(uncovered_dates, lambda day: sum(period.date_to < day for period in periods))
-    return [
-        UncoveredDates(date_from=days[0], date_to=days[-1], day_count=len(days))
-        for days in gaps.values()
-    ]
+def list_uncovered_dates(session: Session, company_id: UUID) -> list[UncoveredDates]:
+    """List the work that no period pays, as one range for each gap around the periods."""
+    rows = session.connection().execute(READ_UNCOVERED_DATES, {"company_id": company_id})
+    return [UncoveredDates.model_validate(row) for row in rows]

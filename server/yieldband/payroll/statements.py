@@ -12,10 +12,11 @@ from yieldband.master_data.listing import RecordList
 from yieldband.models import PayPeriod
 from yieldband.payroll.correction_notes import list_correction_notes
 from yieldband.payroll.directory import AnyRow, Directory
-from yieldband.payroll.lines import PayLine, group_by
-from yieldband.payroll.period_lines import list_period_lines
+from yieldband.payroll.inputs import list_work_payees
+from yieldband.payroll.lines import Payee, PayLine, group_by
+from yieldband.payroll.period_lines import list_adjustments, list_period_lines
 from yieldband.payroll.schemas import CorrectionNote, PayFigures, Statement, StatementNote
-from yieldband.payroll.stored_lines import list_payees, load_paid_lines
+from yieldband.payroll.stored_lines import list_paid_payees
 from yieldband.payroll.summary import add_figures, group_by_currency
 from yieldband.reports.filters import OWN_WORKERS
 
@@ -35,6 +36,9 @@ class StatementQuery(PageQuery):
 
     def matches_contractor(self, contractor_id: UUID | None) -> bool:
         return self.contractor_id in (None, contractor_id or OWN_WORKERS)
+
+    def select_worker_ids(self, payees: Sequence[Payee]) -> set[UUID | None]:
+        return {payee.worker_id for payee in payees if self.matches_contractor(payee.contractor_id)}
 
 
 def describe_note(note: CorrectionNote, directory: Directory) -> StatementNote:
@@ -63,22 +67,30 @@ def build_statement(
     )
 
 
+def list_payees(
+    session: Session, period: PayPeriod, query: StatementQuery, workers: Sequence[AnyRow]
+) -> list[Payee]:
+    """List at least one payee that matches `query` for each of `workers` who has one."""
+    if period.closed_at:
+        return list_paid_payees(session, period)
+    payees = list_work_payees(session, period)
+    matched_ids = query.select_worker_ids(payees)
+    # A worker without work in the period may still be paid an adjustment.
+    other_ids = [worker.id for worker in workers if worker.id not in matched_ids]
+    adjustments = list_adjustments(session, period, other_ids) if other_ids else []
+    return payees + [Payee(line.worker_id, line.contractor_id) for line in adjustments]
+
+
 def list_statements(
     session: Session, period: PayPeriod, query: StatementQuery
 ) -> RecordList[Statement]:
-    """A page of a closed period reads only the lines of its own workers."""
+    """A page loads or calculates only the lines of its own workers."""
     directory = Directory(session, period.company_id)
-    is_stored = period.closed_at is not None and query.worker_id is None
-    if is_stored:
-        payees = list_payees(session, period)
-    else:
-        lines = list_period_lines(session, period, query.worker_id)
-        payees = [(line.worker_id, line.contractor_id) for line in lines]
-    worker_ids = {worker for worker, contractor in payees if query.matches_contractor(contractor)}
-    workers = [worker for worker in directory.workers.values() if worker.id in worker_ids]
-    page = workers[query.offset : query.offset + query.limit]
-    if is_stored:
-        lines = load_paid_lines(session, period, [worker.id for worker in page])
+    workers = [row for row in directory.workers.values() if query.worker_id in (None, row.id)]
+    paid_ids = query.select_worker_ids(list_payees(session, period, query, workers))
+    paid_workers = [worker for worker in workers if worker.id in paid_ids]
+    page = paid_workers[query.offset : query.offset + query.limit]
+    lines = list_period_lines(session, period, [worker.id for worker in page])
 
     notes = list_correction_notes(session, period, lines)
     notes_by_worker = group_by(notes, lambda note: note.worker_id)
@@ -90,4 +102,4 @@ def list_statements(
         )
         for worker in page
     ]
-    return RecordList(items=statements, total_count=len(workers))
+    return RecordList(items=statements, total_count=len(paid_workers))

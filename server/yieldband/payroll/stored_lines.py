@@ -8,7 +8,7 @@ from sqlalchemy import text
 from sqlmodel import Session
 
 from yieldband.models import PayPeriod
-from yieldband.payroll.lines import PayLine
+from yieldband.payroll.lines import Payee, PayLine
 
 # PayLine's fields between `worker_id` and `source_period_id`.
 DETAIL_COLUMNS = ", ".join(f"line.{field}" for field in PayLine._fields[2:-1])
@@ -29,7 +29,8 @@ READ_SOURCE_LINES = text(f"""
     SELECT kind, coalesce(worker.merged_into_id, worker.id), {DETAIL_COLUMNS}
     FROM pay_line AS line LEFT JOIN worker ON worker.id = line.worker_id
     WHERE source_period_id = :period_id AND (
-        CAST(:worker_id AS uuid) IS NULL OR coalesce(worker.merged_into_id, worker.id) = :worker_id
+        CAST(:worker_ids AS uuid[]) IS NULL
+        OR coalesce(worker.merged_into_id, worker.id) = ANY(:worker_ids)
     )
 """)
 
@@ -41,10 +42,9 @@ def store_lines(session: Session, period: PayPeriod, lines: Iterable[PayLine]) -
             copy.write_row((period.id, *values, source_period_id or period.id))
 
 
-def list_payees(session: Session, period: PayPeriod) -> list[tuple[UUID | None, UUID | None]]:
-    """Return each (worker_id, contractor_id) of the lines that `period` paid."""
+def list_paid_payees(session: Session, period: PayPeriod) -> list[Payee]:
     rows = session.connection().execute(READ_PAYEES, {"period_id": period.id})
-    return [(worker_id, contractor_id) for worker_id, contractor_id in rows]
+    return [Payee(*row) for row in rows]
 
 
 def load_paid_lines(
@@ -56,11 +56,13 @@ def load_paid_lines(
     return [PayLine(*row) for row in rows]
 
 
-def load_source_lines(session: Session, period: PayPeriod, worker_id: UUID | None) -> list[PayLine]:
+def load_source_lines(
+    session: Session, period: PayPeriod, worker_ids: list[UUID] | None
+) -> list[PayLine]:
     """Return what any period has paid for the dates of `period`.
 
     What a merged worker was paid counts as paid to the worker they turned out to be.
     """
-    parameters = {"period_id": period.id, "worker_id": worker_id}
+    parameters = {"period_id": period.id, "worker_ids": worker_ids}
     rows = session.connection().execute(READ_SOURCE_LINES, parameters).all()
     return [PayLine(*row) for row in rows]
