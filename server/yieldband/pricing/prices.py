@@ -14,13 +14,12 @@ from typing_extensions import TypedDict
 
 from yieldband.pricing.selection import RateRow, select_rate
 
-# The statements that apply prices read their `:prices` parameter through this table expression.
-PRICE_ROWS = """
-    SELECT * FROM json_to_recordset(CAST(:prices AS json)) AS price(
-        session_id uuid, worker_id uuid, contractor_id uuid,
-        rate_id uuid, price_per_unit numeric, currency text
-    )
+# The columns of a `WorkPrice`.
+PRICE_COLUMNS = """
+    session_id uuid, worker_id uuid, contractor_id uuid,
+    rate_id uuid, price_per_unit numeric, currency text
 """
+PRICE_ROWS = f"SELECT * FROM json_to_recordset(CAST(:prices AS json)) AS price({PRICE_COLUMNS})"
 # The condition for a row of yield_entry to be paid and to count in totals.
 IS_COUNTED = "(status = 'active' AND NOT is_excluded)"
 

@@ -1,5 +1,6 @@
 """Checks, prices and stores uploaded entries, with a fixed number of queries per batch."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import date
 from operator import itemgetter
@@ -16,12 +17,11 @@ from yieldband.pricing.prices import (
     Work,
     find_prices,
     load_paid_workers,
-    serialize_prices,
 )
 from yieldband.sync.batches import OTHER_DEVICE_REFUSAL, EntryOwner, Refusal, Refusals
 from yieldband.sync.entry_statements import (
     DELETE_EMPTY_SUMMARY_ROWS,
-    UPLOADED_COLUMN_TYPES,
+    ENTRY_COLUMN_TYPES,
     UPSERT_ENTRIES,
 )
 from yieldband.sync.references import build_unknown_refusal
@@ -36,7 +36,7 @@ UNKNOWN_SESSION_REFUSAL = Refusal(
     ErrorCode.UNKNOWN_SESSION, "sessionId is neither stored nor in the batch"
 )
 
-get_uploaded_values = itemgetter(*UPLOADED_COLUMN_TYPES)
+get_column_values = itemgetter(*ENTRY_COLUMN_TYPES)
 
 
 class StoredSession(NamedTuple):
@@ -55,9 +55,13 @@ def load_sessions(
     return {row.id: StoredSession(*row) for row in rows}
 
 
-def get_reference_key(entry: EntryUpload) -> tuple[int, ...]:
-    """Use integers, since hashing or comparing a UUID is a Python call."""
-    return entry.session_id.int, entry.worker_id.int, entry.task_id.int, entry.unit_id.int
+def group_by_references(entries: Sequence[EntryUpload]) -> list[list[EntryUpload]]:
+    groups: dict[tuple[int, ...], list[EntryUpload]] = defaultdict(list)
+    for entry in entries:
+        # Integers, since hashing or comparing a UUID is a Python call.
+        key = entry.session_id.int, entry.worker_id.int, entry.task_id.int, entry.unit_id.int
+        groups[key].append(entry)
+    return list(groups.values())
 
 
 def resolve_work(
@@ -98,16 +102,25 @@ def resolve_works(
 
 
 def write_entries(
-    session: Session, owner: EntryOwner, entries: list[EntryUpload], works: set[Work]
+    session: Session, owner: EntryOwner, entries_by_work: dict[Work, list[EntryUpload]]
 ) -> Refusals:
+    prices = find_prices(session, entries_by_work.keys())
+    works = [
+        {
+            **price,
+            "task_id": entries[0].task_id,
+            "unit_id": entries[0].unit_id,
+            "entries": [get_column_values(vars(entry)) for entry in entries],
+        }
+        for price, entries in zip(prices, entries_by_work.values(), strict=True)
+    ]
     connection = session.connection()
     foreign_entry_ids, emptied_session_ids = connection.execute(
         UPSERT_ENTRIES,
         {
             "company_id": owner.company_id,
             "device_id": owner.device_id,
-            "entries": to_json([get_uploaded_values(vars(entry)) for entry in entries]).decode(),
-            "prices": serialize_prices(find_prices(session, works)),
+            "works": to_json(works).decode(),
         },
     ).one()
     if emptied_session_ids:
@@ -119,22 +132,18 @@ def store_entries(
     session: Session, owner: EntryOwner, entries: Sequence[EntryUpload], session_refusals: Refusals
 ) -> Refusals:
     # Most entries share their references with others, so each combination is resolved once.
-    keys = [get_reference_key(entry) for entry in entries]
-    entry_by_key = dict(zip(keys, entries, strict=True))
-    outcomes = resolve_works(session, owner.company_id, entry_by_key.values(), session_refusals)
-    outcome_by_key = dict(zip(entry_by_key, outcomes, strict=True))
+    groups = group_by_references(entries)
+    first_entries = [group[0] for group in groups]
+    outcomes = resolve_works(session, owner.company_id, first_entries, session_refusals)
 
     refusals: Refusals = {}
-    accepted: list[EntryUpload] = []
-    for key, entry in zip(keys, entries, strict=True):
-        outcome = outcome_by_key[key]
+    entries_by_work: dict[Work, list[EntryUpload]] = defaultdict(list)
+    for group, outcome in zip(groups, outcomes, strict=True):
         if isinstance(outcome, Refusal):
-            refusals[entry.id] = outcome
-        elif outcome.worker_id == entry.worker_id:
-            accepted.append(entry)
+            refusals |= {entry.id: outcome for entry in group}
         else:
-            accepted.append(entry.model_copy(update={"worker_id": outcome.worker_id}))
-    if accepted:
-        works = {outcome for outcome in outcomes if isinstance(outcome, Work)}
-        refusals |= write_entries(session, owner, accepted, works)
+            # Two groups share a work when one's worker was merged into the other's.
+            entries_by_work[outcome] += group
+    if entries_by_work:
+        refusals |= write_entries(session, owner, entries_by_work)
     return refusals

@@ -2,14 +2,12 @@
 
 from sqlalchemy import text
 
-from yieldband.pricing.prices import IS_COUNTED, PRICE_ROWS
+from yieldband.pricing.prices import IS_COUNTED, PRICE_COLUMNS
 
-UPLOADED_COLUMN_TYPES = {
+# The entries of one worker in one session share these, so the statement receives them once.
+WORK_COLUMNS = ("session_id", "worker_id", "task_id", "unit_id")
+ENTRY_COLUMN_TYPES = {
     "id": "uuid",
-    "session_id": "uuid",
-    "worker_id": "uuid",
-    "task_id": "uuid",
-    "unit_id": "uuid",
     "quantity": "numeric",
     "source": "text",
     "gross_weight": "numeric",
@@ -26,13 +24,14 @@ UPLOADED_COLUMN_TYPES = {
     "identification_method": "text",
     "tag_value": "text",
 }
-# `:entries` has one JSON array per entry, in this order. Objects take longer to parse.
-UPLOADED_COLUMNS = ", ".join(
+# Each entry is a JSON array in this order. Objects take longer to parse.
+ENTRY_COLUMNS = ", ".join(
     f"CAST(entry ->> {index} AS {column_type}) AS {name}"
-    for index, (name, column_type) in enumerate(UPLOADED_COLUMN_TYPES.items())
+    for index, (name, column_type) in enumerate(ENTRY_COLUMN_TYPES.items())
 )
 WRITTEN_COLUMNS = [
-    *UPLOADED_COLUMN_TYPES,
+    *ENTRY_COLUMN_TYPES,
+    *WORK_COLUMNS,
     *("contractor_id", "payable_rate_id", "payable_amount", "currency", "received_at"),
 ]
 ASSIGNMENTS = ", ".join(f"{name} = excluded.{name}" for name in WRITTEN_COLUMNS if name != "id")
@@ -62,14 +61,20 @@ SUMMARY_COLUMNS = """
     entry_count, unpriced_entry_count, voided_entry_count, excluded_entry_count, quantity, amount
 """
 
+# `:works` has an object per worker and session, with its price and its entries.
 # Every part reads the snapshot from before the statement, so `previous` holds the old versions.
 # The lock on the device's row keeps them from changing meanwhile. LIMIT keeps each lookup on the
 # primary key, even with a plan that was cached while the table was small.
 UPSERT_ENTRIES = text(f"""
-    WITH uploaded AS (
-        SELECT {UPLOADED_COLUMNS} FROM jsonb_array_elements(CAST(:entries AS jsonb)) AS entry
+    WITH work AS (
+        SELECT * FROM jsonb_to_recordset(CAST(:works AS jsonb))
+            AS work({PRICE_COLUMNS}, task_id uuid, unit_id uuid, entries jsonb)
     ),
-    price AS ({PRICE_ROWS}),
+    uploaded AS (
+        SELECT {ENTRY_COLUMNS}, {", ".join(WORK_COLUMNS)},
+            contractor_id, rate_id AS payable_rate_id, price_per_unit, currency
+        FROM work, jsonb_array_elements(entries) AS entry
+    ),
     previous AS (
         SELECT entry.* FROM uploaded, LATERAL (
             SELECT * FROM yield_entry WHERE id = uploaded.id LIMIT 1
@@ -78,10 +83,10 @@ UPSERT_ENTRIES = text(f"""
     ),
     written AS (
         INSERT INTO yield_entry AS entry ({", ".join(WRITTEN_COLUMNS)}, company_id, device_id)
-        SELECT uploaded.*, price.contractor_id, price.rate_id,
-            round(uploaded.quantity * price.price_per_unit, 2), price.currency, now(),
+        SELECT {", ".join([*ENTRY_COLUMN_TYPES, *WORK_COLUMNS])},
+            contractor_id, payable_rate_id, round(quantity * price_per_unit, 2), currency, now(),
             :company_id, :device_id
-        FROM uploaded JOIN price USING (session_id, worker_id)
+        FROM uploaded
         ON CONFLICT (id) DO UPDATE SET {ASSIGNMENTS}
         WHERE entry.company_id = excluded.company_id
             AND entry.device_id = excluded.device_id
@@ -112,12 +117,13 @@ UPSERT_ENTRIES = text(f"""
     ),
     total AS (
         INSERT INTO yield_summary AS summary ({SUMMARY_COLUMNS})
-        SELECT session_id, worker_id, company_id, date, field_id, cost_center_id, task_id, unit_id,
+        SELECT session_id, worker_id, company_id, date, field_id, cost_center_id,
+            work_session.task_id, difference.unit_id,
             contractor_id, rate_id, price_per_unit, currency,
             entry_count, unpriced_entry_count, voided_entry_count, excluded_entry_count,
             quantity, amount
         FROM difference
-        LEFT JOIN price USING (session_id, worker_id),
+        LEFT JOIN work USING (session_id, worker_id),
         LATERAL (SELECT * FROM work_session WHERE id = session_id LIMIT 1) AS work_session
         ORDER BY session_id, worker_id
         {ADD_TO_SUMMARY}

@@ -10,14 +10,16 @@ from pydantic import ValidationError
 from yieldband.sync.schemas import ValidUploadRequest
 
 
+def parse_valid_upload(body: bytes) -> ValidUploadRequest:
+    """`strict` leaves unusual values to FastAPI's validation, so both accept the same input."""
+    return ValidUploadRequest.model_validate_json(body, strict=True)
+
+
 class UploadHttpRequest(Request):
     async def json(self) -> Any:
-        """Return a model, which FastAPI accepts as it is, or else plain JSON for it to validate.
-
-        `strict` leaves every unusual value to that validation, so both paths accept the same input.
-        """
+        """Return a model, which FastAPI accepts as it is, or else plain JSON for it to validate."""
         try:
-            return ValidUploadRequest.model_validate_json(await self.body(), strict=True)
+            return parse_valid_upload(await self.body())
         except ValidationError:
             return await super().json()
 
