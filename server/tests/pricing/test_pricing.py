@@ -26,8 +26,9 @@ def record_ten(factory, work_date=WORK_DATE, **values):
     factory.upload([work_session], [factory.build_entry(work_session, quantity="10", **values)])
 
 
-def reprice(factory, **filters):
-    result = reprice_entries(factory.session, factory.company.id, **filters)
+def preview_and_reprice(factory, **filters):
+    result = preview_repricing(factory.session, factory.company.id, **filters)
+    reprice_entries(factory.session, factory.company.id, **filters)
     factory.session.commit()
     return result
 
@@ -76,7 +77,7 @@ def test_new_rate_prices_stored_entries(factory):
     record_ten(factory)
     factory.create_rate("1.50")
 
-    result = reprice(factory)
+    result = preview_and_reprice(factory)
 
     assert result.model_dump(mode="json") == {
         "changedEntryCount": 1,
@@ -90,7 +91,7 @@ def test_deactivated_rate_leaves_entries_unpriced(factory):
     record_ten(factory)
     factory.update(rate, active=False)
 
-    reprice(factory)
+    preview_and_reprice(factory)
 
     assert read_only_row(YieldSummary).unpriced_entry_count == 1
 
@@ -100,7 +101,7 @@ def test_change_of_currency_is_reported_per_currency(factory):
     record_ten(factory)
     factory.update(rate, currency="EUR")
 
-    amounts = reprice(factory).amounts
+    amounts = preview_and_reprice(factory).amounts
 
     assert [(row.currency, row.amount_before, row.amount_after) for row in amounts] == [
         ("EUR", 0, 10),
@@ -112,7 +113,7 @@ def test_voided_entry_is_not_reported_as_changed(factory):
     record_ten(factory, status="voided")
     factory.create_rate()
 
-    assert reprice(factory).changed_entry_count == 0
+    assert preview_and_reprice(factory).changed_entry_count == 0
 
 
 def test_preview_changes_no_entry(factory, session):

@@ -5,7 +5,12 @@ from sqlmodel import Session, col, delete
 
 from yieldband.companies.locking import begin_master_write
 from yieldband.models import ContractorAssignment, Worker
-from yieldband.pricing.repricing import RepricingResult, reprice_entries
+from yieldband.pricing.repricing import (
+    RepricingFilters,
+    RepricingResult,
+    preview_repricing,
+    reprice_entries,
+)
 
 
 def change_worker_contractor(
@@ -35,4 +40,7 @@ def change_worker_contractor(
         )
     )
     worker.contractor_id = contractor_id
-    return reprice_entries(session, worker.company_id, worker_ids=[worker.id], date_from=valid_from)
+    filters = RepricingFilters(worker_ids=[worker.id], date_from=valid_from)
+    result = preview_repricing(session, worker.company_id, **filters)
+    reprice_entries(session, worker.company_id, **filters)
+    return result

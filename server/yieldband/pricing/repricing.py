@@ -5,6 +5,7 @@ The caller holds the exclusive company lock (`begin_master_write`).
 
 from collections.abc import Collection
 from datetime import date
+from typing import TypedDict, Unpack
 from uuid import UUID
 
 from sqlalchemy import inspect, select, text
@@ -100,22 +101,26 @@ class RepricingResult(ApiModel):
     amounts: list[AmountChange]
 
 
+class RepricingFilters(TypedDict, total=False):
+    """An entry must match every given filter. The dates are inclusive work dates."""
+
+    task_id: UUID
+    worker_ids: Collection[UUID]
+    date_from: date
+    date_to: date
+
+
 def find_changed_prices(
-    session: Session,
-    company_id: UUID,
-    task_id: UUID | None,
-    worker_ids: Collection[UUID] | None,
-    date_from: date | None,
-    date_to: date | None,
+    session: Session, company_id: UUID, filters: RepricingFilters
 ) -> list[WorkPrice]:
+    dates = filters.get("date_from", date.min), filters.get("date_to", date.max)
     statement = SELECT_STORED_PRICES.where(
-        col(YieldSummary.company_id) == company_id,
-        col(YieldSummary.work_date).between(date_from or date.min, date_to or date.max),
+        col(YieldSummary.company_id) == company_id, col(YieldSummary.work_date).between(*dates)
     )
-    if task_id is not None:
-        statement = statement.where(col(YieldSummary.task_id) == task_id)
-    if worker_ids is not None:
-        statement = statement.where(col(YieldSummary.worker_id).in_(worker_ids))
+    if "task_id" in filters:
+        statement = statement.where(col(YieldSummary.task_id) == filters["task_id"])
+    if "worker_ids" in filters:
+        statement = statement.where(col(YieldSummary.worker_id).in_(filters["worker_ids"]))
     session.flush()
     rows = session.connection().execute(statement).all()
     workers = load_paid_workers(session, company_id, {worker_id for _, worker_id, *_ in rows})
@@ -131,40 +136,20 @@ def find_changed_prices(
     ]
 
 
-def measure_changes(session: Session, prices: list[WorkPrice]) -> RepricingResult:
-    parameters = {"prices": serialize_prices(prices)}
-    rows = session.connection().execute(MEASURE_CHANGES, parameters).all()
+def preview_repricing(
+    session: Session, company_id: UUID, **filters: Unpack[RepricingFilters]
+) -> RepricingResult:
+    """Return what `reprice_entries` would change, without writing an entry."""
+    prices = find_changed_prices(session, company_id, filters)
+    rows = session.connection().execute(MEASURE_CHANGES, {"prices": serialize_prices(prices)}).all()
     return RepricingResult(
         changed_entry_count=sum(row.entry_count for row in rows),
         amounts=[row for row in rows if row.currency is not None],
     )
 
 
-def preview_repricing(
-    session: Session,
-    company_id: UUID,
-    *,
-    task_id: UUID | None = None,
-    worker_ids: Collection[UUID] | None = None,
-    date_from: date | None = None,
-    date_to: date | None = None,
-) -> RepricingResult:
-    """Return what `reprice_entries` would change, without writing an entry."""
-    prices = find_changed_prices(session, company_id, task_id, worker_ids, date_from, date_to)
-    return measure_changes(session, prices)
-
-
 def reprice_entries(
-    session: Session,
-    company_id: UUID,
-    *,
-    task_id: UUID | None = None,
-    worker_ids: Collection[UUID] | None = None,
-    date_from: date | None = None,
-    date_to: date | None = None,
-) -> RepricingResult:
-    """Reprice the entries that match every given filter. The dates are inclusive work dates."""
-    prices = find_changed_prices(session, company_id, task_id, worker_ids, date_from, date_to)
-    result = measure_changes(session, prices)
+    session: Session, company_id: UUID, **filters: Unpack[RepricingFilters]
+) -> None:
+    prices = find_changed_prices(session, company_id, filters)
     session.connection().execute(APPLY_PRICES, {"prices": serialize_prices(prices)})
-    return result

@@ -10,7 +10,7 @@ from sqlmodel import Session
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.master_data.writing import MasterWrite, build_field_error
 from yieldband.models import Company, Rate
-from yieldband.pricing.repricing import preview_repricing, reprice_entries
+from yieldband.pricing.repricing import RepricingFilters, preview_repricing, reprice_entries
 from yieldband.rates.queries import RATES, find_concurrent_rates, find_overriding_rates
 from yieldband.rates.schemas import (
     PriceChange,
@@ -36,7 +36,7 @@ class RateChange:
     rate: Rate
     previous_dates: tuple[date, ...] = ()
 
-    def get_repricing_filters(self) -> dict[str, Any]:
+    def get_repricing_filters(self) -> RepricingFilters:
         dates = (*get_validity(self.rate), *self.previous_dates)
         return {"task_id": self.rate.task_id, "date_from": min(dates), "date_to": max(dates)}
 

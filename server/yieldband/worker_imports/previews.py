@@ -1,11 +1,11 @@
 """Stores and reads the plan of an import."""
 
-import json
 from collections import Counter
 from collections.abc import Iterable
 from contextlib import closing
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session, col, delete, select
 
@@ -39,7 +39,9 @@ def save_plan(session: Session, worker_import: WorkerImport, plan: list[PlannedR
     cursor = session.connection().connection.cursor()
     with closing(cursor), cursor.copy(COPY_ROWS) as copy:
         for row in plan:
-            values = (json.dumps(value) if isinstance(value, dict) else value for value in row)
+            values = (
+                to_json(value).decode() if isinstance(value, dict) else value for value in row
+            )
             copy.write_row((worker_import.id, *values))
     worker_import.counts = dict(Counter(row.outcome for row in plan))
 
