@@ -52,10 +52,12 @@ class MailServer:
 
 
 @contextmanager
-def run_mail_server():
+def run_mail_server(**smtp_options):
     with reserve_closed_port() as port:
         server = MailServer(port)
-    controller = Controller(server, server.host, port, ready_timeout=TIMEOUT_SECONDS)
+    controller = Controller(
+        server, server.host, port, ready_timeout=TIMEOUT_SECONDS, **smtp_options
+    )
     controller.start()
     try:
         yield server

@@ -30,7 +30,7 @@ def created(request, factory, admin_client):
     return SimpleNamespace(path=path, url=f"{path}/{record['id']}", body=body, record=record)
 
 
-def deactivate(client, created):
+def deactivate_record(client, created):
     body = {"active": False, "updatedAt": created.record["updatedAt"]}
     return client.patch(created.url, json=body)
 
@@ -44,13 +44,15 @@ def test_a_created_record_is_listed(admin_client, created):
 
 
 def test_an_update_changes_only_the_fields_that_were_sent(admin_client, created):
-    updated = deactivate(admin_client, created).json()
+    updated = deactivate_record(admin_client, created).json()
 
     assert updated == {**created.record, "active": False, "updatedAt": updated["updatedAt"]}
 
 
 def test_an_update_advances_updated_at(admin_client, created):
-    assert deactivate(admin_client, created).json()["updatedAt"] > created.record["updatedAt"]
+    assert (
+        deactivate_record(admin_client, created).json()["updatedAt"] > created.record["updatedAt"]
+    )
 
 
 def test_an_update_that_changes_nothing_keeps_updated_at(admin_client, created):
@@ -58,7 +60,7 @@ def test_an_update_that_changes_nothing_keeps_updated_at(admin_client, created):
 
 
 def test_an_edit_of_a_stale_copy_is_refused(admin_client, created):
-    deactivate(admin_client, created)
+    deactivate_record(admin_client, created)
 
     response = admin_client.patch(created.url, json=created.record)
 
@@ -67,7 +69,7 @@ def test_an_edit_of_a_stale_copy_is_refused(admin_client, created):
 
 
 def test_each_write_leaves_an_audit_record(admin_client, created, factory, session):
-    deactivate(admin_client, created)
+    deactivate_record(admin_client, created)
 
     logs = session.exec(select(AuditLog).order_by(AuditLog.created_at)).all()
 
@@ -82,4 +84,4 @@ def test_another_company_neither_reads_nor_changes_the_record(created, other_fac
 
     assert other_client.get(created.path).json()["totalCount"] == 0
     assert other_client.get(created.url).status_code == 404
-    assert deactivate(other_client, created).status_code == 404
+    assert deactivate_record(other_client, created).status_code == 404

@@ -23,7 +23,7 @@ def build_terms(minimum="10", valid_from=MONDAY, **values):
     return WageTerms(valid_from, Decimal(minimum), "USD", **values)
 
 
-def calculate(work_lines, *wage_terms, commissions=()):
+def calculate_lines(work_lines, *wage_terms, commissions=()):
     return calculate_pay(work_lines, wage_terms, commissions, SUNDAY)
 
 
@@ -36,10 +36,10 @@ class TestPublishedExamples:
     def test_ten_an_hour_and_seven_a_piece(self, test_basis, expected):
         work = build_day(MONDAY, hours=3, pay=5 * 7) + build_day(TUESDAY, hours=7, pay=9 * 7)
 
-        assert sum_amounts(calculate(work, build_terms(test_basis=test_basis))) == expected
+        assert sum_amounts(calculate_lines(work, build_terms(test_basis=test_basis))) == expected
 
     def test_guarantee_is_rounded_half_up_to_the_cent(self):
-        lines = calculate(build_day(MONDAY, hours=7.6, pay=100), build_terms("25.41"))
+        lines = calculate_lines(build_day(MONDAY, hours=7.6, pay=100), build_terms("25.41"))
 
         assert sum_amounts(lines) == Decimal("193.12")
 
@@ -52,24 +52,24 @@ class TestPublishedExamples:
             for line in build_day(day, hours=8, pay=pay, rest_minutes=20)
         ]
 
-        lines = calculate(work, build_terms(test_basis=test_basis, pays_rest_breaks=True))
+        lines = calculate_lines(work, build_terms(test_basis=test_basis, pays_rest_breaks=True))
 
         assert list_amounts(lines, "restPay") == ["40.00"]
         assert sum_amounts(lines) == 960
 
 
 def test_without_a_wage_rule_hours_add_nothing():
-    assert sum_amounts(calculate(build_day(MONDAY, hours=8, pay=20))) == 20
+    assert sum_amounts(calculate_lines(build_day(MONDAY, hours=8, pay=20))) == 20
 
 
 def test_hours_without_yield_are_paid_the_minimum():
-    assert sum_amounts(calculate(build_day(MONDAY, hours=8), build_terms())) == 80
+    assert sum_amounts(calculate_lines(build_day(MONDAY, hours=8), build_terms())) == 80
 
 
 def test_yield_without_hours_does_not_offset_another_day():
     work = build_day(MONDAY, pay=500) + build_day(TUESDAY, hours=8, pay=50)
 
-    lines = calculate(work, build_terms(test_basis="period"))
+    lines = calculate_lines(work, build_terms(test_basis="period"))
 
     assert list_amounts(lines, "minimumWageAdjustment") == ["30.00"]
 
@@ -77,19 +77,19 @@ def test_yield_without_hours_does_not_offset_another_day():
 def test_bonus_is_paid_on_top_of_the_minimum():
     bonus = PayLine("bonus", WORKER, None, MONDAY, "USD", Decimal(25))
 
-    assert sum_amounts(calculate([*build_day(MONDAY, hours=8), bonus], build_terms())) == 105
+    assert sum_amounts(calculate_lines([*build_day(MONDAY, hours=8), bonus], build_terms())) == 105
 
 
 def test_each_day_takes_the_rule_in_force():
     work = build_day(MONDAY, hours=1) + build_day(TUESDAY, hours=1)
 
-    lines = calculate(work, build_terms("10"), build_terms("12", TUESDAY))
+    lines = calculate_lines(work, build_terms("10"), build_terms("12", TUESDAY))
 
     assert list_amounts(lines, "minimumWageAdjustment") == ["10.00", "12.00"]
 
 
 def test_pay_in_another_currency_does_not_count_towards_the_minimum():
-    lines = calculate(build_day(MONDAY, hours=8, pay=900, currency="EUR"), build_terms())
+    lines = calculate_lines(build_day(MONDAY, hours=8, pay=900, currency="EUR"), build_terms())
 
     assert sum_by_currency(lines) == {"EUR": 900, "USD": 80}
 
@@ -98,7 +98,7 @@ def test_each_contractor_owes_the_minimum_for_its_own_days():
     work = build_day(MONDAY, hours=8, pay=500)
     work += build_day(TUESDAY, hours=8, pay=50, contractor=CONTRACTOR)
 
-    *_, adjustment = calculate(work, build_terms(test_basis="period"))
+    *_, adjustment = calculate_lines(work, build_terms(test_basis="period"))
 
     assert (adjustment.contractor_id, adjustment.amount) == (CONTRACTOR, 30)
 
@@ -106,7 +106,7 @@ def test_each_contractor_owes_the_minimum_for_its_own_days():
 def test_rest_breaks_paid_separately_are_not_topped_up_too():
     work = build_day(MONDAY, hours=8, pay=20, rest_minutes=30)
 
-    lines = calculate(work, build_terms(pays_rest_breaks=True))
+    lines = calculate_lines(work, build_terms(pays_rest_breaks=True))
 
     assert list_amounts(lines, "minimumWageAdjustment") == ["55.00"]
     assert list_amounts(lines, "restPay") == ["5.00"]
@@ -115,7 +115,7 @@ def test_rest_breaks_paid_separately_are_not_topped_up_too():
 def test_a_day_of_rest_alone_is_paid_the_minimum():
     work = build_day(MONDAY, hours=0.5, rest_minutes=30)
 
-    assert sum_amounts(calculate(work, build_terms(pays_rest_breaks=True))) == 5
+    assert sum_amounts(calculate_lines(work, build_terms(pays_rest_breaks=True))) == 5
 
 
 def test_commission_takes_each_days_percentage_of_all_pay():
@@ -126,6 +126,6 @@ def test_commission_takes_each_days_percentage_of_all_pay():
         CommissionTerms(TUESDAY, CONTRACTOR, Decimal("12.5")),
     ]
 
-    lines = calculate(work, build_terms(), commissions=commissions)
+    lines = calculate_lines(work, build_terms(), commissions=commissions)
 
     assert list_amounts(lines, "commission") == ["8.00", "12.50"]

@@ -13,7 +13,7 @@ from yieldband.models import Device, WageRule
 WRISTBAND = "04A9DBA2"
 
 
-def pick(items, *names):
+def select_fields(items, *names):
     return [tuple(item[name] for name in names) for item in items]
 
 
@@ -32,7 +32,7 @@ def test_unpriced_entries_are_one_exception_per_task(record_entry, list_exceptio
     record_entry("3")
     record_entry("4", date=date(2026, 3, 11))
 
-    assert pick(list_exceptions("noRate"), "entryCount", "quantity") == [(2, "5.000")]
+    assert select_fields(list_exceptions("noRate"), "entryCount", "quantity") == [(2, "5.000")]
 
 
 class TestHandEnteredDuplicate:
@@ -44,7 +44,7 @@ class TestHandEnteredDuplicate:
 
         items = list_exceptions("handEnteredDuplicate")
 
-        assert pick(items, "quantity", "otherQuantity") == [("11.000", "12.000")]
+        assert select_fields(items, "quantity", "otherQuantity") == [("11.000", "12.000")]
 
     def test_later_period_lists_it(self, factory, admin_client, record_entry, list_exceptions):
         post_tally(admin_client, [build_tally_row(factory)])
@@ -73,7 +73,7 @@ class TestHandEnteredDuplicate:
 
         post_correction(admin_client, "replacements", [record_entry()], changes={"quantity": "2"})
 
-        assert pick(list_exceptions("handEnteredDuplicate"), "quantity") == [("2.000",)]
+        assert select_fields(list_exceptions("handEnteredDuplicate"), "quantity") == [("2.000",)]
 
 
 @pytest.mark.parametrize(
@@ -108,7 +108,7 @@ def test_worker_on_two_phones(factory, record_entry, list_exceptions, device_id,
 
     post_upload(factory.create_phone_client(device_id=device_id), [work_session], [entry])
 
-    assert pick(list_exceptions("twoDevices"), "seconds") == expected
+    assert select_fields(list_exceptions("twoDevices"), "seconds") == expected
 
 
 def test_only_an_edited_weight_is_listed(factory, record_entry, list_exceptions):
@@ -120,7 +120,7 @@ def test_only_an_edited_weight_is_listed(factory, record_entry, list_exceptions)
 
     items = list_exceptions("editedWeight")
 
-    assert pick(items, "otherQuantity", "quantity") == [("9.500", "12.000")]
+    assert select_fields(items, "otherQuantity", "quantity") == [("9.500", "12.000")]
 
 
 def test_tag_is_listed_only_when_used_after_it_moved(factory, record_entry, list_exceptions):
@@ -138,7 +138,9 @@ def test_tag_is_listed_only_when_used_after_it_moved(factory, record_entry, list
 
     items = list_exceptions("movedTag")
 
-    assert pick(items, "entryId", "otherWorkerName") == [(entry["id"], new_holder.full_name)]
+    assert select_fields(items, "entryId", "otherWorkerName") == [
+        (entry["id"], new_holder.full_name)
+    ]
 
 
 def test_wrong_clock_stays_listed_after_it_is_set_right(phone_client, list_exceptions):
@@ -174,7 +176,9 @@ class TestMissingClockOut:
     def test_shift_is_listed_with_its_start(self, list_exceptions):
         items = list_exceptions("missingClockOut")
 
-        assert pick(items, "occurredAt", "lacksClockIn") == [("2026-03-10T06:00:00.000Z", False)]
+        assert select_fields(items, "occurredAt", "lacksClockIn") == [
+            ("2026-03-10T06:00:00.000Z", False)
+        ]
 
     def test_hours_correction_resolves_it(self, factory, admin_client, list_exceptions):
         correct_hours(admin_client, factory.worker, 8)
@@ -196,7 +200,7 @@ def test_break_that_was_never_ended_is_listed(factory, phone_client, list_except
 
     post_clock_events(phone_client, events)
 
-    assert pick(list_exceptions("longBreak"), "seconds") == [(5 * 3600,)]
+    assert select_fields(list_exceptions("longBreak"), "seconds") == [(5 * 3600,)]
 
 
 @pytest.mark.parametrize(("hours", "expected_count"), [(14, 0), (15, 1)])
@@ -222,7 +226,7 @@ class TestYieldWithoutHours:
         factory.create_master_record(WageRule, rule, {})
         record_entry()
 
-        assert pick(list_exceptions("yieldWithoutHours"), "date") == [(str(WORK_DATE),)]
+        assert select_fields(list_exceptions("yieldWithoutHours"), "date") == [(str(WORK_DATE),)]
 
     def test_worker_is_left_out_of_a_clocked_day(
         self, factory, admin_client, record_entry, list_exceptions
@@ -232,4 +236,6 @@ class TestYieldWithoutHours:
         record_entry(workerId=clocked.id)
         record_entry()
 
-        assert pick(list_exceptions("yieldWithoutHours"), "workerId") == [(str(factory.worker.id),)]
+        assert select_fields(list_exceptions("yieldWithoutHours"), "workerId") == [
+            (str(factory.worker.id),)
+        ]

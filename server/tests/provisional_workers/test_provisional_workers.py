@@ -12,7 +12,7 @@ def provisional(factory):
     return factory.create_worker(provisional=True)
 
 
-def merge(admin_client, source, target):
+def merge_worker(admin_client, source, target):
     return admin_client.post(f"/admin/workers/{source.id}/merge", json={"targetId": str(target.id)})
 
 
@@ -98,7 +98,7 @@ def test_merge_adds_the_totals_of_both_workers(factory, admin_client, work_sessi
     ]
     factory.upload([work_session], entries)
 
-    merge(admin_client, provisional, factory.worker).raise_for_status()
+    merge_worker(admin_client, provisional, factory.worker).raise_for_status()
 
     assert read_only_row(YieldSummary).quantity == 5
     assert_summary_equals_entries()
@@ -112,7 +112,7 @@ def test_merged_entries_get_the_rate_of_the_target(
     factory.create_rate("2.00", contractor_id=contractor.id)
     factory.upload([work_session], [factory.build_entry(work_session, workerId=provisional.id)])
 
-    merge(admin_client, provisional, factory.create_worker(contractor_id=contractor.id))
+    merge_worker(admin_client, provisional, factory.create_worker(contractor_id=contractor.id))
 
     assert read_only_row(YieldEntry).payable_amount == 2
 
@@ -122,7 +122,7 @@ def test_entries_and_edits_that_arrive_later_follow_the_merge(
 ):
     earlier, later = (factory.build_entry(work_session, workerId=provisional.id) for _ in range(2))
     factory.upload([work_session], [earlier])
-    merge(admin_client, provisional, factory.worker)
+    merge_worker(admin_client, provisional, factory.worker)
 
     factory.upload([], [edit_record(earlier, quantity="4"), later])
 
@@ -132,8 +132,8 @@ def test_entries_and_edits_that_arrive_later_follow_the_merge(
 
 def test_entries_follow_two_merges_in_a_row(factory, admin_client, work_session, provisional):
     second = factory.create_worker(provisional=True)
-    merge(admin_client, provisional, second)
-    merge(admin_client, second, factory.worker)
+    merge_worker(admin_client, provisional, second)
+    merge_worker(admin_client, second, factory.worker)
 
     factory.upload([work_session], [factory.build_entry(work_session, workerId=provisional.id)])
 
@@ -143,16 +143,16 @@ def test_entries_follow_two_merges_in_a_row(factory, admin_client, work_session,
 def test_merge_gives_the_target_the_wristband_from_the_field(factory, admin_client):
     source = factory.create_worker(provisional=True, nfc_uid="04AABBCC")
 
-    response = merge(admin_client, source, factory.create_worker(nfc_uid="04112233"))
+    response = merge_worker(admin_client, source, factory.create_worker(nfc_uid="04112233"))
 
     assert response.json()["nfcUid"] == "04AABBCC"
 
 
 def test_approved_worker_cannot_be_merged_away(factory, admin_client, provisional):
-    response = merge(admin_client, factory.worker, provisional)
+    response = merge_worker(admin_client, factory.worker, provisional)
 
     assert response.json()["code"] == "worker_not_provisional"
 
 
 def test_worker_cannot_be_merged_into_themselves(admin_client, provisional):
-    assert merge(admin_client, provisional, provisional).status_code == 422
+    assert merge_worker(admin_client, provisional, provisional).status_code == 422

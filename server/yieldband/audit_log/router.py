@@ -1,51 +1,17 @@
 """Reads the audit log, which `MasterWrite` fills."""
 
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Query
-from pydantic import Field
 from sqlmodel import col, func
 
+from yieldband.audit_log.schemas import AuditParameters, AuditRecord
 from yieldband.auth.dependencies import CurrentAdministrator
 from yieldband.database import DatabaseSession
-from yieldband.field_types import ApiModel, Code, SearchText, Timestamp
-from yieldband.master_data.listing import (
-    MAXIMUM_PAGE_SIZE,
-    ListParameters,
-    RecordList,
-    RecordView,
-    select_columns,
-)
-from yieldband.models import Administrator, AuditAction, AuditLog, Supervisor
+from yieldband.master_data.listing import ListParameters, RecordList, RecordView, select_columns
+from yieldband.models import Administrator, AuditLog, Supervisor
 
 router = APIRouter(prefix="/admin/audit-log", tags=["company"])
-
-
-class AuditParameters(ApiModel):
-    search: SearchText = Field(default="", description="Matches the record's and actor's names.")
-    record_type: Code | None = None
-    record_id: UUID | None = None
-    limit: int = Field(default=50, ge=1, le=MAXIMUM_PAGE_SIZE)
-    offset: int = Field(default=0, ge=0, le=10**9)
-
-
-class ValueChange(ApiModel):
-    """Both are null for a secret, such as a password."""
-
-    before: bool | int | str | None
-    after: bool | int | str | None
-
-
-class AuditRecord(ApiModel):
-    id: UUID
-    created_at: Timestamp
-    actor_name: str | None
-    action: AuditAction
-    record_type: str
-    record_id: UUID
-    record_name: str
-    changes: dict[str, ValueChange]
 
 
 ACTOR_NAME = func.coalesce(Administrator.name, Supervisor.name).label("actor_name")

@@ -13,19 +13,17 @@ from yieldband.field_types import (
     Timestamp,
     constrain_text,
 )
-from yieldband.master_data.listing import MAXIMUM_PAGE_SIZE, RecordList
+from yieldband.master_data.listing import MAXIMUM_PAGE_SIZE, PageParameters, RecordList
 
 SECONDS_PER_DAY = 24 * 60 * 60
 
 
-class HoursFilter(ApiModel):
+class HoursFilter(PageParameters):
     date_from: CalendarDate
     date_to: CalendarDate
     worker_id: UUID | None = None
     search: SearchText = ""
     incomplete: bool = Field(default=False, description="Only days with `isIncomplete`.")
-    limit: int = Field(default=50, ge=1, le=MAXIMUM_PAGE_SIZE)
-    offset: int = Field(default=0, ge=0, le=10**9)
 
 
 class ShiftPublic(ApiModel):

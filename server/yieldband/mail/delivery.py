@@ -8,11 +8,13 @@ from aiosmtplib import SMTPException
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema
 from fastapi_mail.errors import ConnectionErrors
 from jinja2 import Environment, PackageLoader, select_autoescape
+from sqlmodel import Session
 
 from yieldband.database import open_session
 from yieldband.field_types import Language
-from yieldband.mail.content import Content, build_content
-from yieldband.models import Administrator, MailMessage
+from yieldband.mail.content import Content, build_link_content
+from yieldband.mail.daily_summary import DailySummary
+from yieldband.models import Administrator, Company, MailMessage
 from yieldband.settings import get_settings
 
 SMTP_TIMEOUT_SECONDS = 20
@@ -39,6 +41,15 @@ def create_mailer() -> FastMail:
             TIMEOUT=SMTP_TIMEOUT_SECONDS,
         )
     )
+
+
+def build_content(session: Session, message: MailMessage, administrator: Administrator) -> Content:
+    company = session.get_one(Company, administrator.company_id)
+    if message.summary_date:
+        return DailySummary(
+            session, company, message.summary_date, message.language
+        ).build_content()
+    return build_link_content(message, administrator, company)
 
 
 def render_mail(content: Content, recipient: str, language: Language) -> MessageSchema:

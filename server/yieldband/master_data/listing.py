@@ -21,13 +21,16 @@ TEXT_COLLATION = "natural_order"
 SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
 
-class ListParameters(ApiModel):
+class PageParameters(ApiModel):
+    limit: int = Field(default=50, ge=1, le=MAXIMUM_PAGE_SIZE)
+    offset: int = Field(default=0, ge=0, le=10**9)
+
+
+class ListParameters(PageParameters):
     search: SearchText = Field(default="", description="Every word must occur in the record.")
     active: bool | None = None
     sort: Code | None = Field(default=None, description="The name of a field of the record.")
     direction: Literal["asc", "desc"] = "asc"
-    limit: int = Field(default=50, ge=1, le=MAXIMUM_PAGE_SIZE)
-    offset: int = Field(default=0, ge=0, le=10**9)
 
 
 ListQuery = Annotated[ListParameters, Query()]
@@ -70,8 +73,8 @@ class RecordView(Generic[SchemaT]):
     def find_records(
         self, session: Session, company_id: UUID, *conditions: ColumnElement[bool]
     ) -> list[SchemaT]:
-        statement = self.restrict(company_id).where(*conditions)
-        return self.fetch(session, statement.order_by(*self.build_order(ListParameters())))
+        statement = self.select_company_rows(company_id).where(*conditions)
+        return self.fetch_records(session, statement.order_by(*self.build_order(ListParameters())))
 
     def get_record(self, session: Session, company_id: UUID, record_id: UUID) -> SchemaT:
         has_id = self.statement.selected_columns.id == record_id
@@ -87,16 +90,18 @@ class RecordView(Generic[SchemaT]):
         parameters: ListParameters,
         *conditions: ColumnElement[bool],
     ) -> RecordList[SchemaT]:
-        matches = self.restrict(company_id).where(*self.build_conditions(parameters), *conditions)
+        matches = self.select_company_rows(company_id).where(
+            *self.build_conditions(parameters), *conditions
+        )
         page = matches.order_by(*self.build_order(parameters))
-        items = self.fetch(session, page.limit(parameters.limit).offset(parameters.offset))
+        items = self.fetch_records(session, page.limit(parameters.limit).offset(parameters.offset))
         count = select(func.count()).select_from(matches.subquery())
         return RecordList(items=items, total_count=session.connection().execute(count).scalar_one())
 
-    def restrict(self, company_id: UUID) -> Select[Any]:
+    def select_company_rows(self, company_id: UUID) -> Select[Any]:
         return self.statement.where(self.statement.selected_columns.company_id == company_id)
 
-    def fetch(self, session: Session, statement: Select[Any]) -> list[SchemaT]:
+    def fetch_records(self, session: Session, statement: Select[Any]) -> list[SchemaT]:
         rows = session.connection().execute(statement).mappings()
         return [self.schema.model_validate(dict(row)) for row in rows]
 

@@ -13,11 +13,12 @@ from yieldband.master_data.listing import RecordList
 from yieldband.models import PayPeriod
 from yieldband.payroll.directory import Directory
 from yieldband.payroll.export import build_payroll_workbook, get_file_stem, write_payroll_csv
+from yieldband.payroll.figures import list_worker_pay
 from yieldband.payroll.inputs import load_terms
 from yieldband.payroll.period_lines import list_adjustments, list_period_lines
 from yieldband.payroll.schemas import PayLinePublic, PaySummary, Statement, WorkerPay
 from yieldband.payroll.statements import PageQuery, StatementQuery, list_statements
-from yieldband.payroll.summary import build_summary, list_worker_pay
+from yieldband.payroll.summary import build_summary
 from yieldband.spreadsheets import CsvFormat, CsvResponse, ExportFile, build_csv_response
 from yieldband.workbooks import WorkbookResponse
 

@@ -1,38 +1,36 @@
 """One statement per worker."""
 
 from collections.abc import Sequence
-from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
 from sqlmodel import Session
 
-from yieldband.field_types import ApiModel
-from yieldband.master_data.listing import RecordList
+from yieldband.master_data.listing import PageParameters, RecordList
 from yieldband.models import PayPeriod
 from yieldband.payroll.correction_notes import list_correction_notes
 from yieldband.payroll.directory import AnyRow, Directory
+from yieldband.payroll.figures import add_figures, group_by_currency
 from yieldband.payroll.inputs import list_work_payees
 from yieldband.payroll.lines import Payee, PayLine, group_by
 from yieldband.payroll.period_lines import list_adjustments, list_period_lines
 from yieldband.payroll.schemas import CorrectionNote, PayFigures, Statement, StatementNote
 from yieldband.payroll.stored_lines import list_paid_payees
-from yieldband.payroll.summary import add_figures, group_by_currency
 from yieldband.reports.filters import OWN_WORKERS
+from yieldband.workers.schemas import ContractorFilter
 
 MAXIMUM_PAGE_SIZE = 200
 
 
-class PageQuery(ApiModel):
+class PageQuery(PageParameters):
     limit: int = Field(default=MAXIMUM_PAGE_SIZE, ge=1, le=MAXIMUM_PAGE_SIZE)
-    offset: int = Field(default=0, ge=0, le=10**9)
 
 
 class StatementQuery(PageQuery):
     """`contractorId` keeps only that contractor's lines, and `own` those of the company."""
 
     worker_id: UUID | None = None
-    contractor_id: UUID | Literal["own"] | None = None
+    contractor_id: ContractorFilter | None = None
 
     def matches_contractor(self, contractor_id: UUID | None) -> bool:
         return self.contractor_id in (None, contractor_id or OWN_WORKERS)

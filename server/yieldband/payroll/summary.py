@@ -1,149 +1,15 @@
-"""A period's lines, added up per worker, contractor and currency."""
+"""A period's overview: its totals, settlements, costs and warnings."""
 
 from collections.abc import Sequence
-from decimal import Decimal
 from functools import cache, partial
-from typing import Any
 
 from yieldband.payroll.calculation import WageTerms, find_terms
 from yieldband.payroll.costs import list_costs
 from yieldband.payroll.directory import Directory
-from yieldband.payroll.lines import ZERO, PayLine, group_by, sum_amounts
-from yieldband.payroll.schemas import PaySummary, PayTotal, Settlement, WorkerPay
-
-FIGURE_BY_KIND = {
-    "piece": "piece_pay",
-    "minimumWageAdjustment": "minimum_wage_adjustment",
-    "restPay": "rest_pay",
-    "bonus": "extra_pay",
-    "other": "extra_pay",
-}
-AMOUNT_FIGURES = (*FIGURE_BY_KIND.values(), "retroactive_adjustment")
-TIME_FIGURES = ("paid_seconds", "rest_seconds", "retroactive_seconds")
-
-
-def group_by_currency(lines: Sequence[PayLine], default_currency: str) -> dict[str, list[PayLine]]:
-    """Hours and unpriced work have no currency, and are counted once, with the first."""
-    groups = group_by(lines, lambda line: line.currency or "")
-    without_currency = groups.pop("", [])
-    currencies = sorted(groups, key=lambda currency: (currency != default_currency, currency))
-    first_currency, *other_currencies = currencies or [default_currency]
-    return {
-        first_currency: groups.get(first_currency, []) + without_currency,
-        **{currency: groups[currency] for currency in other_currencies},
-    }
-
-
-def add_figures(currency: str, lines: Sequence[PayLine]) -> dict[str, Any]:
-    """Return the fields of `PayFigures` for workers' lines."""
-    amounts: dict[str, Decimal] = dict.fromkeys(AMOUNT_FIGURES, ZERO)
-    seconds = dict.fromkeys(TIME_FIGURES, 0)
-    for line in lines:
-        if line.kind != "hours":
-            figure = (
-                "retroactive_adjustment" if line.source_period_id else FIGURE_BY_KIND[line.kind]
-            )
-            amounts[figure] += line.amount
-        elif line.source_period_id:
-            seconds["retroactive_seconds"] += line.paid_seconds
-        else:
-            seconds["paid_seconds"] += line.paid_seconds
-            seconds["rest_seconds"] += line.rest_seconds
-    return {"currency": currency, **seconds, **amounts, "pay": sum(amounts.values())}
-
-
-def list_worker_pay(lines: Sequence[PayLine], directory: Directory) -> list[WorkerPay]:
-    lines_by_worker = group_by(lines, lambda line: line.worker_id)
-    return [
-        WorkerPay(
-            **add_figures(currency, currency_lines),
-            worker_id=worker.id,
-            worker_name=worker.name,
-            employee_code=worker.employee_code,
-            national_id=worker.national_id,
-            contractor_id=contractor_id,
-            contractor_name=directory.get_contractor_name(contractor_id),
-            has_unpriced_work=any(
-                line.kind == "piece" and line.rate is None and line.quantity > 0
-                for line in currency_lines
-            ),
-        )
-        for worker in directory.workers.values()
-        for contractor_id, contractor_lines in group_by(
-            lines_by_worker.get(worker.id, []), lambda line: line.contractor_id
-        ).items()
-        for currency, currency_lines in group_by_currency(
-            contractor_lines, directory.company.currency
-        ).items()
-    ]
-
-
-def add_total(
-    currency: str, rows: Sequence[WorkerPay], commissions: Sequence[PayLine]
-) -> dict[str, Any]:
-    """Return the fields of `PayTotal` for the rows and commissions that are in `currency`."""
-    rows = [row for row in rows if row.currency == currency]
-    amounts = {
-        name: sum((getattr(row, name) for row in rows), ZERO) for name in (*AMOUNT_FIGURES, "pay")
-    }
-    commission = sum_amounts(line for line in commissions if line.currency == currency)
-    return {
-        **amounts,
-        **{name: sum(getattr(row, name) for row in rows) for name in TIME_FIGURES},
-        "currency": currency,
-        "worker_count": len({row.worker_id for row in rows}),
-        "commission": commission,
-        "cost": amounts["pay"] + commission,
-    }
-
-
-def list_currencies(rows: Sequence[WorkerPay], commissions: Sequence[PayLine]) -> list[str]:
-    commission_currencies = {line.currency for line in commissions if line.currency}
-    return sorted({row.currency for row in rows} | commission_currencies)
-
-
-def sum_piece_work(lines: Sequence[PayLine]) -> list[PayLine]:
-    """Return the period's own priced piece work, with one line per task and price."""
-    groups = group_by(
-        (line for line in lines if line.kind == "piece" and not line.source_period_id),
-        lambda line: (line.task_id, line.rate, line.currency),
-    )
-    return [
-        group[0]._replace(
-            worker_id=None,
-            work_date=None,
-            field_id=None,
-            amount=sum_amounts(group),
-            quantity=sum((line.quantity for line in group), ZERO),
-        )
-        for group in groups.values()
-    ]
-
-
-def list_settlements(
-    lines: Sequence[PayLine], rows: Sequence[WorkerPay], directory: Directory
-) -> list[Settlement]:
-    settlements = []
-    for contractor_id, own_lines in group_by(lines, lambda line: line.contractor_id).items():
-        if contractor_id is None:
-            continue
-        contractor = directory.contractors[contractor_id]
-        own_rows = [row for row in rows if row.contractor_id == contractor_id]
-        commissions = [line for line in own_lines if line.kind == "commission"]
-        details = [*sum_piece_work(own_lines), *commissions]
-        settlements += [
-            Settlement(
-                **add_total(currency, own_rows, commissions),
-                contractor_id=contractor_id,
-                contractor_name=contractor.name,
-                tax_id=contractor.tax_id,
-                lines=directory.describe_lines(
-                    [line for line in details if line.currency == currency]
-                ),
-            )
-            for currency in list_currencies(own_rows, commissions)
-        ]
-    return sorted(settlements, key=lambda item: (item.contractor_name, item.currency))
+from yieldband.payroll.figures import add_total, list_currencies, list_worker_pay
+from yieldband.payroll.lines import PayLine, group_by
+from yieldband.payroll.schemas import PaySummary, PayTotal, WorkerPay
+from yieldband.payroll.settlements import list_settlements
 
 
 def count_other_currency_workers(lines: Sequence[PayLine], wages: Sequence[WageTerms]) -> int:

@@ -5,8 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from yieldband.field_types import ApiModel, CalendarDate, Code, DecimalString, Note, Timestamp
-
-MAXIMUM_PAGE_SIZE = 200
+from yieldband.master_data.listing import MAXIMUM_PAGE_SIZE, PageParameters
 
 # In the order of the review list.
 ExceptionKind = Literal[
@@ -34,11 +33,9 @@ class ReviewedDates(ApiModel):
     date_to: CalendarDate
 
 
-class ExceptionQuery(ReviewedDates):
+class ExceptionQuery(ReviewedDates, PageParameters):
     kind: ExceptionKind
     accepted: bool = False
-    limit: int = Field(default=50, ge=1, le=MAXIMUM_PAGE_SIZE)
-    offset: int = Field(default=0, ge=0, le=10**9)
 
 
 class AcceptanceRequest(ReviewedDates):

@@ -6,9 +6,9 @@ from fastapi import APIRouter, Query
 
 from yieldband.auth.dependencies import CurrentAdministrator
 from yieldband.database import DatabaseSession
-from yieldband.master_data.listing import MAXIMUM_PAGE_SIZE, RecordList
+from yieldband.master_data.listing import PageParameters, RecordList
 from yieldband.master_data.writing import MasterWrite
-from yieldband.refused_entries import service
+from yieldband.refused_entries import mapping, service
 from yieldband.refused_entries.schemas import (
     ReferenceMappingRequest,
     ReferenceMappingResult,
@@ -20,12 +20,11 @@ router = APIRouter(prefix="/admin/refused-entries", tags=["refused entries"])
 
 @router.get("")
 def list_refused_entries(
+    page: Annotated[PageParameters, Query()],
     administrator: CurrentAdministrator,
     session: DatabaseSession,
-    limit: Annotated[int, Query(ge=1, le=MAXIMUM_PAGE_SIZE)] = 50,
-    offset: Annotated[int, Query(ge=0, le=10**9)] = 0,
 ) -> RecordList[RefusedEntryPublic]:
-    return service.list_refused_entries(session, administrator.company_id, limit, offset)
+    return service.list_refused_entries(session, administrator.company_id, page)
 
 
 @router.post("/{id}/map")
@@ -36,7 +35,7 @@ def map_unknown_reference(
     session: DatabaseSession,
 ) -> ReferenceMappingResult:
     """Stores every entry, refused or yet to arrive, that has this entry's `unknownReference`."""
-    result = service.map_reference(MasterWrite(session, administrator), id, request.target_id)
+    result = mapping.map_reference(MasterWrite(session, administrator), id, request.target_id)
     session.commit()
     return result
 

@@ -1,7 +1,7 @@
 """Validates the cells of one row, without reference to the company's records."""
 
 import re
-from typing import NamedTuple
+from typing import NamedTuple, cast
 
 from yieldband.errors import ApiError
 from yieldband.worker_imports.problems import ImportProblemError, ProblemCode
@@ -101,7 +101,7 @@ def parse_wristband(cells: Cells) -> str | None:
     try:
         return text and parse_typed_tag("nfc", text)
     except ApiError as error:
-        code: ProblemCode = error.body.code.value  # type: ignore[assignment]
+        code = cast(ProblemCode, error.body.code.value)
         raise build_cell_error(code, "nfcUid", cells["nfcUid"]) from error
 
 

@@ -28,24 +28,24 @@ class Preparation:
         statement = select(WorkerImport).filter_by(**self.filters).with_for_update()
         return self.session.exec(statement).first()
 
-    def report(self, **values: object) -> None:
+    def commit_values(self, **values: object) -> None:
         self.session.exec(update(WorkerImport).filter_by(**self.filters).values(**values))
         self.session.commit()
 
     def read_rows(self, worker_import: WorkerImport) -> list[tuple[int, Cells]]:
-        self.report(read_row_count=0)
+        self.commit_values(read_row_count=0)
         rows = []
         with open_sheets(get_upload_path(worker_import.id)) as sheets:
             layout = find_layout(sheets, ImportOptions.model_validate(worker_import.options))
-            self.report(layout=layout.model_dump())
+            self.commit_values(layout=layout.model_dump())
             for row in read_table(sheets[layout.sheet_index], layout):
                 rows.append(row)
                 if len(rows) % PROGRESS_INTERVAL_ROWS == 0:
-                    self.report(read_row_count=len(rows))
-        self.report(read_row_count=len(rows))
+                    self.commit_values(read_row_count=len(rows))
+        self.commit_values(read_row_count=len(rows))
         return rows
 
-    def run(self) -> None:
+    def prepare_preview(self) -> None:
         if (worker_import := self.lock_import()) is None:
             return
         rows = self.read_rows(worker_import)
@@ -53,17 +53,17 @@ class Preparation:
         plan = build_plan(self.session, worker_import, rows)
         if self.lock_import():
             save_plan(self.session, worker_import, plan)
-            self.report(status="ready", planned_at=planned_at)
+            self.commit_values(status="ready", planned_at=planned_at)
 
 
 def prepare_import(import_id: UUID, revision: int) -> None:
     with open_session() as session:
         preparation = Preparation(session, import_id, revision)
         try:
-            preparation.run()
+            preparation.prepare_preview()
         except ImportProblemError as error:
-            preparation.report(status="failed", failure=error.problem)
+            preparation.commit_values(status="failed", failure=error.problem)
         except Exception:
             session.rollback()
-            preparation.report(status="failed", failure={"code": "unexpected_failure"})
+            preparation.commit_values(status="failed", failure={"code": "unexpected_failure"})
             raise

@@ -3,8 +3,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from yieldband.audit_log.router import ValueChange
+from yieldband.audit_log.schemas import ValueChange
 from yieldband.field_types import ApiModel, Timestamp
+from yieldband.master_data.listing import PageParameters
 from yieldband.models import ImportStatus, RowOutcome
 from yieldband.worker_imports.problems import ProblemCode
 from yieldband.workers.schemas import ContractorFilter
@@ -105,10 +106,8 @@ class ImportDetail(ImportSummary):
     )
 
 
-class RowQuery(ApiModel):
+class RowQuery(PageParameters):
     outcome: RowOutcome | None = None
-    limit: int = Field(default=50, ge=1, le=1000)
-    offset: int = Field(default=0, ge=0, le=10**9)
 
 
 class CommitRequest(ApiModel):
