@@ -43,7 +43,7 @@ test('Capture with the keypad', async ({ phone, logins, farm, adminApi }) => {
   await page.getByRole('heading', { name: 'Rosa Quispe' }).waitFor();
   await saveQuantity(phone, 12);
   await phone.saveScreenshot('capture-saved', 'capture:saved.undo');
-  await page.getByText(phone.translate('capture:saved.toast')).waitFor({ state: 'hidden' });
+  await phone.waitForToastToHide('capture:saved.toast');
 
   await controls.tapWristband(UNKNOWN_WRISTBAND);
   await phone.saveScreenshot('capture-unknown-tag', 'capture:refusal.unknownTag.title');

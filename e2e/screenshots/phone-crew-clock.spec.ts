@@ -9,8 +9,6 @@ test('Crew clock', async ({ phone, logins, adminApi, farm }) => {
   test.slow();
   const { page, controls } = phone;
   const press = (role, name) => page.getByRole(role, { name }).last().click();
-  const waitForToast = (key) =>
-    page.getByText(phone.translate(key), { exact: true }).waitFor({ state: 'hidden' });
   for (const fullName of [LONG_NAME, 'Ana Flores', 'Bruno Díaz', 'Carmen Vidal']) {
     await adminApi.POST('/admin/workers', { body: { fullName } });
   }
@@ -34,8 +32,8 @@ test('Crew clock', async ({ phone, logins, adminApi, farm }) => {
   await press('button', 'Bruno Díaz');
   await controls.shiftClock(HOUR_MILLISECONDS);
   await press('button', phone.translate('crew-clock:actions.restStart'));
-  await waitForToast('crew-clock:events.clockIn');
-  await waitForToast('crew-clock:events.restStart');
+  await phone.waitForToastToHide('crew-clock:events.clockIn');
+  await phone.waitForToastToHide('crew-clock:events.restStart');
   await phone.saveScreenshot('crew-clock-working', 'crew-clock:onClock');
 
   await controls.shiftClock(HOUR_MILLISECONDS);
@@ -56,4 +54,24 @@ test('Crew clock', async ({ phone, logins, adminApi, farm }) => {
   await phone.saveScreenshot('crew-clock-home', 'sessions:start');
   await phone.startSession();
   await phone.saveScreenshot('crew-clock-capture', 'capture:tools.share');
+});
+
+test('a crew that is on the clock at midnight', async ({
+  phone,
+  logins,
+  adminApi,
+  farm: _farm,
+}) => {
+  const { controls } = phone;
+  await enableCrewClock(adminApi);
+  await phone.signIn(logins);
+  await controls.setTimeOfDay('23:00');
+  await openCrewClock(phone);
+  await controls.tapWristband(ROSA_WRISTBAND);
+  await phone.page.getByText(phone.translate('crew-clock:onClock'), { exact: true }).waitFor();
+  await phone.pressButton('common:actions.back');
+  await phone.startSession();
+  await phone.waitForToastToHide('crew-clock:events.clockIn');
+  await controls.shiftClock(2 * HOUR_MILLISECONDS);
+  await phone.saveScreenshot('crew-clock-night-shift', 'sessions:resume.title');
 });

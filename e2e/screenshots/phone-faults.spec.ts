@@ -2,8 +2,10 @@ import { typeDigits } from '../support/capture';
 import { ROSA_WRISTBAND } from '../support/farm';
 import { test } from '../support/fixtures';
 import { saveScreenshot } from '../support/screenshots';
+import { recordEntry } from '../support/session-entries';
 
 const DAY_MILLISECONDS = 86_400_000;
+const HOUR_MILLISECONDS = 3_600_000;
 
 test.beforeEach(({ phone, logins, farm: _farm }) => phone.signIn(logins));
 
@@ -18,11 +20,11 @@ test('a disk that stalls, then fails', async ({ phone }) => {
 });
 
 test('a full disk', async ({ phone }) => {
-  const { page, controls } = phone;
+  const { controls } = phone;
   await controls.changeSettings({ diskState: 'full' });
   await phone.startSession();
   await phone.saveScreenshot('home-not-saved', 'common:saveError.title');
-  await page.getByText(phone.translate('common:saveError.title')).waitFor({ state: 'hidden' });
+  await phone.waitForToastToHide('common:saveError.title');
 
   await controls.changeSettings({ diskState: 'normal' });
   await phone.pressButton('sessions:start');
@@ -38,6 +40,20 @@ test('Capture left open overnight', async ({ phone }) => {
   await phone.findButton('capture:identify.findWorker').waitFor();
   await phone.controls.shiftClock(DAY_MILLISECONDS);
   await phone.saveScreenshot('capture-date-changed', 'sessions:resume.title');
+});
+
+test('a night shift that passes midnight', async ({ phone }) => {
+  const { controls } = phone;
+  await controls.setTimeOfDay('23:50');
+  await phone.startSession();
+  await recordEntry(phone, 'Rosa Quispe', 12);
+  await phone.waitForToastToHide('capture:saved.toast');
+  await controls.shiftClock(HOUR_MILLISECONDS);
+  await phone.saveScreenshot('capture-night-shift', 'sessions:resume.title');
+
+  await phone.pressButton('common:actions.back');
+  await phone.page.getByText(phone.translate('sessions:openSession')).click();
+  await phone.saveScreenshot('home-resume-night-shift', 'sessions:resume.title');
 });
 
 test('a session that is closed while Capture is open', async ({ phone }) => {

@@ -31,7 +31,7 @@ test('Scale Pairing', async ({ phone, logins, farm: _farm }) => {
   await phone.saveScreenshot('scale-tare-error', 'scale:tare.invalid');
   await page.getByRole('textbox').fill('0.5');
   await phone.pressButton('common:actions.save');
-  await page.getByText(phone.translate('scale:confirm.paired')).waitFor({ state: 'hidden' });
+  await phone.waitForToastToHide('scale:confirm.paired');
   await phone.saveScreenshot('scale-paired', 'scale:tare.clear');
   await controls.changeSettings({ isScaleNet: true });
   await phone.saveScreenshot('scale-double-tare', 'scale:refusal.doubleTare');
@@ -72,6 +72,6 @@ test('a scale that does not mark net weights', async ({ phone, logins, farm: _fa
   await phone.controls.changeSettings({ isScaleMtSics: true });
   await pairScale(phone);
   await phone.pressButton('sessions:tiles.scale');
-  await phone.page.getByText(phone.translate('scale:confirm.paired')).waitFor({ state: 'hidden' });
+  await phone.waitForToastToHide('scale:confirm.paired');
   await phone.saveScreenshot('scale-mt-sics', 'scale:tare.netUnknown');
 });

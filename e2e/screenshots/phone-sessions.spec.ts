@@ -20,6 +20,7 @@ async function recordSession(phone: Phone) {
   await recordEntry(phone, 'Mateo Rojas', 5);
   await recordEntry(phone, 'Rosa Quispe', 12);
   await phone.pressButton('entries:title');
+  await phone.waitForToastToHide('capture:saved.toast');
 }
 
 test('Session Setup, History and Settings', async ({ phone }) => {
@@ -112,6 +113,7 @@ test('voiding a shared bin', async ({ phone }) => {
   await phone.pressButton('capture:team.continue');
   await saveQuantity(phone, 3);
   await phone.pressButton('entries:title');
+  await phone.waitForToastToHide('capture:saved.toast');
   await phone.saveScreenshot('entries-shared', 'entries:shared');
   await openEntry(phone, 'Rosa Quispe');
   await phone.pressButton('entries:void.action');

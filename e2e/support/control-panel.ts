@@ -34,6 +34,13 @@ export class ControlPanel {
     }, milliseconds);
   }
 
+  /** Moves the phone's clock to `time`, which is `HH:mm` in UTC, on its current date. */
+  async setTimeOfDay(time: string): Promise<void> {
+    const now = await this.page.evaluate(() => controlPanel.fakes.system.getTime());
+    const date = new Date(now).toISOString().slice(0, 10);
+    await this.shiftClock(Date.parse(`${date}T${time}Z`) - now);
+  }
+
   async closeOpenSessions(): Promise<void> {
     await this.page.evaluate(() => controlPanel.sqlite.closeOpenSessions());
   }

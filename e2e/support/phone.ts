@@ -51,6 +51,11 @@ export class Phone {
     await saveScreenshot(this.page, name);
   }
 
+  async waitForToastToHide(key: string, values?: TranslationValues): Promise<void> {
+    const toast = this.page.getByText(this.translate(key, values), { exact: true });
+    await toast.waitFor({ state: 'hidden' });
+  }
+
   async fillField(key: string, text: string): Promise<void> {
     await this.page.getByLabel(this.translate(key), { exact: true }).fill(text);
   }

@@ -12,6 +12,7 @@ import { PickerField } from '../common/PickerField';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { TextField } from '../common/TextField';
+import { useSaveErrorText } from '../common/useSave';
 import { OWN_WORKERS } from '../session-setup/session-form';
 import type { WristbandReader } from '../tags/useWristbandReader';
 import { DiscardDialog } from './DiscardDialog';
@@ -56,7 +57,8 @@ export function NewWorkerSheet({
   const { t } = useTranslation(['capture', 'common']);
   const { newWorkerEnded, workerIdentified } = useCaptureEvents();
   const { data: masterData } = useGetMasterDataQuery();
-  const [addWorker, { isError }] = useAddWorkerMutation();
+  const getSaveErrorText = useSaveErrorText();
+  const [addWorker, { error }] = useAddWorkerMutation();
   const { control, handleSubmit, formState, getValues } = useForm({
     defaultValues: { fullName: '', crew: session.contractorFilter ?? OWN_WORKERS, nationalId: '' },
   });
@@ -134,13 +136,7 @@ export function NewWorkerSheet({
         )}
       />
       <TagStatus tag={tag} wristband={wristband} />
-      {isError && (
-        <Notice
-          tone="danger"
-          title={t('common:saveError.title')}
-          message={t('common:saveError.message')}
-        />
-      )}
+      {error && <Notice tone="danger" {...getSaveErrorText(error)} />}
       <Button label={t('newWorker.confirm')} isLoading={formState.isSubmitting} onPress={submit} />
     </Sheet>
   );

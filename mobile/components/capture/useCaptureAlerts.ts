@@ -1,19 +1,23 @@
+import { addListener, removeListener, type UnknownAction } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isManual } from '../../domain/capture/rules';
 import type { CaptureState } from '../../domain/capture/types';
+import { captureApi } from '../../store/api/capture';
 import { useAppStore } from '../../store/hooks';
 import { showToast } from '../common/toast';
 import { useFeedback } from '../common/useFeedback';
+import { useSaveErrorText } from '../common/useSave';
 import { useRefusalText } from './useRefusalText';
 
 /** Plays each cue and shows the toasts. It watches the store, as one render can span several cues. */
 export function useCaptureAlerts(): void {
-  const { t } = useTranslation(['capture', 'common']);
+  const { t } = useTranslation('capture');
   const store = useAppStore();
   const playFeedback = useFeedback();
   const getRefusalText = useRefusalText();
+  const getSaveErrorText = useSaveErrorText();
 
   const announceChange = useEffectEvent((state: CaptureState, previous: CaptureState) => {
     const { cue, lastSaved, refusal, delivery } = state;
@@ -26,14 +30,11 @@ export function useCaptureAlerts(): void {
     if (refusal && refusal !== previous.refusal && isManual(delivery)) {
       showToast({ tone: 'danger', ...getRefusalText(refusal) });
     }
-    if (delivery?.error === 'not_saved' && previous.delivery?.isSaving) {
-      showToast({
-        tone: 'danger',
-        title: t('common:saveError.title'),
-        message: t('common:saveError.message'),
-      });
-    }
   });
+
+  const announceSaveError = useEffectEvent((error: unknown) =>
+    showToast({ tone: 'danger', ...getSaveErrorText(error) }),
+  );
 
   useEffect(() => {
     let previous = store.getState().capture;
@@ -42,5 +43,15 @@ export function useCaptureAlerts(): void {
       announceChange(capture, previous);
       previous = capture;
     });
+  }, [store]);
+
+  // The capture state records that a save failed. Only the rejected mutation has the cause.
+  useEffect(() => {
+    const listener = {
+      matcher: captureApi.endpoints.recordDelivery.matchRejected,
+      effect: ({ payload }: UnknownAction) => announceSaveError(payload),
+    };
+    store.dispatch(addListener(listener));
+    return () => void store.dispatch(removeListener(listener));
   }, [store]);
 }

@@ -7,24 +7,24 @@ function getErrorCode(error: unknown): string {
   return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
 }
 
-/** Returns a function that says what to do about a rejected mutation or thunk. */
-export function useSaveErrorMessage(): (error: unknown) => string {
+/** Returns a function that says why a mutation or thunk was rejected, and what to do about it. */
+export function useSaveErrorText(): (error: unknown) => { title: string; message: string } {
   const { t } = useTranslation();
   return (error) => {
-    const messages: Record<string, string> = t('saveError.rules', { returnObjects: true });
-    return messages[getErrorCode(error)] ?? t('saveError.message');
+    const messages: Record<string, string> = t('saveError.causes', { returnObjects: true });
+    const message = messages[getErrorCode(error)] ?? t('saveError.message');
+    return { title: t('saveError.title'), message };
   };
 }
 
 /** Returns a function that runs `save`, and shows a toast and calls `onError` if it rejects. */
 export function useSave(onError?: () => void): (save: () => Promise<void>) => Promise<void> {
-  const { t } = useTranslation();
-  const getMessage = useSaveErrorMessage();
+  const getSaveErrorText = useSaveErrorText();
   return async (save) => {
     try {
       await save();
     } catch (error) {
-      showToast({ tone: 'danger', title: t('saveError.title'), message: getMessage(error) });
+      showToast({ tone: 'danger', ...getSaveErrorText(error) });
       onError?.();
     }
   };

@@ -16,7 +16,7 @@ import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { showToast } from '../common/toast';
 import { useFormatters } from '../common/useFormatters';
-import { useSave, useSaveErrorMessage } from '../common/useSave';
+import { useSave, useSaveErrorText } from '../common/useSave';
 
 interface CorrectionSheetProps {
   group: ClockEventGroup;
@@ -28,7 +28,7 @@ export function CorrectionSheet({ group, onClose }: CorrectionSheetProps): React
   const { t } = useTranslation(['crewClock', 'common']);
   const { today } = useFormatters();
   const save = useSave();
-  const getErrorMessage = useSaveErrorMessage();
+  const getSaveErrorText = useSaveErrorText();
   const [{ kind, occurredAt, workerName }] = group;
   const [time, setTime] = useState(new Date(occurredAt));
   const [isConfirmingVoid, setIsConfirmingVoid] = useState(false);
@@ -92,13 +92,7 @@ export function CorrectionSheet({ group, onClose }: CorrectionSheetProps): React
           onChange={(timeOfDay) => combine(time, timeOfDay)}
         />
       </View>
-      {correction.error && (
-        <Notice
-          tone="danger"
-          title={t('common:saveError.title')}
-          message={getErrorMessage(correction.error)}
-        />
-      )}
+      {correction.error && <Notice tone="danger" {...getSaveErrorText(correction.error)} />}
       <Button
         label={t('common:actions.save')}
         isLoading={correction.isLoading}

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '../../domain/dates';
 import type { SessionDetails } from '../../domain/records';
 import { useReplaceSessionMutation } from '../../store/api/capture';
 import { useAppSelector } from '../../store/hooks';
-import { ConfirmDialog } from '../common/ConfirmDialog';
 import { useSave } from '../common/useSave';
-import { useFormatters } from '../common/useFormatters';
 import { useServices } from '../common/useServices';
-import { useResumeMessage } from './useResumeMessage';
+import { DateQuestionDialog } from './DateQuestionDialog';
 
 interface ResumeSession {
   resumeSession(session: SessionDetails): void;
@@ -19,15 +16,12 @@ interface ResumeSession {
 }
 
 export function useResumeSession(): ResumeSession {
-  const { t } = useTranslation('sessions');
   const navigation = useNavigation();
   const { system } = useServices();
-  const { formatDate } = useFormatters();
   const save = useSave();
   const isExpired = useAppSelector((state) => state.auth.validity === 'expired');
   const [replaceSession] = useReplaceSessionMutation();
   const [pastSession, setPastSession] = useState<SessionDetails | null>(null);
-  const message = useResumeMessage(pastSession?.date);
 
   const openCapture = (sessionId: string) => {
     setPastSession(null);
@@ -48,17 +42,10 @@ export function useResumeSession(): ResumeSession {
     });
 
   const resumeDialog = pastSession && (
-    <ConfirmDialog
-      isVisible
-      icon="calendar-outline"
-      title={t('resume.title')}
-      message={message}
-      confirmLabel={t('resume.startToday')}
-      onConfirm={() => startToday(pastSession)}
-      alternative={{
-        label: t('resume.continue', { date: formatDate(pastSession.date) }),
-        onPress: () => openCapture(pastSession.id),
-      }}
+    <DateQuestionDialog
+      session={pastSession}
+      onContinue={() => openCapture(pastSession.id)}
+      onStartToday={() => startToday(pastSession)}
       onCancel={() => setPastSession(null)}
     />
   );

@@ -15,6 +15,14 @@ beforeEach(() => {
   capture = new CapturePage(phone);
 });
 
+function failEntryInserts(message) {
+  return phone.connection.execute(
+    `CREATE TRIGGER fail_insert BEFORE INSERT ON yield_entries
+     BEGIN SELECT RAISE(ABORT, '${message}'); END`,
+    [],
+  );
+}
+
 describe('recording a quantity', () => {
   test('acceptance check 2: an offline wristband entry is pending and counts in the total', async () => {
     await capture.open();
@@ -111,20 +119,26 @@ describe('recording a quantity', () => {
 
   test('a full disk says "Not saved" and keeps the typed quantity', async () => {
     await capture.open();
-    await capture.tapWristband(farm.rosa);
-    await capture.typeQuantity('12');
-    await phone.connection.execute(
-      `CREATE TRIGGER full_disk BEFORE INSERT ON yield_entries
-       BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
-      [],
-    );
+    await failEntryInserts('database or disk is full');
 
-    await capture.press('Save');
+    await capture.record(farm.rosa, '12');
 
     expect(screen.getByText('Not saved. Try again')).toBeOnTheScreen();
-    await phone.connection.execute('DROP TRIGGER full_disk', []);
+    await phone.connection.execute('DROP TRIGGER fail_insert', []);
     await capture.press('Save');
     expect(await capture.listDeliveries()).toEqual([['Rosa Quispe', 12]]);
+  });
+
+  test.each([
+    ['database or disk is full', /Free some space/],
+    ['disk I/O error', /restart the app/],
+  ])('a save that fails with "%s" gives the advice for it', async (message, expectedAdvice) => {
+    await capture.open();
+    await failEntryInserts(message);
+
+    await capture.record(farm.rosa, '12');
+
+    expect(screen.getByText(expectedAdvice)).toBeOnTheScreen();
   });
 
   test('closing the session names the worker whose quantity is not saved', async () => {
