@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
-import { IconCircle } from '../components/common/IconCircle';
 import { Screen } from '../components/common/Screen';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
@@ -12,7 +11,8 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
     <Screen footer={<Button label={t('crash.action')} onPress={resetErrorBoundary} />}>
       <EmptyState
-        image={<IconCircle icon="construct-outline" tone="danger" size={96} />}
+        icon="construct-outline"
+        tone="danger"
         title={t('crash.title')}
         message={t('loadError.message')}
       />

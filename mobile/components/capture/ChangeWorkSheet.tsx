@@ -66,10 +66,7 @@ export function ChangeWorkSheet({ session, ...sheet }: ChangeWorkSheetProps): Re
   };
 
   return (
-    <Sheet {...sheet} title={t('change.title')}>
-      <Text size="secondary" color="textMuted">
-        {t('change.message')}
-      </Text>
+    <Sheet {...sheet} title={t('change.title')} message={t('change.message')}>
       <QueryContent query={masterDataQuery}>
         {({ fields, tasks }) => (
           <>

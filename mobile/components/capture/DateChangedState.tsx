@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import type { SessionDetails } from '../../domain/records';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { IconCircle } from '../common/IconCircle';
 import { useFormatters } from '../common/useFormatters';
 import { useDateQuestion } from '../session-setup/useDateQuestion';
 import { useChangeSession } from './useChangeSession';
@@ -22,7 +21,8 @@ export function DateChangedState({ session, onContinue }: DateChangedStateProps)
   if (!question) return null;
   return (
     <EmptyState
-      image={<IconCircle icon="calendar-outline" tone="warning" size={80} />}
+      icon="calendar-outline"
+      tone="warning"
       title={question.title}
       message={question.message}
     >

@@ -7,9 +7,9 @@ import { canWeigh } from '../../domain/capture/settings';
 import { MAXIMUM_QUANTITY, parseQuantity, type QuantityError } from '../../domain/quantity';
 import type { CaptureMode, Unit } from '../../domain/records';
 import { Button } from '../common/Button';
-import { Icon } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
+import { SelectionMark } from '../common/SelectionMark';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
 import { useFormatters } from '../common/useFormatters';
@@ -63,7 +63,7 @@ export function ModeSheet({ unit, isVisible, onClose }: ModeSheetProps): ReactNo
                 tone={option === mode ? 'success' : 'neutral'}
               />
             }
-            trailing={option === mode && <Icon name="checkmark-circle" size={26} color="primary" />}
+            trailing={<SelectionMark isSelected={option === mode} />}
             hasDivider={index < modes.length - 1}
             isChecked={option === mode}
             onPress={() => chooseMode(option)}

@@ -10,7 +10,6 @@ import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { PickerField } from '../common/PickerField';
 import { Sheet } from '../common/Sheet';
-import { Text } from '../common/Text';
 import { TextField } from '../common/TextField';
 import { useSaveErrorText } from '../common/useSave';
 import { OWN_WORKERS } from '../session-setup/session-form';
@@ -89,10 +88,12 @@ export function NewWorkerSheet({
     );
   }
   return (
-    <Sheet isVisible={isVisible} title={t('newWorker.title')} onClose={close}>
-      <Text size="secondary" color="textMuted">
-        {t('newWorker.message')}
-      </Text>
+    <Sheet
+      isVisible={isVisible}
+      title={t('newWorker.title')}
+      message={t('newWorker.message')}
+      onClose={close}
+    >
       <Controller
         control={control}
         name="fullName"

@@ -46,7 +46,7 @@ function WeightCard({ session, delivery, amount }: ScalePanelProps): ReactNode {
   return (
     <View
       className={clsx(
-        'flex-1 gap-1.5 overflow-hidden rounded-card p-2',
+        'flex-1 gap-1 overflow-hidden rounded-card p-2',
         measurement ? 'bg-successSurface' : 'bg-surfaceMuted',
       )}
     >
@@ -57,7 +57,7 @@ function WeightCard({ session, delivery, amount }: ScalePanelProps): ReactNode {
       )}
       {error && <DeliveryErrorBadge error={error} />}
       {measurement && !error && (
-        <View className="flex-row gap-1.5">
+        <View className="flex-row gap-1">
           <Tile
             label={t('scale.gross')}
             value={formatQuantity(measurement.grossWeight, unit.decimals)}

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { IconCircle } from '../common/IconCircle';
 
 export function SessionClosedState({ sessionId }: { sessionId: string }): ReactNode {
   const { t } = useTranslation('capture');
   const navigation = useNavigation();
   return (
     <EmptyState
-      image={<IconCircle icon="lock-closed-outline" tone="warning" size={80} />}
+      icon="lock-closed-outline"
+      tone="warning"
       title={t('closed.title')}
       message={t('closed.message')}
     >

@@ -82,7 +82,7 @@ export function SummaryCard({ session }: { session: SessionDetails }): ReactNode
           unitColor="primaryLight"
         />
       </View>
-      <View className={clsx('max-w-[50%] items-end', isCompact ? 'gap-0.5' : 'gap-1.5')}>
+      <View className={clsx('max-w-[50%] items-end', isCompact ? 'gap-1' : 'gap-2')}>
         <SyncBadge />
         <ScaleBadge />
       </View>

@@ -32,7 +32,7 @@ function StabilityLabel({ isStable }: { isStable: boolean }): ReactNode {
   return (
     <View
       className={clsx(
-        'flex-row items-center gap-1 rounded-control px-2.5 py-1',
+        'flex-row items-center gap-1 rounded-control px-2 py-1',
         isStable ? 'bg-success' : 'bg-warningSurface',
       )}
     >

@@ -45,7 +45,7 @@ export function WorkerCheckPanel({
           <IdentificationButtons identification={identification} />
         </>
       )}
-      <Button label={t('check.done')} variant="secondary" onPress={workerCheckEnded} />
+      <Button label={t('check.done')} onPress={workerCheckEnded} />
     </Column>
   );
 }

@@ -29,7 +29,7 @@ export function Badge({
   return (
     <View
       className={clsx(
-        'max-w-full flex-row items-center gap-1 rounded-control px-2.5 py-1',
+        'max-w-full flex-row items-center gap-1 rounded-control px-2 py-1',
         background,
         className,
       )}

@@ -7,6 +7,7 @@ import { useServices } from './useServices';
 
 interface DateFieldProps {
   label: string;
+  isLabelInline?: boolean;
   mode: 'date' | 'time';
   value: Date;
   maximumDate?: Date;
@@ -16,6 +17,7 @@ interface DateFieldProps {
 
 export function DateField({
   label,
+  isLabelInline = false,
   mode,
   value,
   maximumDate,
@@ -26,9 +28,10 @@ export function DateField({
   const { formatDay, formatTime } = useFormatters();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   return (
-    <FormField label={label} className={className}>
+    <FormField label={isLabelInline ? undefined : label} className={className}>
       <FieldValue
         label={label}
+        isLabelInline={isLabelInline}
         value={mode === 'date' ? formatDay(value.getTime()) : formatTime(value.getTime())}
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
         onPress={() => setIsPickerVisible(true)}

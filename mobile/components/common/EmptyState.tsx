@@ -1,21 +1,28 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 import { Text } from './Text';
+import type { SurfaceTone } from './tones';
 
-interface EmptyStateProps {
-  /** An `Animation`, an `IconCircle` or an illustration. */
-  image: ReactNode;
+const ICON_SIZE = 96;
+
+/** `image` is an `Animation` or an illustration. */
+type Picture = { icon: IconName; tone?: SurfaceTone } | { image: ReactNode };
+
+type EmptyStateProps = Picture & {
   title: string;
   message?: string;
   /** Buttons for what to do next. */
   children?: ReactNode;
-}
+};
 
-export function EmptyState({ image, title, message, children }: EmptyStateProps): ReactNode {
+/** An empty, blocked, failed or finished state, centred in the free height. */
+export function EmptyState({ title, message, children, ...picture }: EmptyStateProps): ReactNode {
   return (
     <View className="grow items-center justify-center gap-2 py-4">
-      {image}
+      {'image' in picture ? picture.image : <IconCircle {...picture} size={ICON_SIZE} />}
       <Text role="heading" size="heading" weight="bold" className="pt-2 text-center">
         {title}
       </Text>

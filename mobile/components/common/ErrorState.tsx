@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { IconCircle } from './IconCircle';
 
 export function ErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
-      image={<IconCircle icon="alert" tone="danger" size={96} />}
+      icon="alert"
+      tone="danger"
       title={t('loadError.title')}
       message={t('loadError.message')}
     >

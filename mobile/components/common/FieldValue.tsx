@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
@@ -11,6 +11,8 @@ const WRAPPED_LINE_HEIGHT = 20;
 
 interface FieldValueProps {
   label: string;
+  /** Shows `label` in the pill, above a value of one line. */
+  isLabelInline?: boolean;
   value: string | undefined;
   badge?: string;
   icon: IconName;
@@ -19,7 +21,14 @@ interface FieldValueProps {
 }
 
 /** The chosen value inside a `FormField` that opens a picker. */
-export function FieldValue({ label, value, badge, icon, onPress }: FieldValueProps): ReactNode {
+export function FieldValue({
+  label,
+  isLabelInline = false,
+  value,
+  badge,
+  icon,
+  onPress,
+}: FieldValueProps): ReactNode {
   const { t } = useTranslation();
   const text = value ?? t('choose');
   return (
@@ -29,17 +38,23 @@ export function FieldValue({ label, value, badge, icon, onPress }: FieldValuePro
       aria-hidden={!onPress}
       disabled={!onPress}
       onPress={onPress}
-      className="h-full flex-1 flex-row items-center gap-2 pl-4 pr-3.5 active:opacity-60"
+      className="h-full flex-1 flex-row items-center gap-1 pl-4 pr-3 active:opacity-60"
     >
-      <Text
-        weight="medium"
-        color={value === undefined ? 'textMuted' : 'text'}
-        numberOfLines={2}
-        style={{ lineHeight: WRAPPED_LINE_HEIGHT }}
-        className="flex-1"
-      >
-        {text}
-      </Text>
+      <View className="flex-1">
+        {isLabelInline && (
+          <Text size="caption" color="textMuted" numberOfLines={1}>
+            {label}
+          </Text>
+        )}
+        <Text
+          weight="medium"
+          color={value === undefined ? 'textMuted' : 'text'}
+          numberOfLines={isLabelInline ? 1 : 2}
+          style={{ lineHeight: WRAPPED_LINE_HEIGHT }}
+        >
+          {text}
+        </Text>
+      </View>
       {badge !== undefined && <Badge label={badge} tone="success" />}
       <Icon name={icon} size={20} color="textMuted" />
     </Pressable>

@@ -25,7 +25,7 @@ export function FormField({
   return (
     <View className={clsx('gap-1', className)}>
       {label !== undefined && (
-        <Text size="secondary" color="textMuted" numberOfLines={1} className="px-1.5">
+        <Text size="secondary" color="textMuted" numberOfLines={1} className="px-1">
           {label}
         </Text>
       )}
@@ -38,7 +38,7 @@ export function FormField({
         {children}
       </View>
       {error !== undefined && (
-        <View role="alert" className="flex-row items-center gap-1 px-1.5">
+        <View role="alert" className="flex-row items-center gap-1 px-1">
           <Icon name="alert-circle" size={16} color="danger" />
           <Text size="secondary" color="danger" className="shrink">
             {error}

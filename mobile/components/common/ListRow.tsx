@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface ListRowProps {
@@ -11,6 +12,8 @@ interface ListRowProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   hasDivider?: boolean;
+  /** Shows that a press opens another screen or a dialog. */
+  hasChevron?: boolean;
   /** Makes the row a checkbox for screen readers. */
   isChecked?: boolean;
   onPress?: () => void;
@@ -22,11 +25,12 @@ export function ListRow({
   leading,
   trailing,
   hasDivider = true,
+  hasChevron = false,
   isChecked,
   onPress,
 }: ListRowProps): ReactNode {
   const className = clsx(
-    'min-h-16 flex-row items-center gap-3 py-2.5',
+    'min-h-16 flex-row items-center gap-3 py-2',
     hasDivider && 'border-b border-border',
   );
   const content = (
@@ -43,6 +47,7 @@ export function ListRow({
         )}
       </View>
       {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
   );
   if (!onPress) return <View className={className}>{content}</View>;

@@ -18,6 +18,7 @@ export interface PickerOption {
 
 interface PickerFieldProps {
   label: string;
+  isLabelInline?: boolean;
   options: PickerOption[];
   value: string | undefined;
   onChange: (value: string) => void;
@@ -28,6 +29,7 @@ interface PickerFieldProps {
 /** iOS shows its wheel in a sheet. Elsewhere a transparent picker covers the pill and opens itself. */
 export function PickerField({
   label,
+  isLabelInline = false,
   options,
   value,
   onChange,
@@ -60,9 +62,10 @@ export function PickerField({
   );
 
   return (
-    <FormField label={label} error={error} className={className}>
+    <FormField label={isLabelInline ? undefined : label} error={error} className={className}>
       <FieldValue
         label={label}
+        isLabelInline={isLabelInline}
         value={selectedOption?.label}
         badge={selectedOption?.badge}
         icon="chevron-down"

@@ -10,7 +10,6 @@ interface ScreenProps {
   /** Stays in view below the content and above the keyboard. */
   footer?: ReactNode;
   isScrollable?: boolean;
-  isInverse?: boolean;
   /** Classes for the content, such as `gap-3`. */
   className?: string;
   children: ReactNode;
@@ -21,14 +20,13 @@ export function Screen({
   header,
   footer,
   isScrollable = false,
-  isInverse = false,
   className,
   children,
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View
-      className={clsx('flex-1', isInverse ? 'bg-surfaceInverse' : 'bg-surface')}
+      className="flex-1 bg-surface"
       style={{ paddingBottom: Math.max(insets.bottom, MINIMUM_BOTTOM_PADDING) }}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>

@@ -4,7 +4,7 @@ import { Text } from './Text';
 
 export function SectionTitle({ title }: { title: string }): ReactNode {
   return (
-    <Text role="heading" size="title" weight="semibold" className="px-1 pt-2">
+    <Text role="heading" size="title" weight="semibold" className="shrink py-1">
       {title}
     </Text>
   );

@@ -11,6 +11,7 @@ import { Text } from './Text';
 interface SheetProps {
   isVisible: boolean;
   title: string;
+  message?: string;
   onClose: () => void;
   /** Fills the screen and leaves scrolling to a list in `children`. */
   isFullHeight?: boolean;
@@ -20,6 +21,7 @@ interface SheetProps {
 export function Sheet({
   isVisible,
   title,
+  message,
   onClose,
   isFullHeight = false,
   children,
@@ -42,7 +44,14 @@ export function Sheet({
           <View className="flex-1 gap-2 px-5">{children}</View>
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-3 px-5 pb-4">{children}</View>
+            <View className="gap-3 px-5 pb-4">
+              {message !== undefined && (
+                <Text size="secondary" color="textMuted">
+                  {message}
+                </Text>
+              )}
+              {children}
+            </View>
           </ScrollView>
         )}
       </View>

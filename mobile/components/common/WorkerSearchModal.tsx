@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { WorkerDetails } from '../../domain/records';
 import { useSearchWorkersQuery } from '../../store/api/workers';
 import { EmptyState } from './EmptyState';
-import { IconCircle } from './IconCircle';
 import { QueryContent } from './QueryContent';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
@@ -62,7 +61,7 @@ function WorkerSearch({ crew, onSelect, footer }: WorkerSearchProps): ReactNode 
         {(workers) =>
           workers.length === 0 ? (
             <EmptyState
-              image={<IconCircle icon="search" size={72} />}
+              icon="search"
               title={t('workerSearch.noMatch.title')}
               message={t('workerSearch.noMatch.message')}
             />

@@ -13,7 +13,6 @@ import { ConfirmDialog } from '../common/ConfirmDialog';
 import { DateField } from '../common/DateField';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
-import { Text } from '../common/Text';
 import { showToast } from '../common/toast';
 import { useFormatters } from '../common/useFormatters';
 import { useSave, useSaveErrorText } from '../common/useSave';
@@ -73,8 +72,7 @@ export function CorrectionSheet({ group, onClose }: CorrectionSheetProps): React
     );
   }
   return (
-    <Sheet isVisible title={t(`events.${kind}`)} onClose={onClose}>
-      <Text color="textMuted">{name}</Text>
+    <Sheet isVisible title={t(`events.${kind}`)} message={name} onClose={onClose}>
       <View className="flex-row gap-2">
         <DateField
           label={t('correction.date')}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { isOnBreak, isOnClock } from '../../domain/crew-clock';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { useCrewClock } from './useCrewClock';
@@ -29,7 +28,7 @@ export function CrewClockCard(): ReactNode {
         }
         title={t('title')}
         subtitle={counts.filter(Boolean).join(' · ') || t('empty.title')}
-        trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
+        hasChevron
       />
     </Card>
   );

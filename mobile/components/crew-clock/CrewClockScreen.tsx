@@ -7,7 +7,6 @@ import type { CrewClock } from '../../services/database/clock-events';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
-import { IconCircle } from '../common/IconCircle';
 import { QueryContent } from '../common/QueryContent';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -55,7 +54,8 @@ export function CrewClockScreen(): ReactNode {
     if (crew.length === 0) {
       return (
         <EmptyState
-          image={<IconCircle icon="stopwatch-outline" tone="success" size={96} />}
+          icon="stopwatch-outline"
+          tone="success"
           title={t('empty.title')}
           message={t(wristband.isAvailable ? 'empty.message' : 'empty.messageWithoutNfc')}
         />

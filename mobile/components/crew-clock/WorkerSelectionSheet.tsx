@@ -10,12 +10,12 @@ import { useSearchWorkersQuery } from '../../store/api/workers';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { Icon } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { PickerField } from '../common/PickerField';
 import { QueryContent } from '../common/QueryContent';
 import { SearchField } from '../common/SearchField';
+import { SelectionMark } from '../common/SelectionMark';
 import { Sheet } from '../common/Sheet';
 import { describeWorker } from '../common/WorkerRow';
 import type { ClockActions } from './useClockActions';
@@ -47,13 +47,7 @@ function WorkerChecklist({ workers, selectedIds, onChange }: WorkerChecklistProp
         leading={worker ? <Avatar name={title} /> : <IconCircle icon="people-outline" />}
         title={title}
         subtitle={worker && describeWorker(worker, translateCommon)}
-        trailing={
-          <Icon
-            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-            size={28}
-            color={isChecked ? 'success' : 'textMuted'}
-          />
-        }
+        trailing={<SelectionMark isSelected={isChecked} />}
         isChecked={isChecked}
         onPress={() => onChange(new Set(isChecked ? otherIds : [...otherIds, ...ids]))}
       />
@@ -63,7 +57,7 @@ function WorkerChecklist({ workers, selectedIds, onChange }: WorkerChecklistProp
   if (workers.length === 0) {
     return (
       <EmptyState
-        image={<IconCircle icon="people-outline" size={56} />}
+        icon="people-outline"
         title={t('selection.emptyTitle')}
         message={t('selection.emptyMessage')}
       />

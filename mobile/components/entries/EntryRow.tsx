@@ -1,4 +1,3 @@
-import type { ColorName } from '@yieldband/shared/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,6 +26,11 @@ export function EntryRow({ entry, unit, onPress }: EntryRowProps): ReactNode {
   const { t } = useTranslation(['entries', 'common']);
   const { formatTime } = useFormatters();
   const isVoided = entry.status === 'voided';
+  const flags = [
+    entry.groupId !== null && t('shared'),
+    isVoided && t('voided'),
+    !isVoided && entry.amount === null && t('common:noRate'),
+  ].filter(Boolean);
   return (
     <ListRow
       leading={<Avatar name={entry.workerName} />}
@@ -34,9 +38,11 @@ export function EntryRow({ entry, unit, onPress }: EntryRowProps): ReactNode {
       subtitle={
         <>
           {formatTime(entry.capturedAt)} · {t(`source.${entry.source}`)}
-          {entry.groupId !== null && ` · ${t('shared')}`}
-          {isVoided && <Flag label={t('voided')} color="danger" />}
-          {!isVoided && entry.amount === null && <Flag label={t('common:noRate')} color="info" />}
+          {flags.length > 0 && (
+            <Text size="secondary" weight="semibold" color={isVoided ? 'danger' : 'info'}>
+              {`\n${flags.join(' · ')}`}
+            </Text>
+          )}
         </>
       }
       trailing={
@@ -51,16 +57,5 @@ export function EntryRow({ entry, unit, onPress }: EntryRowProps): ReactNode {
       }
       onPress={onPress}
     />
-  );
-}
-
-function Flag({ label, color }: { label: string; color: ColorName }): ReactNode {
-  return (
-    <>
-      {' · '}
-      <Text size="secondary" weight="semibold" color={color}>
-        {label}
-      </Text>
-    </>
   );
 }

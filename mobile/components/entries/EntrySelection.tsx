@@ -13,8 +13,8 @@ import {
 import type { SelectableEntry } from '../../services/database/entry-selection';
 import { Button } from '../common/Button';
 import { DateField } from '../common/DateField';
-import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
+import { SelectionMark } from '../common/SelectionMark';
 import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
 import { MoveTargetSheet } from './MoveTargetSheet';
@@ -50,13 +50,7 @@ export function EntrySelection({ session, entries }: EntrySelectionProps): React
     return (
       <ListRow
         isChecked={isChecked}
-        leading={
-          <Icon
-            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-            color={isChecked ? 'primary' : 'textMuted'}
-            size={28}
-          />
-        }
+        leading={<SelectionMark isSelected={isChecked} />}
         title={entry.workerName}
         subtitle={formatTime(entry.capturedAt)}
         trailing={<Quantity quantity={entry.quantity} unit={session.unit} />}
@@ -79,7 +73,7 @@ export function EntrySelection({ session, entries }: EntrySelectionProps): React
           />
         ))}
       </View>
-      <Text size="secondary" color="textMuted" className="px-1.5">
+      <Text size="secondary" color="textMuted" className="px-1">
         {t('move.selectHint')}
       </Text>
       <FlashList data={entries} keyExtractor={(entry) => entry.id} renderItem={renderEntry} />

@@ -79,7 +79,7 @@ function MoveTargetForm({
       {form.formState.errors.root ? (
         <Notice tone="warning" title={t('move.unchanged')} />
       ) : (
-        <Text size="secondary" color="textMuted" className="px-1.5">
+        <Text size="secondary" color="textMuted" className="px-1">
           {t('move.repriced')}
         </Text>
       )}

@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Animation } from '../common/Animation';
 import { EmptyState } from '../common/EmptyState';
-import { IconCircle } from '../common/IconCircle';
 
 export function NoEntries({ isFiltered }: { isFiltered: boolean }): ReactNode {
   const { t } = useTranslation('entries');
-  const state = isFiltered ? 'noMatch' : 'empty';
+  if (isFiltered) {
+    return <EmptyState icon="search" title={t('noMatch.title')} message={t('noMatch.message')} />;
+  }
   return (
     <EmptyState
-      image={isFiltered ? <IconCircle icon="search" size={72} /> : <Animation name="emptyCrate" />}
-      title={t(`${state}.title`)}
-      message={t(`${state}.message`)}
+      image={<Animation name="emptyCrate" />}
+      title={t('empty.title')}
+      message={t('empty.message')}
     />
   );
 }

@@ -9,7 +9,6 @@ import { useListGroupEntryIdsQuery } from '../../store/api/entry-selection';
 import { Button } from '../common/Button';
 import { useSave } from '../common/useSave';
 import { Sheet } from '../common/Sheet';
-import { Text } from '../common/Text';
 import { TextField } from '../common/TextField';
 import { showToast } from '../common/toast';
 
@@ -53,9 +52,9 @@ export function VoidEntryButton({ entry, onVoid }: VoidEntryButtonProps): ReactN
       <Sheet
         isVisible={isSheetVisible}
         title={t('void.title')}
+        message={t('void.message')}
         onClose={() => setIsSheetVisible(false)}
       >
-        <Text color="textMuted">{t('void.message')}</Text>
         <View className="flex-row flex-wrap gap-2">
           {COMMON_REASONS.map((name) => t(`void.reasons.${name}`)).map((text) => (
             <Button

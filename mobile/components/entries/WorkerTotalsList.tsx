@@ -6,7 +6,6 @@ import type { SessionDetails } from '../../domain/records';
 import type { WorkerTotals } from '../../services/database/totals';
 import { useListWorkerTotalsQuery } from '../../store/api/sessions';
 import { Avatar } from '../common/Avatar';
-import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { QueryContent } from '../common/QueryContent';
 import { NoEntries } from './NoEntries';
@@ -26,12 +25,8 @@ export function WorkerTotalsList({ session, onSelect }: WorkerTotalsListProps): 
       leading={<Avatar name={totals.workerName} />}
       title={totals.workerName}
       subtitle={t('entryCount', { count: totals.entryCount })}
-      trailing={
-        <>
-          <Quantity quantity={totals.quantity} unit={session.unit} />
-          <Icon name="chevron-forward" size={18} color="textMuted" />
-        </>
-      }
+      trailing={<Quantity quantity={totals.quantity} unit={session.unit} />}
+      hasChevron
       onPress={() => onSelect(totals)}
     />
   );

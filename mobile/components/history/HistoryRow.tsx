@@ -19,7 +19,7 @@ export function HistoryRow({ session, onPress }: HistoryRowProps): ReactNode {
   const { getCrewName } = useSessionLabels();
   const isOpen = session.status === 'open';
   return (
-    <View className="py-1.5">
+    <View className="py-1">
       <Card className="flex-row items-center gap-3 px-4 py-3" onPress={onPress}>
         <View className="flex-1">
           <Text weight="semibold">{session.task.name}</Text>

@@ -10,6 +10,7 @@ import { EmptyState } from '../common/EmptyState';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
+import { SectionTitle } from '../common/SectionTitle';
 import { Text } from '../common/Text';
 import { useScaleScan, type NearbyScale } from './useScaleScan';
 
@@ -37,33 +38,52 @@ export function NearbyScales(): ReactNode {
   const { t } = useTranslation('scale');
   const dispatch = useAppDispatch();
   const device = useAppSelector((state) => state.scale.device);
-  const { status, scales, restart } = useScaleScan();
+  const { status, scales, restartScan } = useScaleScan();
   const otherScales = scales.filter(({ id }) => id !== device?.id);
   // A connected scale stops advertising, so the remembered one often has no signal level.
   const rememberedScale = scales.find(({ id }) => id === device?.id);
   const hasFailed = status === 'failed' || status === 'locationOff';
-  const isEmpty = !device && otherScales.length === 0;
   const emptyKey = status === 'searching' ? 'searchingEmpty' : status;
 
   function selectScale({ id, name }: NearbyScale): void {
     dispatch(scaleCandidateChanged({ id, name, protocol: null, unit: 'kg' }));
   }
 
+  if (!device && otherScales.length === 0) {
+    return (
+      <EmptyState
+        icon={status === 'locationOff' ? 'location-outline' : 'scale-outline'}
+        tone={status === 'searching' ? 'success' : 'warning'}
+        title={t(`nearby.${emptyKey}.title`)}
+        message={t(`nearby.${emptyKey}.message`)}
+      >
+        <Button
+          label={t(status === 'searching' ? 'nearby.searching' : 'nearby.searchAgain')}
+          variant={status === 'searching' ? 'muted' : 'primary'}
+          isLoading={status === 'searching'}
+          onPress={restartScan}
+        />
+      </EmptyState>
+    );
+  }
   return (
-    <View className="grow">
-      <View className="min-h-12 flex-row items-center justify-between gap-2 pl-1">
-        <Text role="heading" size="title" weight="semibold" className="shrink">
-          {t('nearby.title')}
-        </Text>
+    <View>
+      <View className="min-h-12 flex-row items-center justify-between gap-2">
+        <SectionTitle title={t('nearby.title')} />
         {status === 'searching' ? (
           <Text size="secondary" color="textMuted">
             {t('nearby.searching')}
           </Text>
         ) : (
-          <Button label={t('nearby.searchAgain')} variant="link" size="small" onPress={restart} />
+          <Button
+            label={t('nearby.searchAgain')}
+            variant="link"
+            size="small"
+            onPress={restartScan}
+          />
         )}
       </View>
-      {hasFailed && !isEmpty && (
+      {hasFailed && (
         <Notice
           tone="warning"
           title={t(`nearby.${status}.title`)}
@@ -90,19 +110,6 @@ export function NearbyScales(): ReactNode {
           onPress={() => selectScale(scale)}
         />
       ))}
-      {isEmpty && (
-        <EmptyState
-          image={
-            <IconCircle
-              icon={status === 'locationOff' ? 'location-outline' : 'scale-outline'}
-              tone={hasFailed ? 'warning' : 'success'}
-              size={96}
-            />
-          }
-          title={t(`nearby.${emptyKey}.title`)}
-          message={t(`nearby.${emptyKey}.message`)}
-        />
-      )}
     </View>
   );
 }

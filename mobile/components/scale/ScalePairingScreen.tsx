@@ -11,7 +11,6 @@ import {
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
-import { IconCircle } from '../common/IconCircle';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { Skeleton } from '../common/Skeleton';
@@ -44,7 +43,8 @@ function BluetoothUnavailable(): ReactNode {
   if (bluetoothState === null || bluetoothState === 'on') return <Skeleton rowCount={3} />;
   return (
     <EmptyState
-      image={<IconCircle icon="bluetooth" tone="warning" size={96} />}
+      icon="bluetooth"
+      tone="warning"
       title={t(`bluetooth.${bluetoothState}.title`)}
       message={t(`bluetooth.${bluetoothState}.message`)}
     />

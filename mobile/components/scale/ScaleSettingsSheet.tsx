@@ -8,10 +8,10 @@ import type { ScaleTarget } from '../../domain/scale/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { scaleCandidateChanged, scaleForgotten } from '../../store/scale-slice';
 import { Button } from '../common/Button';
-import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SectionTitle } from '../common/SectionTitle';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { SelectionMark } from '../common/SelectionMark';
 import { Sheet } from '../common/Sheet';
 
 interface ScaleSettingsSheetProps {
@@ -48,15 +48,13 @@ export function ScaleSettingsSheet({ target, onClose }: ScaleSettingsSheetProps)
         onChange={(unit) => changeTarget({ unit })}
       />
       <SectionTitle title={t('settings.format')} />
-      <View className="px-1">
+      <View>
         {protocolIds.map((protocol) => (
           <ListRow
             key={protocol}
             title={t(`protocols.${protocol}`)}
             isChecked={protocol === target.protocol}
-            trailing={
-              protocol === target.protocol && <Icon name="checkmark-circle" color="success" />
-            }
+            trailing={<SelectionMark isSelected={protocol === target.protocol} />}
             onPress={() => changeTarget({ protocol })}
           />
         ))}

@@ -16,7 +16,7 @@ export interface NearbyScale {
 export interface ScaleScan {
   status: 'searching' | 'finished' | ScanFailure;
   scales: NearbyScale[];
-  restart(): void;
+  restartScan(): void;
 }
 
 /** Keeps the order of discovery, so that a row does not move under the thumb. */
@@ -49,10 +49,10 @@ export function useScaleScan(): ScaleScan {
     };
   }, [bluetooth, status]);
 
-  function restart(): void {
+  function restartScan(): void {
     setScales([]);
     setStatus('searching');
   }
 
-  return { status, scales, restart };
+  return { status, scales, restartScan };
 }

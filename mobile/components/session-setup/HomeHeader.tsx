@@ -4,15 +4,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useGetMasterDataQuery } from '../../store/api/master-data';
 import { useAppSelector } from '../../store/hooks';
 import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 
-export function HomeHeader({ companyName }: { companyName?: string }): ReactNode {
+export function HomeHeader(): ReactNode {
   const { t } = useTranslation(['sessions', 'signIn']);
   const navigation = useNavigation();
   const name = useAppSelector((state) => state.auth.supervisor?.name ?? '');
+  const companyName = useGetMasterDataQuery().data?.company?.name;
   const isConnected = useAppSelector((state) => state.sync.isConnected);
   return (
     <View className="flex-row items-center gap-3 px-5 py-3">

@@ -49,7 +49,7 @@ function Tile({ label, icon, route, badge }: TileProps): ReactNode {
   const isCompact = useIsCompact();
   return (
     <Card
-      className={clsx('flex-1 items-center', isCompact ? 'py-1.5' : 'gap-1.5 py-3')}
+      className={clsx('flex-1 items-center', isCompact ? 'py-1' : 'gap-1 py-3')}
       onPress={() => navigation.navigate(route)}
     >
       {isCompact ? (

@@ -5,16 +5,13 @@ import { View } from 'react-native';
 import { Card } from '../common/Card';
 import { FarmIllustration } from '../common/FarmIllustration';
 import { Text } from '../common/Text';
-import { useIsCompact } from '../common/useIsCompact';
 
-/** Grows into the height that the form leaves free. A short screen needs it for the tiles. */
+/** Grows into the height that the form leaves free. */
 export function NewSessionBanner(): ReactNode {
   const { t } = useTranslation('sessions');
-  const isCompact = useIsCompact();
-  if (isCompact) return null;
   return (
-    <Card variant="inverse" className="max-h-36 grow flex-row items-center gap-3 py-3 pl-5 pr-3">
-      <View className="flex-1 gap-0.5">
+    <Card variant="inverse" className="max-h-56 grow flex-row items-center gap-3 py-3 pl-5 pr-3">
+      <View className="flex-1 gap-1">
         <Text role="heading" size="title" weight="bold" color="textInverse">
           {t('newSession.title')}
         </Text>

@@ -2,22 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import type { WorkSession } from '../../domain/records';
 import type { MasterData } from '../../services/database/master-data';
+import type { SessionWithTotals } from '../../services/database/sessions';
 import { useCreateSessionMutation } from '../../store/api/sessions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateSettings } from '../../store/settings-thunks';
 import { Button } from '../common/Button';
 import { useSave } from '../common/useSave';
 import { useServices } from '../common/useServices';
+import { HomeLayout } from './HomeLayout';
+import { NewSessionBanner } from './NewSessionBanner';
 import { getInitialValues, hasChoices, toSessionChoices } from './session-form';
 import { SessionFields } from './SessionFields';
 
 interface NewSessionFormProps {
   masterData: MasterData;
-  openSessions: WorkSession[];
+  openSessions: SessionWithTotals[];
 }
 
 /** Choices that match an open session resume it, so that its total stays in one piece. */
@@ -43,9 +44,14 @@ export function NewSessionForm({ masterData, openSessions }: NewSessionFormProps
   );
 
   return (
-    <View className="gap-3">
+    <HomeLayout
+      openSessions={openSessions}
+      banner={<NewSessionBanner />}
+      action={
+        <Button label={t('start')} isLoading={form.formState.isSubmitting} onPress={startSession} />
+      }
+    >
       <SessionFields control={form.control} masterData={masterData} />
-      <Button label={t('start')} isLoading={form.formState.isSubmitting} onPress={startSession} />
-    </View>
+    </HomeLayout>
   );
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { Icon } from '../common/Icon';
 import { PrimaryGradient } from '../common/PrimaryGradient';
 import { Text } from '../common/Text';
 import { useFormatters } from '../common/useFormatters';
+import { useIsCompact } from '../common/useIsCompact';
 import { useSessionLabels } from '../common/useSessionLabels';
 import { useResumeSession } from './useResumeSession';
 
@@ -15,12 +17,13 @@ export function OpenSessionCard({ session }: { session: SessionWithTotals }): Re
   const { t } = useTranslation('sessions');
   const { formatDay } = useFormatters();
   const { getTitle, formatTotals } = useSessionLabels();
+  const isCompact = useIsCompact();
   const { resumeSession, resumeDialog } = useResumeSession();
   return (
     <>
       <Card
         variant="inverse"
-        className="flex-row items-center gap-3 px-5 py-3.5"
+        className={clsx('flex-row items-center gap-3', isCompact ? 'px-4 py-2' : 'px-5 py-4')}
         onPress={() => resumeSession(session)}
       >
         <View className="flex-1">

@@ -9,6 +9,7 @@ import type { MasterData } from '../../services/database/master-data';
 import { DateField } from '../common/DateField';
 import { PickerField, type PickerOption } from '../common/PickerField';
 import { useFormatters } from '../common/useFormatters';
+import { useIsCompact } from '../common/useIsCompact';
 import { ALL_CREWS, OWN_WORKERS, type SessionFormValues } from './session-form';
 
 interface SessionFieldsProps {
@@ -47,7 +48,7 @@ export function SessionFields({
       />
       <View className="flex-row gap-2">
         {hasCrew && (
-          <ChoiceField control={control} name="crew" options={crewOptions} className="flex-[5]" />
+          <ChoiceField control={control} name="crew" options={crewOptions} className="flex-[4]" />
         )}
         <WorkDateField control={control} />
       </View>
@@ -64,6 +65,7 @@ interface ChoiceFieldProps {
 
 function ChoiceField({ control, name, options, className }: ChoiceFieldProps): ReactNode {
   const { t } = useTranslation('sessions');
+  const isCompact = useIsCompact();
   const { field, fieldState } = useController({
     control,
     name,
@@ -72,6 +74,7 @@ function ChoiceField({ control, name, options, className }: ChoiceFieldProps): R
   return (
     <PickerField
       label={t(`labels.${name}`)}
+      isLabelInline={isCompact}
       options={options}
       value={field.value}
       onChange={field.onChange}
@@ -83,11 +86,13 @@ function ChoiceField({ control, name, options, className }: ChoiceFieldProps): R
 
 function WorkDateField({ control }: Pick<SessionFieldsProps, 'control'>): ReactNode {
   const { t } = useTranslation('sessions');
+  const isCompact = useIsCompact();
   const { today } = useFormatters();
   const { field } = useController({ control, name: 'date' });
   return (
     <DateField
       label={t('labels.date')}
+      isLabelInline={isCompact}
       mode="date"
       value={moment(field.value ?? today).toDate()}
       maximumDate={moment(today).endOf('day').toDate()}
@@ -95,7 +100,7 @@ function WorkDateField({ control }: Pick<SessionFieldsProps, 'control'>): ReactN
         const date = getLocalDate(value.getTime());
         field.onChange(date === today ? null : date);
       }}
-      className="flex-[4]"
+      className="flex-[3]"
     />
   );
 }

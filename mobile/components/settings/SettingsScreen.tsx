@@ -11,7 +11,6 @@ import { selectScale } from '../../store/scale-slice';
 import { updateSettings } from '../../store/settings-thunks';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
@@ -39,7 +38,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           leading={<IconCircle icon="scale-outline" tone="success" />}
           title={t('scale')}
           subtitle={scaleName ?? t('noScale')}
-          trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
+          hasChevron
           onPress={() => navigation.navigate('ScalePairing')}
         />
       </Card>

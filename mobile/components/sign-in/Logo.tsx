@@ -5,7 +5,7 @@ import { Text } from '../common/Text';
 
 export function Logo(): ReactNode {
   return (
-    <View className="flex-row items-center gap-2.5">
+    <View className="flex-row items-center gap-2">
       <Image
         aria-hidden
         source={require('../../assets/images/splash-icon.png')}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../store/hooks';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { IconCircle } from '../common/IconCircle';
 import { Notice } from '../common/Notice';
 import { useFormatters } from '../common/useFormatters';
 
@@ -34,7 +33,8 @@ export function SignInExpiredState(): ReactNode {
   const navigation = useNavigation();
   return (
     <EmptyState
-      image={<IconCircle icon="lock-closed-outline" tone="warning" size={80} />}
+      icon="lock-closed-outline"
+      tone="warning"
       title={t('expiry.expired.title')}
       message={t('expiry.expired.message')}
     >

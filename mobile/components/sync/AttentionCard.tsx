@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 
@@ -19,7 +18,7 @@ export function AttentionCard({ title, message, onPress }: AttentionCardProps): 
         leading={<IconCircle icon="alert" tone="danger" />}
         title={title}
         subtitle={message}
-        trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
+        hasChevron
       />
     </Card>
   );

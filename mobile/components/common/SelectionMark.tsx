@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import { Icon } from './Icon';
+
+export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
+  return (
+    <Icon
+      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      size={28}
+      color={isSelected ? 'success' : 'textMuted'}
+    />
+  );
+}
