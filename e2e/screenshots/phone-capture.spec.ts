@@ -100,7 +100,7 @@ test('Capture with a fixed quantity and a shared bin', async ({ phone, logins, f
   await controls.tapWristband(ROSA_WRISTBAND);
   await findWorker(phone, 'Diego Huanca');
   await findWorker(phone, 'Mateo Rojas');
-  await phone.saveScreenshot('capture-team', 'capture:team.size', { count: 3 });
+  await phone.saveScreenshot('capture-team', 'common:workerCount', { count: 3 });
   await phone.pressButton('capture:team.continue');
   await phone.saveScreenshot('capture-team-keypad', 'capture:delivery.weigh');
   await phone.pressButton('common:actions.save');

@@ -52,5 +52,5 @@ test('Worker Tag Link', async ({ phone, logins, adminApi, farm }) => {
   await phone.pressButton('sessions:tiles.tags');
   await phone.pressButton('common:workerSearch.title');
   await page.getByRole('button', { name: fullName }).click();
-  await phone.saveScreenshot('tag-link-iphone-replace', 'tag-link:readWristband');
+  await phone.saveScreenshot('tag-link-iphone-replace', 'capture:identify.readWristband');
 });

@@ -24,13 +24,13 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <AppContent />
+        <AppShell />
       </Provider>
     </ServicesContext>
   );
 }
 
-function AppContent(): ReactNode {
+function AppShell(): ReactNode {
   const dispatch = useAppDispatch();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isStateLoaded = useAppSelector(

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { SessionDetails } from '../../domain/records';
 import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
+import { StateView } from '../common/StateView';
 import { useFormatters } from '../common/useFormatters';
 import { useDateQuestion } from '../session-setup/useDateQuestion';
 import { useChangeSession } from './useChangeSession';
@@ -20,7 +20,7 @@ export function DateChangedState({ session, onContinue }: DateChangedStateProps)
   const question = useDateQuestion({ session, onContinue, onStartToday });
   if (!question) return null;
   return (
-    <EmptyState
+    <StateView
       icon="calendar-outline"
       tone="warning"
       title={question.title}
@@ -28,6 +28,6 @@ export function DateChangedState({ session, onContinue }: DateChangedStateProps)
     >
       <Button {...question.recommendedAnswer} />
       <Button {...question.otherAnswer} variant="secondary" />
-    </EmptyState>
+    </StateView>
   );
 }

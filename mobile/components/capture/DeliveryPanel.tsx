@@ -55,7 +55,7 @@ export function DeliveryPanel({ session, delivery }: DeliveryProps): ReactNode {
       ) : (
         <DeliveryHeader
           image={<IconCircle icon="people" tone="info" size={52} />}
-          title={t('team.size', { count: delivery.workers.length })}
+          title={t('common:workerCount', { count: delivery.workers.length })}
           subtitle={joinNames(delivery.workers)}
         />
       )}

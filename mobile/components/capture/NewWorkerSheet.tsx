@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { SessionDetails, Tag } from '../../domain/records';
 import { getLinkRefusal } from '../../domain/tags';
-import { useGetMasterDataQuery } from '../../store/api/master-data';
 import { useAddWorkerMutation } from '../../store/api/workers';
 import { Button } from '../common/Button';
+import { OWN_WORKERS, toContractorId, useCrewOptions } from '../common/crew-choice';
 import { Notice } from '../common/Notice';
 import { PickerField } from '../common/PickerField';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
 import { useSaveErrorText } from '../common/useSave';
-import { OWN_WORKERS } from '../session-setup/session-form';
 import type { WristbandReader } from '../tags/useWristbandReader';
 import { DiscardDialog } from './DiscardDialog';
 import { useCaptureEvents } from './useCapture';
@@ -55,28 +54,24 @@ export function NewWorkerSheet({
 }: NewWorkerSheetProps): ReactNode {
   const { t } = useTranslation(['capture', 'common']);
   const { newWorkerEnded, workerIdentified } = useCaptureEvents();
-  const { data: masterData } = useGetMasterDataQuery();
   const getSaveErrorText = useSaveErrorText();
   const [addWorker, { error }] = useAddWorkerMutation();
   const { control, handleSubmit, formState, getValues } = useForm({
     defaultValues: { fullName: '', crew: session.contractorFilter ?? OWN_WORKERS, nationalId: '' },
   });
   const [isDiscardAsked, setIsDiscardAsked] = useState(false);
-  const crewOptions = [
-    { value: OWN_WORKERS, label: t('common:ownWorker') },
-    ...(masterData?.contractors ?? []).map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const crewOptions = useCrewOptions();
 
-  const submit = handleSubmit(async ({ crew, ...details }) => {
+  const submitWorker = handleSubmit(async ({ crew, ...details }) => {
     const linkedTag = isLinkable(tag) ? tag : null;
-    const contractorId = crew === OWN_WORKERS ? null : crew;
+    const contractorId = toContractorId(crew);
     const { data: worker } = await addWorker({ ...details, contractorId, tag: linkedTag });
     if (!worker) return;
     newWorkerEnded();
     workerIdentified({ ...worker, tag: linkedTag });
   });
 
-  const close = () => (getValues('fullName') ? setIsDiscardAsked(true) : newWorkerEnded());
+  const requestClose = () => (getValues('fullName') ? setIsDiscardAsked(true) : newWorkerEnded());
 
   if (isVisible && isDiscardAsked) {
     return (
@@ -92,7 +87,7 @@ export function NewWorkerSheet({
       isVisible={isVisible}
       title={t('newWorker.title')}
       message={t('newWorker.message')}
-      onClose={close}
+      onClose={requestClose}
     >
       <Controller
         control={control}
@@ -115,7 +110,7 @@ export function NewWorkerSheet({
         name="crew"
         render={({ field }) => (
           <PickerField
-            label={t('newWorker.contractor')}
+            label={t('common:crew')}
             options={crewOptions}
             value={field.value}
             onChange={field.onChange}
@@ -138,7 +133,11 @@ export function NewWorkerSheet({
       />
       <TagStatus tag={tag} wristband={wristband} />
       {error && <Notice tone="danger" {...getSaveErrorText(error)} />}
-      <Button label={t('newWorker.confirm')} isLoading={formState.isSubmitting} onPress={submit} />
+      <Button
+        label={t('newWorker.confirm')}
+        isLoading={formState.isSubmitting}
+        onPress={submitWorker}
+      />
     </Sheet>
   );
 }

@@ -41,10 +41,10 @@ export function SavedCard({ session, saved }: SavedCardProps): ReactNode {
     isVoided && t('saved.undone'),
     !isVoided && !hasRate && t('common:noRate'),
     isShared
-      ? t('team.size', { count: entryIds.length })
+      ? t('common:workerCount', { count: entryIds.length })
       : t('saved.dayTotal', { quantity: formatQuantityWithUnit(dayQuantity, session.unit) }),
   ];
-  const undo = () => save(() => dispatch(undoEntries(entryIds, t('saved.undone'))));
+  const undoDelivery = () => save(() => dispatch(undoEntries(entryIds, t('saved.undone'))));
 
   return (
     <Card className="px-3 py-2">
@@ -84,7 +84,7 @@ export function SavedCard({ session, saved }: SavedCardProps): ReactNode {
             icon="arrow-undo-outline"
             label={t('saved.undo')}
             className="min-w-16 px-1"
-            onPress={undo}
+            onPress={undoDelivery}
           />
         )}
         {isShared && (

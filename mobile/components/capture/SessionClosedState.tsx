@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
+import { StateView } from '../common/StateView';
 
 export function SessionClosedState({ sessionId }: { sessionId: string }): ReactNode {
   const { t } = useTranslation('capture');
   const navigation = useNavigation();
   return (
-    <EmptyState
+    <StateView
       icon="lock-closed-outline"
       tone="warning"
       title={t('closed.title')}
@@ -19,6 +19,6 @@ export function SessionClosedState({ sessionId }: { sessionId: string }): ReactN
         label={t('closed.action')}
         onPress={() => navigation.navigate('SessionEntries', { sessionId })}
       />
-    </EmptyState>
+    </StateView>
   );
 }

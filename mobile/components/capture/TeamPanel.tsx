@@ -9,7 +9,7 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { Text } from '../common/Text';
-import { CameraStage } from './CameraStage';
+import { CameraCard } from './CameraCard';
 import { Column } from './Column';
 import { DeliveryHeader } from './DeliveryHeader';
 import { IdentificationButtons } from './IdentificationButtons';
@@ -43,7 +43,7 @@ interface TeamPanelProps {
 
 /** Collects the workers of a shared bin. Only their list scrolls, as a team has no size limit. */
 export function TeamPanel({ team, identification }: TeamPanelProps): ReactNode {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation(['capture', 'common']);
   const { teamCompleted, lastTeamRestored } = useCaptureEvents();
   const hasLastTeam = useCaptureState('lastTeam').length > 0;
   const isCameraShown = identification.cameraStatus !== 'closed';
@@ -54,9 +54,9 @@ export function TeamPanel({ team, identification }: TeamPanelProps): ReactNode {
       <DeliveryHeader
         image={<IconCircle icon="people" tone="info" size={52} />}
         title={t('team.title')}
-        subtitle={t('team.size', { count: team.length })}
+        subtitle={t('common:workerCount', { count: team.length })}
       />
-      {isCameraShown && <CameraStage identification={identification} />}
+      {isCameraShown && <CameraCard identification={identification} />}
       {!isCameraShown && team.length === 0 && (
         <Prompt wristband={identification.wristband} purpose={t('team.hint')} />
       )}

@@ -5,7 +5,7 @@ import type { SessionDetails } from '../../domain/records';
 import { useAppSelector } from '../../store/hooks';
 import { useFormatters } from '../common/useFormatters';
 import { useIsCompact } from '../common/useIsCompact';
-import { CameraStage } from './CameraStage';
+import { CameraCard } from './CameraCard';
 import { Column } from './Column';
 import { IdentificationButtons } from './IdentificationButtons';
 import { NfcHint } from './NfcHint';
@@ -16,7 +16,7 @@ import { Tool } from './Tool';
 import { ToolBar } from './ToolBar';
 import { useCaptureEvents, useCaptureState } from './useCapture';
 import type { Identification } from './useIdentification';
-import { WeighStage } from './WeighStage';
+import { WeighModeCard } from './WeighModeCard';
 
 interface WaitingPanelProps {
   session: SessionDetails;
@@ -52,8 +52,8 @@ export function WaitingPanel({ session, identification, ...tools }: WaitingPanel
 
   return (
     <Column>
-      {mode === 'weigh' && <WeighStage session={session} isAboveCamera={isCameraShown} />}
-      {isCameraShown && <CameraStage identification={identification} />}
+      {mode === 'weigh' && <WeighModeCard session={session} isAboveCamera={isCameraShown} />}
+      {isCameraShown && <CameraCard identification={identification} />}
       {!isCameraShown && mode !== 'weigh' && (
         <Prompt
           wristband={identification.wristband}

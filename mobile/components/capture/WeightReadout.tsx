@@ -15,7 +15,7 @@ import { Figure } from './Figure';
 
 // With less height, the status goes beside a smaller figure instead of above it.
 const STACKED_MINIMUM_HEIGHT = 116;
-const ROOMY_MINIMUM_HEIGHT = 170;
+const LARGE_MINIMUM_HEIGHT = 170;
 // A longer weight would not fit the narrowest screen at the largest size.
 const LARGE_WEIGHT_MAXIMUM_LENGTH = 5;
 
@@ -52,16 +52,16 @@ function RefusalReason({
   isLarge: boolean;
 }): ReactNode {
   const { t } = useTranslation('scale');
-  const isRoutine = reason === 'empty' || reason === 'alreadyRecorded';
+  const isExpected = reason === 'empty' || reason === 'alreadyRecorded';
   return (
     <View
       accessible
       className={clsx('max-w-full shrink items-center gap-2', !isLarge && 'flex-row')}
     >
       <Icon
-        name={isRoutine ? 'scale-outline' : 'warning'}
+        name={isExpected ? 'scale-outline' : 'warning'}
         size={isLarge ? 44 : 24}
-        color={isRoutine ? 'success' : 'warning'}
+        color={isExpected ? 'success' : 'warning'}
       />
       <Text
         size={isLarge ? 'title' : 'secondary'}
@@ -80,12 +80,12 @@ export function WeightReadout({ unit, weighing, hint }: WeightReadoutProps): Rea
   const { formatQuantity } = useFormatters();
   const [height, onLayout] = useHeight();
   const isStacked = height === null || height >= STACKED_MINIMUM_HEIGHT;
-  const isRoomy = height === null || height >= ROOMY_MINIMUM_HEIGHT;
+  const isLarge = height === null || height >= LARGE_MINIMUM_HEIGHT;
 
   function renderWeight(quantity: string, isStable: boolean) {
     const value = formatQuantity(quantity, unit.decimals);
     const stackedSize =
-      isRoomy && value.length <= LARGE_WEIGHT_MAXIMUM_LENGTH ? 'weight' : 'quantity';
+      isLarge && value.length <= LARGE_WEIGHT_MAXIMUM_LENGTH ? 'weight' : 'quantity';
     return (
       <>
         <StabilityLabel isStable={isStable} />
@@ -95,7 +95,7 @@ export function WeightReadout({ unit, weighing, hint }: WeightReadoutProps): Rea
           size={isStacked ? stackedSize : 'total'}
           color={isStable ? 'text' : 'textMuted'}
         />
-        {hint && isRoomy && (
+        {hint && isLarge && (
           <Text size="secondary" color="textMuted" numberOfLines={1}>
             {hint}
           </Text>
@@ -115,7 +115,7 @@ export function WeightReadout({ unit, weighing, hint }: WeightReadoutProps): Rea
       {weighing.measurement ? (
         renderWeight(weighing.measurement.quantity, weighing.status === 'stable')
       ) : (
-        <RefusalReason reason={weighing.status} isLarge={isRoomy} />
+        <RefusalReason reason={weighing.status} isLarge={isLarge} />
       )}
     </View>
   );

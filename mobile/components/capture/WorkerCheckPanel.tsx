@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SessionDetails, Worker } from '../../domain/records';
 import { Button } from '../common/Button';
-import { CameraStage } from './CameraStage';
+import { CameraCard } from './CameraCard';
 import { Column } from './Column';
 import { IdentificationButtons } from './IdentificationButtons';
 import { Prompt } from './Prompt';
@@ -39,7 +39,7 @@ export function WorkerCheckPanel({
           {identification.cameraStatus === 'closed' ? (
             <Prompt wristband={identification.wristband} purpose={t('check.hint')} />
           ) : (
-            <CameraStage identification={identification} />
+            <CameraCard identification={identification} />
           )}
           {refusal && <RefusalCard refusal={refusal} />}
           <IdentificationButtons identification={identification} />

@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { StateView } from './StateView';
 
 export function ErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <StateView
       icon="alert"
       tone="danger"
       title={t('loadError.title')}
       message={t('loadError.message')}
     >
       <Button label={t('actions.retry')} variant="secondary" onPress={onRetry} />
-    </EmptyState>
+    </StateView>
   );
 }

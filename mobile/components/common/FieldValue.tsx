@@ -16,7 +16,7 @@ interface FieldValueProps {
   value: string | undefined;
   badge?: string;
   icon: IconName;
-  /** Without it the value is only a picture of another control, and is hidden from screen readers. */
+  /** Without it the value only displays the state of another control, and is hidden from screen readers. */
   onPress?: () => void;
 }
 

@@ -1,17 +1,9 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { WorkerDetails } from '../../domain/records';
 import { Avatar } from './Avatar';
 import { ListRow } from './ListRow';
-
-/** The crew and an id, which tell apart two workers with one name. */
-export function describeWorker(worker: WorkerDetails, t: TFunction): string {
-  return [worker.contractorName ?? t('ownWorker'), worker.nationalId ?? worker.employeeCode]
-    .filter(Boolean)
-    .join(' · ');
-}
+import { useWorkerDescription } from './useWorkerDescription';
 
 interface WorkerRowProps {
   worker: WorkerDetails;
@@ -19,12 +11,12 @@ interface WorkerRowProps {
 }
 
 export function WorkerRow({ worker, onPress }: WorkerRowProps): ReactNode {
-  const { t } = useTranslation();
+  const describeWorker = useWorkerDescription();
   return (
     <ListRow
       leading={<Avatar name={worker.fullName} />}
       title={worker.fullName}
-      subtitle={describeWorker(worker, t)}
+      subtitle={describeWorker(worker)}
       onPress={onPress}
     />
   );

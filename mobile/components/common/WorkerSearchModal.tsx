@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { WorkerDetails } from '../../domain/records';
 import { useSearchWorkersQuery } from '../../store/api/workers';
-import { EmptyState } from './EmptyState';
 import { QueryContent } from './QueryContent';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { StateView } from './StateView';
 import { WorkerRow } from './WorkerRow';
 
 const RESULT_LIMIT = 200;
@@ -60,7 +60,7 @@ function WorkerSearch({ crew, onSelect, footer }: WorkerSearchProps): ReactNode 
       <QueryContent query={query}>
         {(workers) =>
           workers.length === 0 ? (
-            <EmptyState
+            <StateView
               icon="search"
               title={t('workerSearch.noMatch.title')}
               message={t('workerSearch.noMatch.message')}

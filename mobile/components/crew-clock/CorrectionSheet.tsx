@@ -10,12 +10,13 @@ import {
 } from '../../store/api/crew-clock';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
-import { DateField } from '../common/DateField';
+import { DateTimeField } from '../common/DateTimeField';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { showToast } from '../common/toast';
 import { useFormatters } from '../common/useFormatters';
 import { useSave, useSaveErrorText } from '../common/useSave';
+import { useClockLabels } from './useClockLabels';
 
 interface CorrectionSheetProps {
   group: ClockEventGroup;
@@ -28,13 +29,13 @@ export function CorrectionSheet({ group, onClose }: CorrectionSheetProps): React
   const { today } = useFormatters();
   const save = useSave();
   const getSaveErrorText = useSaveErrorText();
-  const [{ kind, occurredAt, workerName }] = group;
+  const [{ kind, occurredAt }] = group;
   const [time, setTime] = useState(new Date(occurredAt));
   const [isConfirmingVoid, setIsConfirmingVoid] = useState(false);
   const [correctTime, correction] = useCorrectClockTimeMutation();
   const [voidEvents, voiding] = useVoidClockEventsMutation();
   const ids = group.map(({ id }) => id);
-  const name = group.length === 1 ? workerName : t('workers', { count: group.length });
+  const name = useClockLabels().describeWorkers(group);
 
   async function saveTime(): Promise<void> {
     const { error } = await correctTime({ ids, time: time.getTime() });
@@ -49,7 +50,7 @@ export function CorrectionSheet({ group, onClose }: CorrectionSheetProps): React
   }
 
   /** Takes the date from one value and the time of day from the other. */
-  function combine(date: Date, timeOfDay: Date): void {
+  function setDateAndTime(date: Date, timeOfDay: Date): void {
     const combined = new Date(date);
     combined.setHours(timeOfDay.getHours(), timeOfDay.getMinutes(), 0, 0);
     setTime(combined);
@@ -74,20 +75,20 @@ export function CorrectionSheet({ group, onClose }: CorrectionSheetProps): React
   return (
     <Sheet isVisible title={t(`events.${kind}`)} message={name} onClose={onClose}>
       <View className="flex-row gap-2">
-        <DateField
+        <DateTimeField
           label={t('correction.date')}
           mode="date"
           value={time}
           maximumDate={moment(today).endOf('day').toDate()}
           className="flex-1"
-          onChange={(date) => combine(date, time)}
+          onChange={(date) => setDateAndTime(date, time)}
         />
-        <DateField
+        <DateTimeField
           label={t('correction.time')}
           mode="time"
           value={time}
           className="flex-1"
-          onChange={(timeOfDay) => combine(time, timeOfDay)}
+          onChange={(timeOfDay) => setDateAndTime(time, timeOfDay)}
         />
       </View>
       {correction.error && <Notice tone="danger" {...getSaveErrorText(correction.error)} />}

@@ -8,7 +8,7 @@ import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { useCrewClock } from './useCrewClock';
 
-/** The home screen's way into the crew clock. */
+/** Shows the crew's status on Session Setup, and opens the crew clock. */
 export function CrewClockCard(): ReactNode {
   const { t } = useTranslation('crewClock');
   const navigation = useNavigation();

@@ -5,17 +5,18 @@ import { View } from 'react-native';
 import { getCrewKinds, isOnClock, type ClockEventGroup } from '../../domain/crew-clock';
 import type { CrewClock } from '../../services/database/clock-events';
 import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
 import { QueryContent } from '../common/QueryContent';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { StateView } from '../common/StateView';
 import { CardScanner } from '../tags/CardScanner';
 import { useWristbandReader } from '../tags/useWristbandReader';
 import { ActionButtons } from './ActionButtons';
+import { ActionList } from './ActionList';
 import { CorrectionSheet } from './CorrectionSheet';
-import { ActionList, CrewList } from './CrewLists';
+import { CrewList } from './CrewList';
 import { CrewSummary } from './CrewSummary';
 import { MemberSheet } from './MemberSheet';
 import { useClockActions } from './useClockActions';
@@ -47,13 +48,13 @@ export function CrewClockScreen(): ReactNode {
   const closeSheet = () => setSheet(null);
   const openCorrection = (group: ClockEventGroup) => setSheet({ name: 'correction', group });
 
-  function renderContent({ events }: CrewClock): ReactNode {
+  function renderClock({ events }: CrewClock): ReactNode {
     if (isCameraOpen) {
       return <CardScanner onScan={(value) => actions.clockInByTag({ kind: 'qr', value })} />;
     }
     if (crew.length === 0) {
       return (
-        <EmptyState
+        <StateView
           icon="stopwatch-outline"
           tone="success"
           title={t('empty.title')}
@@ -83,7 +84,7 @@ export function CrewClockScreen(): ReactNode {
         <ActionButtons
           kinds={crewKinds}
           isDisabled={actions.isSaving}
-          onPress={(kind) => actions.record(kind, onClockIds)}
+          onPress={(kind) => actions.recordAction(kind, onClockIds)}
         />
       )}
       <View className="flex-row gap-2">
@@ -121,7 +122,7 @@ export function CrewClockScreen(): ReactNode {
       footer={footer}
     >
       {crew.length > 0 && <CrewSummary crew={crew} />}
-      <QueryContent query={query}>{renderContent}</QueryContent>
+      <QueryContent query={query}>{renderClock}</QueryContent>
       {sheet?.name === 'selection' && (
         <WorkerSelectionSheet crew={crew} actions={actions} onClose={closeSheet} />
       )}

@@ -11,7 +11,7 @@ import {
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { ActionButtons } from './ActionButtons';
-import { ActionRow } from './CrewLists';
+import { ActionRow } from './ActionList';
 import type { ClockActions } from './useClockActions';
 
 interface MemberSheetProps {
@@ -26,9 +26,9 @@ export function MemberSheet({ member, actions, onCorrect, onClose }: MemberSheet
   const { t } = useTranslation('crewClock');
   const { workerId, workerName, status, events } = member;
 
-  function record(kind: ClockEventKind): void {
+  function recordAction(kind: ClockEventKind): void {
     onClose();
-    void actions.record(kind, [workerId]);
+    void actions.recordAction(kind, [workerId]);
   }
 
   return (
@@ -37,7 +37,7 @@ export function MemberSheet({ member, actions, onCorrect, onClose }: MemberSheet
         kinds={status === 'clockedOut' ? ['clockIn'] : KINDS_BY_STATUS[status]}
         workerName={workerName}
         isDisabled={actions.isSaving}
-        onPress={record}
+        onPress={recordAction}
       />
       {status === 'missingClockOut' && (
         <Notice tone="warning" title={t('missing.title')} message={t('missing.message')} />

@@ -1,52 +1,64 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Refusal } from '../../domain/capture/types';
 import type { ClockEventKind } from '../../domain/crew-clock';
 import type { Tag } from '../../domain/records';
 import { useRecordClockActionMutation } from '../../store/api/crew-clock';
 import { useLazyFindWorkerByTagQuery } from '../../store/api/workers';
+import { useRefusalText } from '../capture/useRefusalText';
 import { showToast, type ToastContent } from '../common/toast';
 import { useFeedback } from '../common/useFeedback';
 import { useSave } from '../common/useSave';
 
 export interface ClockActions {
   isSaving: boolean;
-  record(kind: ClockEventKind, workerIds: string[]): Promise<void>;
+  recordAction(kind: ClockEventKind, workerIds: string[]): Promise<void>;
   clockInByTag(tag: Tag): Promise<void>;
 }
 
 export function useClockActions(): ClockActions {
-  const { t } = useTranslation(['crewClock', 'capture']);
-  const save = useSave();
-  const giveFeedback = useFeedback();
+  const { t } = useTranslation(['crewClock', 'common']);
+  const playFeedback = useFeedback();
+  const save = useSave(() => playFeedback('refused'));
+  const getRefusalText = useRefusalText();
   const [recordClockAction, { isLoading }] = useRecordClockActionMutation();
   const [findWorkerByTag] = useLazyFindWorkerByTagQuery();
 
-  function announce(content: ToastContent): void {
-    giveFeedback(content.tone === 'success' ? 'saved' : 'refused');
+  function announceResult(content: ToastContent): void {
+    playFeedback(content.tone === 'success' ? 'saved' : 'refused');
     showToast(content);
   }
 
-  async function record(kind: ClockEventKind, workerIds: string[]): Promise<void> {
+  async function recordAction(kind: ClockEventKind, workerIds: string[]): Promise<void> {
     await save(async () => {
       const count = await recordClockAction({ kind, workerIds }).unwrap();
-      announce({ tone: 'success', title: t(`events.${kind}`), message: t('workers', { count }) });
+      announceResult({
+        tone: 'success',
+        title: t(`events.${kind}`),
+        message: t('common:workerCount', { count }),
+      });
     });
   }
 
   async function clockInByTag(tag: Tag): Promise<void> {
     const worker = await findWorkerByTag(tag).unwrap();
     if (!worker?.active) {
-      const reason = worker ? 'inactiveWorker' : 'unknownTag';
-      const title = t(`capture:refusal.${reason}.title`, { workerName: worker?.fullName });
-      return announce({ tone: 'danger', title, message: t(`capture:refusal.${reason}.message`) });
+      const refusal: Refusal = worker
+        ? { reason: 'inactiveWorker', workerName: worker.fullName }
+        : { reason: 'unknownTag', tag };
+      return announceResult({ tone: 'danger', ...getRefusalText(refusal) });
     }
     const count = await recordClockAction({ kind: 'clockIn', workerIds: [worker.id] }).unwrap();
-    announce(
+    announceResult(
       count > 0
         ? { tone: 'success', title: worker.fullName, message: t('events.clockIn') }
         : { tone: 'warning', title: worker.fullName, message: t('alreadyIn') },
     );
   }
 
-  return { isSaving: isLoading, record, clockInByTag: (tag) => save(() => clockInByTag(tag)) };
+  return {
+    isSaving: isLoading,
+    recordAction,
+    clockInByTag: (tag) => save(() => clockInByTag(tag)),
+  };
 }

@@ -12,7 +12,7 @@ import {
 } from '../../domain/time-range';
 import type { SelectableEntry } from '../../services/database/entry-selection';
 import { Button } from '../common/Button';
-import { DateField } from '../common/DateField';
+import { DateTimeField } from '../common/DateTimeField';
 import { ListRow } from '../common/ListRow';
 import { SelectionMark } from '../common/SelectionMark';
 import { Text } from '../common/Text';
@@ -63,7 +63,7 @@ export function EntrySelection({ session, entries }: EntrySelectionProps): React
     <>
       <View className="flex-row gap-2">
         {RANGE_ENDS.map((end) => (
-          <DateField
+          <DateTimeField
             key={end}
             mode="time"
             label={t(`move.${end}`)}

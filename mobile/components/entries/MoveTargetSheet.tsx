@@ -8,12 +8,12 @@ import type { MasterData } from '../../services/database/master-data';
 import { useMoveEntriesMutation } from '../../store/api/entries';
 import { useGetMasterDataQuery } from '../../store/api/master-data';
 import { Button } from '../common/Button';
-import { useSave } from '../common/useSave';
 import { Notice } from '../common/Notice';
 import { QueryContent } from '../common/QueryContent';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { showToast } from '../common/toast';
+import { useSave } from '../common/useSave';
 import { useServices } from '../common/useServices';
 import { useSessionLabels } from '../common/useSessionLabels';
 import {
@@ -61,7 +61,7 @@ function MoveTargetForm({
   });
   const count = entryIds.length;
 
-  const submit = form.handleSubmit((values) =>
+  const submitMove = form.handleSubmit((values) =>
     save(async () => {
       const { contractorFilter, allCrews, ...target } = toSessionChoices(values, system.getTime());
       if (hasChoices(session, target)) return form.setError('root', { type: 'unchanged' });
@@ -86,7 +86,7 @@ function MoveTargetForm({
       <Button
         label={t('move.confirm', { count })}
         isLoading={form.formState.isSubmitting}
-        onPress={submit}
+        onPress={submitMove}
       />
     </>
   );

@@ -10,9 +10,9 @@ import { useAppSelector } from '../../store/hooks';
 import { useCaptureEvents, useUnrecordedNames } from '../capture/useCapture';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
-import { useSave } from '../common/useSave';
 import { Notice } from '../common/Notice';
 import { showToast } from '../common/toast';
+import { useSave } from '../common/useSave';
 import { useServices } from '../common/useServices';
 import { useSessionLabels } from '../common/useSessionLabels';
 

@@ -7,10 +7,10 @@ import type { EntryDetails } from '../../domain/records';
 import { useVoidEntriesMutation } from '../../store/api/entries';
 import { useListGroupEntryIdsQuery } from '../../store/api/entry-selection';
 import { Button } from '../common/Button';
-import { useSave } from '../common/useSave';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
 import { showToast } from '../common/toast';
+import { useSave } from '../common/useSave';
 
 const COMMON_REASONS = ['duplicate', 'mistake', 'quality'] as const;
 const MAXIMUM_REASON_LENGTH = 200;
@@ -31,7 +31,7 @@ export function VoidEntryButton({ entry, onVoid }: VoidEntryButtonProps): ReactN
   const isReasonMissing = reason.trim() === '';
   const isShared = groupEntryIds.length > 1;
 
-  const submit = (ids: string[]) =>
+  const submitVoid = (ids: string[]) =>
     save(async () => {
       setIsSubmitted(true);
       if (isReasonMissing) return;
@@ -77,13 +77,13 @@ export function VoidEntryButton({ entry, onVoid }: VoidEntryButtonProps): ReactN
           <Button
             label={t('void.confirmGroup', { count: groupEntryIds.length })}
             variant="danger"
-            onPress={() => submit(groupEntryIds)}
+            onPress={() => submitVoid(groupEntryIds)}
           />
         )}
         <Button
           label={t('void.confirm')}
           variant={isShared ? 'dangerMuted' : 'danger'}
-          onPress={() => submit([entry.id])}
+          onPress={() => submitVoid([entry.id])}
         />
       </Sheet>
     </>

@@ -7,11 +7,11 @@ import type { SessionWithTotals } from '../../services/database/sessions';
 import { useListSessionsQuery } from '../../store/api/sessions';
 import { Animation } from '../common/Animation';
 import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
 import { QueryContent } from '../common/QueryContent';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SectionTitle } from '../common/SectionTitle';
+import { StateView } from '../common/StateView';
 import { useFormatters } from '../common/useFormatters';
 import { useResumeSession } from '../session-setup/useResumeSession';
 import { HistoryRow } from './HistoryRow';
@@ -32,13 +32,13 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   const renderSessions = (unsortedSessions: SessionWithTotals[]) => {
     if (unsortedSessions.length === 0) {
       return (
-        <EmptyState
+        <StateView
           image={<Animation name="emptyCrate" />}
           title={t('history.empty.title')}
           message={t('history.empty.message')}
         >
           <Button label={t('history.empty.action')} onPress={navigation.goBack} />
-        </EmptyState>
+        </StateView>
       );
     }
     const sessions = [...unsortedSessions].sort((a, b) => b.date.localeCompare(a.date));

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { scaleCandidateChanged } from '../../store/scale-slice';
 import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { SectionTitle } from '../common/SectionTitle';
+import { StateView } from '../common/StateView';
 import { Text } from '../common/Text';
 import { useScaleScan, type NearbyScale } from './useScaleScan';
 
@@ -51,7 +51,7 @@ export function NearbyScales(): ReactNode {
 
   if (!device && otherScales.length === 0) {
     return (
-      <EmptyState
+      <StateView
         icon={status === 'locationOff' ? 'location-outline' : 'scale-outline'}
         tone={status === 'searching' ? 'success' : 'warning'}
         title={t(`nearby.${emptyKey}.title`)}
@@ -63,7 +63,7 @@ export function NearbyScales(): ReactNode {
           isLoading={status === 'searching'}
           onPress={restartScan}
         />
-      </EmptyState>
+      </StateView>
     );
   }
   return (

@@ -3,53 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../app/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  bluetoothPermissionChanged,
-  scaleCandidateChanged,
-  selectScaleTarget,
-} from '../../store/scale-slice';
+import { scaleCandidateChanged, selectScaleTarget } from '../../store/scale-slice';
 import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
-import { Skeleton } from '../common/Skeleton';
-import { useServices } from '../common/useServices';
-import { PermissionExplainer } from '../permissions/PermissionExplainer';
+import { BluetoothUnavailable } from './BluetoothUnavailable';
 import { CandidateScale } from './CandidateScale';
 import { NearbyScales } from './NearbyScales';
 import { PairedScale } from './PairedScale';
 import { ScaleSettingsSheet } from './ScaleSettingsSheet';
-
-function BluetoothUnavailable(): ReactNode {
-  const { t } = useTranslation('scale');
-  const { permissions } = useServices();
-  const dispatch = useAppDispatch();
-  const permission = useAppSelector((state) => state.scale.permission);
-  const bluetoothState = useAppSelector((state) => state.scale.bluetoothState);
-
-  async function requestPermission(): Promise<void> {
-    dispatch(bluetoothPermissionChanged(await permissions.request('bluetooth')));
-  }
-
-  if (
-    permission === 'requestable' ||
-    permission === 'denied' ||
-    bluetoothState === 'unauthorized'
-  ) {
-    const status = permission === 'requestable' ? permission : 'denied';
-    return <PermissionExplainer name="bluetooth" status={status} onRequest={requestPermission} />;
-  }
-  if (bluetoothState === null || bluetoothState === 'on') return <Skeleton rowCount={3} />;
-  return (
-    <EmptyState
-      icon="bluetooth"
-      tone="warning"
-      title={t(`bluetooth.${bluetoothState}.title`)}
-      message={t(`bluetooth.${bluetoothState}.message`)}
-    />
-  );
-}
 
 export function ScalePairingScreen({ navigation }: ScreenProps<'ScalePairing'>): ReactNode {
   const { t } = useTranslation(['scale', 'common']);

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
-import { EmptyState } from '../common/EmptyState';
 import { FarmIllustration } from '../common/FarmIllustration';
+import { StateView } from '../common/StateView';
 import { SyncNowButton } from '../sync/SyncNowButton';
 
 /** `isDownloaded`: the first sync has finished, but brought no field, task or cost centre. */
@@ -13,7 +13,7 @@ export function MissingMasterData({ isDownloaded }: { isDownloaded: boolean }): 
   const isSyncing = useAppSelector((state) => state.sync.isSyncing);
   const firstSyncTitle = isSyncing ? t('firstSync.downloading') : t('firstSync.title');
   return (
-    <EmptyState
+    <StateView
       image={
         <View className="h-40 self-stretch">
           <FarmIllustration />
@@ -23,6 +23,6 @@ export function MissingMasterData({ isDownloaded }: { isDownloaded: boolean }): 
       message={isDownloaded ? t('incompleteSetup.message') : t('firstSync.message')}
     >
       <SyncNowButton />
-    </EmptyState>
+    </StateView>
   );
 }

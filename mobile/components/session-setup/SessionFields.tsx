@@ -6,11 +6,12 @@ import { View } from 'react-native';
 
 import { getLocalDate } from '../../domain/dates';
 import type { MasterData } from '../../services/database/master-data';
-import { DateField } from '../common/DateField';
+import { ALL_CREWS, useCrewOptions } from '../common/crew-choice';
+import { DateTimeField } from '../common/DateTimeField';
 import { PickerField, type PickerOption } from '../common/PickerField';
 import { useFormatters } from '../common/useFormatters';
 import { useIsCompact } from '../common/useIsCompact';
-import { ALL_CREWS, OWN_WORKERS, type SessionFormValues } from './session-form';
+import type { SessionFormValues } from './session-form';
 
 interface SessionFieldsProps {
   control: Control<SessionFormValues>;
@@ -32,11 +33,7 @@ export function SessionFields({
     ...toOption(task),
     badge: task.unit.name,
   }));
-  const crewOptions = [
-    { value: OWN_WORKERS, label: t('ownWorkers') },
-    ...masterData.contractors.map(toOption),
-    { value: ALL_CREWS, label: t('allCrews') },
-  ];
+  const crewOptions = [...useCrewOptions(), { value: ALL_CREWS, label: t('allCrews') }];
   return (
     <View className="gap-2">
       <ChoiceField control={control} name="fieldId" options={masterData.fields.map(toOption)} />
@@ -90,7 +87,7 @@ function WorkDateField({ control }: Pick<SessionFieldsProps, 'control'>): ReactN
   const { today } = useFormatters();
   const { field } = useController({ control, name: 'date' });
   return (
-    <DateField
+    <DateTimeField
       label={t('labels.date')}
       isLabelInline={isCompact}
       mode="date"

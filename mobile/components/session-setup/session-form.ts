@@ -1,9 +1,7 @@
 import { getLocalDate } from '../../domain/dates';
 import type { SessionChoices } from '../../domain/records';
 import type { MasterData } from '../../services/database/master-data';
-
-export const OWN_WORKERS = 'own';
-export const ALL_CREWS = 'all';
+import { ALL_CREWS, OWN_WORKERS, toContractorId } from '../common/crew-choice';
 
 export interface SessionFormValues {
   fieldId: string;
@@ -41,7 +39,7 @@ export function toSessionChoices(
 ): SessionChoices {
   return {
     ...ids,
-    contractorFilter: crew === OWN_WORKERS || crew === ALL_CREWS ? null : crew,
+    contractorFilter: toContractorId(crew),
     allCrews: crew === ALL_CREWS,
     date: date ?? getLocalDate(now),
   };

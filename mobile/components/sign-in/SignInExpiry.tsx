@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../store/hooks';
 import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
+import { StateView } from '../common/StateView';
 import { useFormatters } from '../common/useFormatters';
 
 /** Renders only on the last day of the sign-in. */
@@ -32,7 +32,7 @@ export function SignInExpiredState(): ReactNode {
   const { t } = useTranslation('signIn');
   const navigation = useNavigation();
   return (
-    <EmptyState
+    <StateView
       icon="lock-closed-outline"
       tone="warning"
       title={t('expiry.expired.title')}
@@ -42,6 +42,6 @@ export function SignInExpiredState(): ReactNode {
         label={t('expiry.expired.action')}
         onPress={() => navigation.navigate('RenewSignIn')}
       />
-    </EmptyState>
+    </StateView>
   );
 }

@@ -32,7 +32,7 @@ export function SignInScreen(): ReactNode {
     defaultValues: { companyCode, username, password: '' },
   });
 
-  const submit = form.handleSubmit(async (credentials) => {
+  const submitCredentials = form.handleSubmit(async (credentials) => {
     Keyboard.dismiss();
     setError(null);
     const result = await dispatch(signIn(credentials));
@@ -60,7 +60,11 @@ export function SignInScreen(): ReactNode {
       }
       footer={
         <>
-          <Button label={t('submit')} isLoading={form.formState.isSubmitting} onPress={submit} />
+          <Button
+            label={t('submit')}
+            isLoading={form.formState.isSubmitting}
+            onPress={submitCredentials}
+          />
           <SyncStatusBadge />
         </>
       }
@@ -86,7 +90,7 @@ export function SignInScreen(): ReactNode {
       {!error && signOutReason === 'token_rejected' && (
         <Notice tone="warning" title={t('revoked.title')} message={t('revoked.message')} />
       )}
-      <CredentialFields form={form} onSubmit={submit} />
+      <CredentialFields form={form} onSubmit={submitCredentials} />
     </Screen>
   );
 }

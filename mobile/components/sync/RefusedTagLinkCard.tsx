@@ -8,32 +8,32 @@ import { useSave } from '../common/useSave';
 import { AttentionCard } from './AttentionCard';
 
 export function RefusedTagLinkCard({ link }: { link: RefusedTagLink }): ReactNode {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'tagLink']);
   const save = useSave();
   const [resolveLink] = useResolveRefusedTagLinkMutation();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const { workerName, holderName } = link;
 
-  const resolve = (resolution: 'move' | 'discard') =>
+  const applyResolution = (resolution: 'move' | 'discard') =>
     save(async () => {
       setIsDialogVisible(false);
       await resolveLink({ id: link.id, resolution }).unwrap();
     });
 
   const conflict = {
-    title: t(`tagConflict.title.${link.kind}`),
+    title: t(`tagLink:${link.kind}.inUse`),
     message: holderName
-      ? t('tagConflict.held', { holderName, workerName })
+      ? t('tagLink:moveQuestion', { holder: holderName, name: workerName })
       : t('tagConflict.released', { workerName }),
     confirmLabel: t('tagConflict.move', { workerName }),
-    onConfirm: () => resolve('move'),
-    alternative: { label: t('tagConflict.discard'), onPress: () => resolve('discard') },
+    onConfirm: () => applyResolution('move'),
+    alternative: { label: t('tagConflict.discard'), onPress: () => applyResolution('discard') },
   };
   const refusal = {
     title: t(`tagRefusal.title.${link.kind}`),
     message: t('tagRefusal.message', { workerName }),
     confirmLabel: t('tagRefusal.discard'),
-    onConfirm: () => resolve('discard'),
+    onConfirm: () => applyResolution('discard'),
   };
   const dialog = link.syncError === 'tag_in_use' ? conflict : refusal;
 

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../app/routes';
 import { useListRefusedClockEventsQuery } from '../../store/api/crew-clock';
 import {
-  useCountEntriesSyncedTodayQuery,
   useGetSyncCountsQuery,
   useListRefusedEntriesQuery,
   useListRefusedWorkersQuery,
 } from '../../store/api/sync';
 import { useListRefusedTagLinksQuery } from '../../store/api/tag-links';
 import { useAppSelector } from '../../store/hooks';
-import { DetailList } from '../common/DetailList';
 import { Notice } from '../common/Notice';
 import { QueryContent } from '../common/QueryContent';
 import { Screen } from '../common/Screen';
@@ -21,6 +19,7 @@ import { useFormatters } from '../common/useFormatters';
 import { AttentionCard } from './AttentionCard';
 import { RefusedTagLinkCard } from './RefusedTagLinkCard';
 import { RefusedWorkerCard } from './RefusedWorkerCard';
+import { SyncDetails } from './SyncDetails';
 import { SyncHeadline } from './SyncHeadline';
 import { SyncNowButton } from './SyncNowButton';
 import { useRefusalMessage } from './useRefusalMessage';
@@ -81,26 +80,5 @@ export function SyncCenterScreen({ navigation }: ScreenProps<'SyncCenter'>): Rea
       ))}
       <SyncDetails />
     </Screen>
-  );
-}
-
-function SyncDetails(): ReactNode {
-  const { t } = useTranslation(['sync', 'common']);
-  const { formatDay, formatDayAndTime } = useFormatters();
-  const lastSyncAt = useAppSelector((state) => state.sync.lastSyncAt);
-  const { validity, validUntil } = useAppSelector((state) => state.auth);
-  const { data: syncedCount = 0 } = useCountEntriesSyncedTodayQuery();
-  const isValid = validUntil !== null && validity !== 'expired';
-  return (
-    <DetailList
-      details={[
-        {
-          label: t('lastSync'),
-          value: lastSyncAt ? formatDayAndTime(lastSyncAt) : t('notYet'),
-        },
-        { label: t('syncedToday'), value: t('common:entryCount', { count: syncedCount }) },
-        { label: t('validUntil'), value: isValid ? formatDay(validUntil) : t('expired') },
-      ]}
-    />
   );
 }

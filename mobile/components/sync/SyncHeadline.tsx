@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
 import { Animation } from '../common/Animation';
-import { EmptyState } from '../common/EmptyState';
+import { StateView } from '../common/StateView';
 import { useSyncSummary } from './useSyncSummary';
 
 export function SyncHeadline(): ReactNode {
@@ -13,7 +13,7 @@ export function SyncHeadline(): ReactNode {
   const { pendingEntryCount, pendingCount, refusedCount } = useSyncSummary();
   const waitingIcon = isConnected ? 'cloud-upload-outline' : 'cloud-offline-outline';
 
-  function getHeadline(): ComponentProps<typeof EmptyState> {
+  function getHeadline(): ComponentProps<typeof StateView> {
     if (pendingCount > 0) {
       const title =
         pendingEntryCount > 0
@@ -43,7 +43,7 @@ export function SyncHeadline(): ReactNode {
 
   return (
     <View aria-live="polite">
-      <EmptyState {...getHeadline()} />
+      <StateView {...getHeadline()} />
     </View>
   );
 }

@@ -12,7 +12,7 @@ export function SyncNowButton(): ReactNode {
   const store = useAppStore();
   const isSyncing = useAppSelector((state) => state.sync.isSyncing);
 
-  const synchronize = async () => {
+  const runSync = async () => {
     await dispatch(syncNow());
     if (store.getState().sync.errorCode === null) return;
     showToast({ tone: 'warning', title: t('failed.title'), message: t('failed.message') });
@@ -23,7 +23,7 @@ export function SyncNowButton(): ReactNode {
       label={isSyncing ? t('syncing') : t('syncNow')}
       icon="sync-outline"
       isLoading={isSyncing}
-      onPress={synchronize}
+      onPress={runSync}
     />
   );
 }

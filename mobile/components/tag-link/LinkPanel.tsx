@@ -7,7 +7,7 @@ import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
-import { describeWorker } from '../common/WorkerRow';
+import { useWorkerDescription } from '../common/useWorkerDescription';
 import { CardScanner } from '../tags/CardScanner';
 import { ReaderRings } from '../tags/ReaderRings';
 import type { WristbandReader } from '../tags/useWristbandReader';
@@ -22,7 +22,7 @@ interface LinkPanelProps {
 }
 
 function WristbandPrompt({ wristband }: { wristband: WristbandReader }): ReactNode {
-  const { t } = useTranslation('tagLink');
+  const { t } = useTranslation(['tagLink', 'capture']);
   return (
     <View className="flex-1 items-center justify-center gap-2">
       <ReaderRings kind="nfc" />
@@ -32,7 +32,8 @@ function WristbandPrompt({ wristband }: { wristband: WristbandReader }): ReactNo
         </Text>
       ) : (
         <Button
-          label={t('readWristband')}
+          label={t('capture:identify.readWristband')}
+          icon="radio-outline"
           onPress={wristband.requestReading}
           className="self-stretch"
         />
@@ -44,7 +45,7 @@ function WristbandPrompt({ wristband }: { wristband: WristbandReader }): ReactNo
 /** The camera stays mounted from one worker to the next, so a card still in view counts once. */
 export function LinkPanel({ kind, worker, wristband, onScan }: LinkPanelProps): ReactNode {
   const { t } = useTranslation('tagLink');
-  const { t: translateCommon } = useTranslation();
+  const describeWorker = useWorkerDescription();
   const hasTag = (kind === 'nfc' ? worker.nfcUid : worker.qrCode) !== null;
   return (
     <>
@@ -61,7 +62,7 @@ export function LinkPanel({ kind, worker, wristband, onScan }: LinkPanelProps): 
             {worker.fullName}
           </Text>
           <Text size="secondary" color="textInverseMuted" numberOfLines={1}>
-            {describeWorker(worker, translateCommon)}
+            {describeWorker(worker)}
           </Text>
           {hasTag && (
             <Text size="secondary" weight="semibold" color="warningSurface">

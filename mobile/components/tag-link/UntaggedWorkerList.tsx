@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TagKind, WorkerDetails } from '../../domain/records';
 import { Animation } from '../common/Animation';
-import { EmptyState } from '../common/EmptyState';
+import { StateView } from '../common/StateView';
 import { Text } from '../common/Text';
 import { WorkerRow } from '../common/WorkerRow';
 
@@ -22,7 +22,7 @@ export function UntaggedWorkerList({
   const { t } = useTranslation('tagLink');
   if (workers.length === 0) {
     return (
-      <EmptyState
+      <StateView
         image={<Animation name="success" size={140} />}
         title={t(`${kind}.complete`)}
         message={t('replaceHint')}

@@ -20,10 +20,13 @@ export function useNfcAvailability(): NfcAvailability | null {
   const [availability, setAvailability] = useState<NfcAvailability | null>(null);
 
   useEffect(() => {
-    const check = () =>
+    const checkAvailability = () =>
       void nfc.getAvailability().then(setAvailability, () => setAvailability('disabled'));
-    check();
-    const subscriptions = [nfc.subscribeToAvailability(check), system.subscribeToForeground(check)];
+    checkAvailability();
+    const subscriptions = [
+      nfc.subscribeToAvailability(checkAvailability),
+      system.subscribeToForeground(checkAvailability),
+    ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [nfc, system]);
 

@@ -76,6 +76,19 @@ test('an unknown wristband is refused', async () => {
   expect(screen.getByText('Unknown tag')).toBeOnTheScreen();
 });
 
+test('a clock-in that is not saved sounds as a refusal', async () => {
+  await openCrewClock();
+  await phone.connection.execute(
+    `CREATE TRIGGER fail_insert BEFORE INSERT ON clock_events
+     BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END`,
+    [],
+  );
+
+  await tapWristband(rosa.nfcUid);
+
+  expect(phone.services.feedback.sounds).toEqual(['refused']);
+});
+
 test('a whole crew is clocked in from the list', async () => {
   await openCrewClock();
   await pressButton('From list');

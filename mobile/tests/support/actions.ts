@@ -46,7 +46,7 @@ export async function chooseOption(label, optionLabel) {
   await selectIndex(optionLabels.indexOf(optionLabel));
 }
 
-/** Sets a `DateField` to `text`, which is YYYY-MM-DD or HH:mm. */
+/** Sets a `DateTimeField` to `text`, which is YYYY-MM-DD or HH:mm. */
 export async function chooseDateOrTime(label, text) {
   await pressButton(new RegExp(`^${label}: `));
   await typeText('Picker value', text);

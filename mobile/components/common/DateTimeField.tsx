@@ -5,7 +5,7 @@ import { FormField } from './FormField';
 import { useFormatters } from './useFormatters';
 import { useServices } from './useServices';
 
-interface DateFieldProps {
+interface DateTimeFieldProps {
   label: string;
   isLabelInline?: boolean;
   mode: 'date' | 'time';
@@ -15,7 +15,7 @@ interface DateFieldProps {
   className?: string;
 }
 
-export function DateField({
+export function DateTimeField({
   label,
   isLabelInline = false,
   mode,
@@ -23,7 +23,7 @@ export function DateField({
   maximumDate,
   onChange,
   className,
-}: DateFieldProps): ReactNode {
+}: DateTimeFieldProps): ReactNode {
   const { DatePicker } = useServices();
   const { formatDay, formatTime } = useFormatters();
   const [isPickerVisible, setIsPickerVisible] = useState(false);

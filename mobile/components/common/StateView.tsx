@@ -11,7 +11,7 @@ const ICON_SIZE = 96;
 /** `image` is an `Animation` or an illustration. */
 type Picture = { icon: IconName; tone?: SurfaceTone } | { image: ReactNode };
 
-type EmptyStateProps = Picture & {
+type StateViewProps = Picture & {
   title: string;
   message?: string;
   /** Buttons for what to do next. */
@@ -19,7 +19,7 @@ type EmptyStateProps = Picture & {
 };
 
 /** An empty, blocked, failed or finished state, centred in the free height. */
-export function EmptyState({ title, message, children, ...picture }: EmptyStateProps): ReactNode {
+export function StateView({ title, message, children, ...picture }: StateViewProps): ReactNode {
   return (
     <View className="grow items-center justify-center gap-2 py-4">
       {'image' in picture ? picture.image : <IconCircle {...picture} size={ICON_SIZE} />}

@@ -7,7 +7,7 @@ import { Text } from '../common/Text';
 import { CardScanner } from '../tags/CardScanner';
 import type { Identification } from './useIdentification';
 
-export function CameraStage({ identification }: { identification: Identification }): ReactNode {
+export function CameraCard({ identification }: { identification: Identification }): ReactNode {
   const { t } = useTranslation('capture');
   return (
     <View className="flex-1 overflow-hidden rounded-card bg-surfaceInverse">

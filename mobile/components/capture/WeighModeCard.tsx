@@ -15,14 +15,14 @@ import { ContainerStepper } from './ContainerStepper';
 import { useCaptureState } from './useCapture';
 import { LiveWeightReadout } from './WeightReadout';
 
-interface WeighStageProps {
+interface WeighModeCardProps {
   session: SessionDetails;
   /** Leaves the height to the camera. */
   isAboveCamera: boolean;
 }
 
 /** The live weight between deliveries in the weigh mode. */
-export function WeighStage({ session, isAboveCamera }: WeighStageProps): ReactNode {
+export function WeighModeCard({ session, isAboveCamera }: WeighModeCardProps): ReactNode {
   const { t } = useTranslation('capture');
   const navigation = useNavigation();
   const delivery = useCaptureState('delivery');
