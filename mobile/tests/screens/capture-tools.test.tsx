@@ -129,7 +129,7 @@ describe('adding a worker', () => {
 
     await capture.press('Add and record');
 
-    expect(screen.getByText("Enter the worker's name")).toBeOnTheScreen();
+    expect(screen.getByText('Enter the worker’s name')).toBeOnTheScreen();
   });
 
   test('closing the form with a typed name asks first', async () => {
