@@ -101,6 +101,9 @@ test('Capture with a fixed quantity and a shared bin', async ({ phone, logins, f
   await findWorker(phone, 'Diego Huanca');
   await findWorker(phone, 'Mateo Rojas');
   await phone.saveScreenshot('capture-team', 'common:workerCount', { count: 3 });
+  await phone.pressButton('capture:identify.scanCard');
+  await phone.saveScreenshot('capture-team-camera', 'tags:scanner.prompt');
+  await phone.pressButton('capture:identify.closeCamera');
   await phone.pressButton('capture:team.continue');
   await phone.saveScreenshot('capture-team-keypad', 'capture:delivery.weigh');
   await phone.pressButton('common:actions.save');

@@ -71,6 +71,7 @@ test('a crew that is on the clock at midnight', async ({
   await phone.page.getByText(phone.translate('crew-clock:onClock'), { exact: true }).waitFor();
   await phone.pressButton('common:actions.back');
   await phone.startSession();
+  await phone.findButton('capture:identify.findWorker').waitFor();
   await phone.waitForToastToHide('crew-clock:events.clockIn');
   await controls.shiftClock(2 * HOUR_MILLISECONDS);
   await phone.saveScreenshot('crew-clock-night-shift', 'sessions:resume.title');

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import type { SessionDetails } from '../../domain/records';
 import { useFeedback } from '../common/useFeedback';
@@ -19,7 +20,7 @@ export function BlockedPanel({ session, children }: BlockedPanelProps): ReactNod
   return (
     <>
       <SummaryCard session={session} />
-      {children}
+      <ScrollView contentContainerClassName="grow">{children}</ScrollView>
     </>
   );
 }

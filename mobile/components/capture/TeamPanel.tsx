@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
@@ -25,10 +26,10 @@ function TeamMember({ worker }: { worker: IdentifiedWorker }): ReactNode {
       role="button"
       aria-label={t('team.remove', { workerName: worker.fullName })}
       onPress={() => teamMemberRemoved(worker.id)}
-      className="h-14 max-w-full flex-row items-center gap-2 rounded-control bg-surfaceMuted pl-2 pr-3 active:opacity-60"
+      className="h-14 flex-row items-center gap-2 rounded-control bg-surfaceMuted pl-2 pr-4 active:opacity-60"
     >
       <Avatar name={worker.fullName} size={40} />
-      <Text weight="semibold" numberOfLines={1} className="shrink">
+      <Text weight="semibold" numberOfLines={1} className="shrink grow">
         {worker.fullName}
       </Text>
       <Icon name="close" size={18} color="textMuted" />
@@ -63,7 +64,7 @@ export function TeamPanel({ team, identification }: TeamPanelProps): ReactNode {
       {team.length > 0 && (
         <View className={isCameraShown ? 'h-14' : 'flex-1'}>
           <ScrollView horizontal={isCameraShown}>
-            <View className="flex-row flex-wrap gap-2">{members}</View>
+            <View className={clsx('gap-2', isCameraShown && 'flex-row')}>{members}</View>
           </ScrollView>
         </View>
       )}

@@ -5,7 +5,6 @@ import { Pressable, View } from 'react-native';
 const VARIANTS = {
   outlined: 'rounded-tile border border-border bg-surface shadow-sm shadow-text/10',
   inverse: 'rounded-card bg-surfaceInverse',
-  muted: 'rounded-tile bg-surfaceMuted',
 };
 
 interface CardProps {

@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { fontFamilies, MAXIMUM_FONT_SCALE } from './fonts';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   size?: keyof typeof fontSizes;
   weight?: keyof typeof fontFamilies;
   color?: ColorName;

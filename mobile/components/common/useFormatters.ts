@@ -11,7 +11,7 @@ import { createContext, use } from 'react';
 /** A plain date (YYYY-MM-DD), an ISO timestamp, or milliseconds since the epoch. */
 type DateInput = string | number;
 
-export interface Formatters {
+interface Formatters {
   /** YYYY-MM-DD. A component that reads it renders again when the date changes. */
   today: string;
   decimalSeparator: string;
@@ -25,6 +25,8 @@ export interface Formatters {
   formatTime(value: DateInput): string;
   /** "10 Jan" */
   formatDate(value: DateInput): string;
+  /** "10 January", for a sentence, where an abbreviation's full stop could double. */
+  formatLongDate(value: DateInput): string;
   /** "Today", "Yesterday" or "Sun 17 Jan" */
   formatDay(value: DateInput): string;
   /** "Today, 10:42" */
@@ -54,6 +56,7 @@ export function createFormatters(locale: string, t: TFunction, today: string): F
     formatMoney: (value, currency) => formatMoney(value, currency, locale),
     formatTime,
     formatDate: createDateFormatter({ day: 'numeric', month: 'short' }),
+    formatLongDate: createDateFormatter({ day: 'numeric', month: 'long' }),
     formatDay,
     formatDayAndTime: (value) => `${formatDay(value)}, ${formatTime(value)}`,
   };

@@ -41,7 +41,9 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
         </StateView>
       );
     }
-    const sessions = [...unsortedSessions].sort((a, b) => b.date.localeCompare(a.date));
+    const sessions = [...unsortedSessions].sort((first, second) =>
+      second.date.localeCompare(first.date),
+    );
     return (
       <FlashList
         data={sessions}

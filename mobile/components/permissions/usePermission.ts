@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { PermissionName, PermissionStatus } from '../../services/permissions/types';
 import { useServices } from '../common/useServices';
 
-export interface Permission {
+interface Permission {
   /** Null until the first check completes. */
   status: PermissionStatus | null;
   request(): Promise<void>;

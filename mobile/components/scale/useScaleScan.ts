@@ -13,7 +13,7 @@ export interface NearbyScale {
   signalLevel: number;
 }
 
-export interface ScaleScan {
+interface ScaleScan {
   status: 'searching' | 'finished' | ScanFailure;
   scales: NearbyScale[];
   restartScan(): void;

@@ -26,6 +26,7 @@ export function HomeTiles(): ReactNode {
   const { formatCount } = useFormatters();
   const canLinkTags = useAppSelector((state) => state.auth.supervisor?.canLinkTags);
   const { pendingCount, refusedCount } = useSyncSummary();
+  const isCompact = useIsCompact();
 
   const getSyncBadge = (): BadgeProps | undefined => {
     if (refusedCount > 0)
@@ -34,7 +35,7 @@ export function HomeTiles(): ReactNode {
   };
 
   return (
-    <View className="flex-row gap-2">
+    <View className={clsx('flex-row gap-2', !isCompact && 'pt-2')}>
       <Tile label={t('tiles.sync')} icon="sync-outline" route="SyncCenter" badge={getSyncBadge()} />
       <Tile label={t('tiles.scale')} icon="scale-outline" route="ScalePairing" />
       {canLinkTags && <Tile label={t('tiles.tags')} icon="pricetag-outline" route="TagLink" />}

@@ -10,7 +10,7 @@ import { Text } from '../common/Text';
 export function NewSessionBanner(): ReactNode {
   const { t } = useTranslation('sessions');
   return (
-    <Card variant="inverse" className="max-h-56 grow flex-row items-center gap-3 py-3 pl-5 pr-3">
+    <Card variant="inverse" className="max-h-44 grow flex-row items-center gap-3 py-3 pl-5 pr-3">
       <View className="flex-1 gap-1">
         <Text role="heading" size="title" weight="bold" color="textInverse">
           {t('newSession.title')}

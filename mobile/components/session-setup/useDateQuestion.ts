@@ -39,7 +39,7 @@ export function useDateQuestion({
   onStartToday,
 }: DateQuestionProps): DateQuestion | null {
   const { t } = useTranslation('sessions');
-  const { formatDate, formatTime } = useFormatters();
+  const { formatDate, formatLongDate, formatTime } = useFormatters();
   const now = useAppSelector((state) => state.auth.lifetime?.observedAt ?? Infinity);
   const crewQuery = useCrewClock();
   const entriesQuery = useListEntriesInfiniteQuery({ sessionId: session.id });
@@ -51,13 +51,18 @@ export function useDateQuestion({
     return now - Date.parse(lastUsedAt) <= MAXIMUM_IDLE_MILLISECONDS ? 'inUse' : 'idle';
   };
   const reason = getReason();
-  const date = formatDate(session.date);
-  const continueAnswer = { label: t('resume.continue', { date }), onPress: onContinue };
+  const continueAnswer = {
+    label: t('resume.continue', { date: formatDate(session.date) }),
+    onPress: onContinue,
+  };
   const startTodayAnswer = { label: t('resume.startToday'), onPress: onStartToday };
 
   return {
     title: t('resume.title'),
-    message: t(`resume.reasons.${reason}`, { date, time: formatTime(lastUsedAt) }),
+    message: t(`resume.reasons.${reason}`, {
+      date: formatLongDate(session.date),
+      time: formatTime(lastUsedAt),
+    }),
     recommendedAnswer: reason === 'idle' ? startTodayAnswer : continueAnswer,
     otherAnswer: reason === 'idle' ? continueAnswer : startTodayAnswer,
   };

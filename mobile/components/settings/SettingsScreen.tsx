@@ -31,7 +31,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <AccountCard />
       <SectionTitle title={t('language')} />
       <LanguageControl />
-      <Card className="mt-2 px-4">
+      <Card className="mt-2 px-4 py-1">
         <SoundsRow />
         <ListRow
           hasDivider={false}

@@ -12,7 +12,7 @@ interface AttentionCardProps {
 
 export function AttentionCard({ title, message, onPress }: AttentionCardProps): ReactNode {
   return (
-    <Card className="px-4 py-1" onPress={onPress}>
+    <Card className="px-4 py-2" onPress={onPress}>
       <ListRow
         hasDivider={false}
         leading={<IconCircle icon="alert" tone="danger" />}

@@ -9,12 +9,12 @@ import { showToast, type ToastContent } from '../common/toast';
 import { useFeedback } from '../common/useFeedback';
 import { useSave } from '../common/useSave';
 
-export interface TagConflict {
+interface TagConflict {
   tag: Tag;
   holder: WorkerDetails;
 }
 
-export interface TagLinking {
+interface TagLinking {
   worker: WorkerDetails | null;
   /** Set while the supervisor is asked whether to move a tag. */
   conflict: TagConflict | null;

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DAY_MILLISECONDS } from '../../domain/dates';
 import { advanceTime } from '../support/actions';
 import { CapturePage, testOnAndroid } from '../support/capture';
+import { failInserts } from '../support/devices';
 import { signInPage } from '../support/pages';
 import { TestPhone } from '../support/phone';
 
@@ -14,14 +15,6 @@ beforeEach(() => {
   office = phone.server.office;
   capture = new CapturePage(phone);
 });
-
-function failEntryInserts(message) {
-  return phone.connection.execute(
-    `CREATE TRIGGER fail_insert BEFORE INSERT ON yield_entries
-     BEGIN SELECT RAISE(ABORT, '${message}'); END`,
-    [],
-  );
-}
 
 describe('recording a quantity', () => {
   test('acceptance check 2: an offline wristband entry is pending and counts in the total', async () => {
@@ -119,12 +112,12 @@ describe('recording a quantity', () => {
 
   test('a full disk says "Not saved" and keeps the typed quantity', async () => {
     await capture.open();
-    await failEntryInserts('database or disk is full');
+    const restoreInserts = await failInserts(phone, 'yield_entries', 'database or disk is full');
 
     await capture.record(farm.rosa, '12');
 
     expect(screen.getByText('Not saved. Try again')).toBeOnTheScreen();
-    await phone.connection.execute('DROP TRIGGER fail_insert', []);
+    await restoreInserts();
     await capture.press('Save');
     expect(await capture.listDeliveries()).toEqual([['Rosa Quispe', 12]]);
   });
@@ -134,7 +127,7 @@ describe('recording a quantity', () => {
     ['disk I/O error', /restart the app/],
   ])('a save that fails with "%s" gives the advice for it', async (message, expectedAdvice) => {
     await capture.open();
-    await failEntryInserts(message);
+    await failInserts(phone, 'yield_entries', message);
 
     await capture.record(farm.rosa, '12');
 

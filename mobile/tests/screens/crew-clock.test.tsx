@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTime, chooseDateOrTime, pressButton, pressControl } from '../support/actions';
+import { failInserts, showCard, tapWristband } from '../support/devices';
 import { homePage } from '../support/pages';
 import { TestPhone } from '../support/phone';
 
@@ -20,13 +21,6 @@ async function openCrewClock(workersOnClock = []) {
   await phone.call('recordClockAction', { kind: 'clockIn', workerIds });
   await phone.renderApp();
   await pressButton(/Crew clock/);
-}
-
-async function tapWristband(uid) {
-  const { nfc } = phone.services;
-  if (nfc.mode === 'onDemand') await pressButton('Read wristband');
-  await act(async () => nfc.tapWristband(uid));
-  await advanceTime();
 }
 
 async function openCrewClockIn() {
@@ -51,8 +45,8 @@ test('a company without the crew clock sees no sign of it', async () => {
 test('a wristband clocks its worker in once', async () => {
   await openCrewClock();
 
-  await tapWristband(rosa.nfcUid);
-  await tapWristband(rosa.nfcUid);
+  await tapWristband(phone, rosa.nfcUid);
+  await tapWristband(phone, rosa.nfcUid);
 
   expect(screen.getByText('Already clocked in')).toBeOnTheScreen();
   expect((await phone.call('getCrewClock')).events).toHaveLength(1);
@@ -62,8 +56,7 @@ test('a card clocks its worker in', async () => {
   await openCrewClock();
   await pressButton('Scan card');
 
-  await act(async () => phone.services.camera.showCard(rosa.qrCode));
-  await advanceTime();
+  await showCard(phone, rosa.qrCode);
 
   expect(await listStatuses()).toEqual(['working']);
 });
@@ -71,20 +64,16 @@ test('a card clocks its worker in', async () => {
 test('an unknown wristband is refused', async () => {
   await openCrewClock();
 
-  await tapWristband('04FFEEDDCCBB80');
+  await tapWristband(phone, '04FFEEDDCCBB80');
 
   expect(screen.getByText('Unknown tag')).toBeOnTheScreen();
 });
 
 test('a clock-in that is not saved sounds as a refusal', async () => {
   await openCrewClock();
-  await phone.connection.execute(
-    `CREATE TRIGGER fail_insert BEFORE INSERT ON clock_events
-     BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END`,
-    [],
-  );
+  await failInserts(phone, 'clock_events', 'disk I/O error');
 
-  await tapWristband(rosa.nfcUid);
+  await tapWristband(phone, rosa.nfcUid);
 
   expect(phone.services.feedback.sounds).toEqual(['refused']);
 });

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, pressControl } from '../support/actions';
+import { showCard, tapWristband } from '../support/devices';
 import { TestPhone } from '../support/phone';
 
 const WRISTBAND = '04FFEEDDCCBB80';
@@ -20,25 +21,13 @@ async function selectAna() {
   await pressButton(/Ana Flores/);
 }
 
-async function tapWristband(uid) {
-  const { nfc } = phone.services;
-  if (nfc.mode === 'onDemand') await pressButton('Read wristband');
-  await act(async () => nfc.tapWristband(uid));
-  await advanceTime();
-}
-
-async function showCard(value) {
-  await act(async () => phone.services.camera.showCard(value));
-  await advanceTime();
-}
-
 const getSelectedWorker = (name) => screen.getByRole('heading', { name });
 
 test('a wristband linked offline identifies the worker at once', async () => {
   await phone.setConnected(false);
   await selectAna();
 
-  await tapWristband(WRISTBAND);
+  await tapWristband(phone, WRISTBAND);
 
   expect(await phone.findHolderName(WRISTBAND)).toBe('Ana Flores');
 });
@@ -46,7 +35,7 @@ test('a wristband linked offline identifies the worker at once', async () => {
 test('a link reaches the server with the supervisor who made it', async () => {
   await selectAna();
 
-  await tapWristband(WRISTBAND);
+  await tapWristband(phone, WRISTBAND);
   await advanceTime(SYNC_DELAY_MILLISECONDS);
 
   expect(Object.values(phone.server.state.tagLinks)).toMatchObject([
@@ -57,7 +46,7 @@ test('a link reaches the server with the supervisor who made it', async () => {
 test('the next worker without a wristband follows a link', async () => {
   await selectAna();
 
-  await tapWristband(WRISTBAND);
+  await tapWristband(phone, WRISTBAND);
 
   expect(getSelectedWorker('Bruno Díaz')).toBeOnTheScreen();
 });
@@ -73,8 +62,8 @@ test('Skip goes to the next worker', async () => {
 test('the last link completes the list', async () => {
   await selectAna();
 
-  await tapWristband(WRISTBAND);
-  await tapWristband('04FFEEDDCCBB81');
+  await tapWristband(phone, WRISTBAND);
+  await tapWristband(phone, '04FFEEDDCCBB81');
 
   expect(screen.getByText('Everyone has a wristband')).toBeOnTheScreen();
 });
@@ -82,7 +71,7 @@ test('the last link completes the list', async () => {
 test('a random UID is refused', async () => {
   await selectAna();
 
-  await tapWristband('08A1B2C3');
+  await tapWristband(phone, '08A1B2C3');
 
   expect(screen.getByText('This tag cannot be linked')).toBeOnTheScreen();
   expect(await phone.findHolderName('08A1B2C3')).toBeNull();
@@ -91,7 +80,7 @@ test('a random UID is refused', async () => {
 describe("another worker's wristband", () => {
   beforeEach(async () => {
     await selectAna();
-    await tapWristband(phone.farm.rosa.nfcUid);
+    await tapWristband(phone, phone.farm.rosa.nfcUid);
   });
 
   test('moves once the supervisor agrees', async () => {
@@ -113,7 +102,7 @@ test('a conflict that only the server knows leads to the question in Sync Centre
   await selectAna();
   phone.server.office.addWorker({ fullName: 'Diego Huanca', nfcUid: WRISTBAND });
 
-  await tapWristband(WRISTBAND);
+  await tapWristband(phone, WRISTBAND);
   await advanceTime(SYNC_DELAY_MILLISECONDS);
   await pressButton('1 link needs your attention');
 
@@ -124,8 +113,8 @@ test('a card left in view is not offered to the next worker', async () => {
   await selectAna();
   await pressControl('tab', 'Cards');
 
-  await showCard('new-card');
-  await showCard('new-card');
+  await showCard(phone, 'new-card');
+  await showCard(phone, 'new-card');
 
   expect(getSelectedWorker('Bruno Díaz')).toBeOnTheScreen();
   expect(screen.queryByText('Card already in use')).toBeNull();
