@@ -45,7 +45,11 @@ export function WorkerCheckPanel({
           <IdentificationButtons identification={identification} />
         </>
       )}
-      <Button label={t('check.done')} onPress={workerCheckEnded} />
+      <Button
+        label={t('check.done')}
+        variant={worker ? 'primary' : 'muted'}
+        onPress={workerCheckEnded}
+      />
     </Column>
   );
 }
