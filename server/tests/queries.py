@@ -12,7 +12,8 @@ TOTALS_FROM_ENTRIES = """
         count(*) FILTER (WHERE entry.status = 'voided' AND NOT is_excluded),
         count(*) FILTER (WHERE is_excluded),
         coalesce(sum(quantity) FILTER (WHERE is_counted), 0),
-        coalesce(sum(payable_amount) FILTER (WHERE is_counted), 0)
+        coalesce(sum(payable_amount) FILTER (WHERE is_counted), 0),
+        bool_and(work_session.device_id IS NULL)
     FROM yield_entry AS entry JOIN work_session ON work_session.id = session_id,
         LATERAL (SELECT entry.status = 'active' AND NOT is_excluded AS is_counted) AS state
     GROUP BY 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11
@@ -22,7 +23,7 @@ TOTALS_FROM_SUMMARY = """
     SELECT session_id, worker_id, company_id, work_date, field_id, cost_center_id,
         task_id, unit_id, contractor_id, rate_id, currency,
         entry_count, unpriced_entry_count, voided_entry_count, excluded_entry_count,
-        quantity, amount
+        quantity, amount, is_office_session
     FROM yield_summary
     ORDER BY 1, 2
 """

@@ -12,7 +12,7 @@ from tests.factories import PASSWORD
 from tests.migrations.write_fixture import FIXTURE_DIRECTORY
 from tests.queries import assert_summary_equals_entries, read_only_row, read_rows
 from yieldband.database import get_engine, migrate_database, open_session
-from yieldband.models import Administrator, PayInputChange, PayPeriod, YieldEntry
+from yieldband.models import Administrator, PayInputChange, PayPeriod, YieldEntry, YieldSummary
 from yieldband.payroll.input_changes import compute_input_digest
 from yieldband.payroll.inputs import load_terms
 
@@ -24,6 +24,17 @@ def find_schema_differences():
 
 def test_migrations_build_the_schema_of_the_models():
     assert find_schema_differences() == []
+
+
+def test_upgrade_marks_the_totals_of_office_sessions():
+    with use_temporary_database() as url:
+        with psycopg.connect(url) as connection:
+            connection.execute((FIXTURE_DIRECTORY / "0007.sql").read_text())
+            connection.execute("UPDATE public.work_session SET device_id = NULL")
+
+        migrate_database()
+
+        assert {row.is_office_session for row in read_rows(YieldSummary)} == {True}
 
 
 class TestUpgradeFromReleasedSchema:

@@ -17,7 +17,6 @@ class WorkSession(CompanyRecord, table=True):
     __tablename__ = "work_session"
     __table_args__ = (
         Index(None, "company_id", "date"),
-        Index("work_session_office_idx", "company_id", postgresql_where=text("device_id IS NULL")),
         build_choice_constraint("status", SessionStatus),
     )
 
@@ -99,6 +98,13 @@ class YieldEntryVersion(EntryContent, table=True):
     updated_at: dt.datetime = Field(primary_key=True)
 
 
+def build_partial_date_index(kind: str, condition: str) -> Index:
+    """Lets a page of a rare kind of entry skip the summary rows that have none."""
+    return Index(
+        f"yield_summary_{kind}_idx", "company_id", "work_date", postgresql_where=text(condition)
+    )
+
+
 class YieldSummary(SQLModel, table=True):
     """The totals of one worker in one session, with every column that a report filters by.
 
@@ -111,16 +117,9 @@ class YieldSummary(SQLModel, table=True):
     __table_args__ = (
         Index(None, "company_id", "work_date"),
         Index(None, "worker_id"),
-        Index(
-            "yield_summary_unpriced_idx",
-            *("company_id", "work_date"),
-            postgresql_where=text("unpriced_entry_count > 0"),
-        ),
-        Index(
-            "yield_summary_excluded_idx",
-            *("company_id", "work_date"),
-            postgresql_where=text("excluded_entry_count > 0"),
-        ),
+        build_partial_date_index("unpriced", "unpriced_entry_count > 0"),
+        build_partial_date_index("voided", "voided_entry_count > 0"),
+        build_partial_date_index("corrected", "excluded_entry_count > 0 OR is_office_session"),
     )
 
     session_id: UUID = Field(primary_key=True)
@@ -132,6 +131,7 @@ class YieldSummary(SQLModel, table=True):
     task_id: UUID
     unit_id: UUID
     contractor_id: UUID | None
+    is_office_session: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     # These three are null, and `amount` is 0, when no rate applies.
     rate_id: UUID | None
     price_per_unit: Decimal | None = Field(max_digits=12, decimal_places=4)

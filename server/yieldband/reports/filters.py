@@ -2,17 +2,7 @@ from typing import Literal, Self
 from uuid import UUID
 
 from pydantic import model_validator
-from sqlalchemy import (
-    ColumnElement,
-    FromClause,
-    Select,
-    and_,
-    exists,
-    select,
-    true,
-    tuple_,
-    union_all,
-)
+from sqlalchemy import ColumnElement, FromClause, and_, exists, select, true, tuple_
 
 from yieldband.field_types import ApiModel, CalendarDate, Name
 from yieldband.reports.tables import correction_item, entry, summary, work_session
@@ -23,6 +13,13 @@ IS_COUNTED = (entry.c.status == "active") & ~entry.c.is_excluded
 Grouping = Literal["worker", "contractor", "field", "costCenter", "task", "day"]
 EntryKind = Literal["all", "unpriced", "voided", "counted", "corrected"]
 
+SUMMARY_CONDITIONS: dict[EntryKind, ColumnElement[bool]] = {
+    "all": true(),
+    "unpriced": summary.c.unpriced_entry_count > 0,
+    "voided": summary.c.voided_entry_count > 0,
+    "counted": summary.c.entry_count > 0,
+    "corrected": (summary.c.excluded_entry_count > 0) | summary.c.is_office_session,
+}
 # The entries of one summary row share their rate, so all its counted entries are unpriced or none.
 ENTRY_CONDITIONS: dict[EntryKind, ColumnElement[bool]] = {
     "all": true(),
@@ -57,46 +54,11 @@ class EntryFilters(YieldFilters):
     correction_id: UUID | None = None
 
 
-def select_session_ids(company_id: UUID, device_id: str | None) -> Select[UUID]:
-    """Select the sessions of one device, or for None those of the office."""
-    return (
-        select(work_session.c.id)
-        .where(work_session.c.company_id == company_id, work_session.c.device_id == device_id)
-        .correlate(None)
-    )
-
-
-def build_corrected_condition(company_id: UUID) -> ColumnElement[bool]:
-    """Each side of the union has an index. With OR, PostgreSQL would read the whole season."""
-    rows = summary.alias()
-    keys = select(rows.c.session_id, rows.c.worker_id)
-    return tuple_(summary.c.session_id, summary.c.worker_id).in_(
-        union_all(
-            keys.where(rows.c.company_id == company_id, rows.c.excluded_entry_count > 0),
-            keys.where(rows.c.session_id.in_(select_session_ids(company_id, None))),
-        )
-    )
-
-
-def build_kind_condition(company_id: UUID, kind: EntryKind) -> ColumnElement[bool]:
-    match kind:
-        case "all":
-            return true()
-        case "unpriced":
-            return summary.c.unpriced_entry_count > 0
-        case "voided":
-            return summary.c.voided_entry_count > 0
-        case "counted":
-            return summary.c.entry_count > 0
-        case "corrected":
-            return build_corrected_condition(company_id)
-
-
 def build_summary_condition(
     company_id: UUID, filters: YieldFilters, kind: EntryKind = "all"
 ) -> ColumnElement[bool]:
     """Select the summary rows that match `filters` and have an entry of `kind`."""
-    conditions = [summary.c.company_id == company_id, build_kind_condition(company_id, kind)]
+    conditions = [summary.c.company_id == company_id, SUMMARY_CONDITIONS[kind]]
     if filters.date_from:
         conditions.append(summary.c.work_date >= filters.date_from)
     if filters.date_to:
@@ -105,8 +67,10 @@ def build_summary_condition(
         if value := getattr(filters, name):
             conditions.append(summary.c[name] == (None if value == OWN_WORKERS else value))
     if filters.device_id:
-        session_ids = select_session_ids(company_id, filters.device_id)
-        conditions.append(summary.c.session_id.in_(session_ids))
+        device_sessions = select(work_session.c.id).where(
+            work_session.c.company_id == company_id, work_session.c.device_id == filters.device_id
+        )
+        conditions.append(summary.c.session_id.in_(device_sessions.correlate(None)))
     return and_(*conditions)
 
 

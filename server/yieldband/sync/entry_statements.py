@@ -57,7 +57,7 @@ ADD_TO_SUMMARY = """
 """
 SUMMARY_COLUMNS = """
     session_id, worker_id, company_id, work_date, field_id, cost_center_id, task_id, unit_id,
-    contractor_id, rate_id, price_per_unit, currency,
+    is_office_session, contractor_id, rate_id, price_per_unit, currency,
     entry_count, unpriced_entry_count, voided_entry_count, excluded_entry_count, quantity, amount
 """
 
@@ -118,7 +118,7 @@ UPSERT_ENTRIES = text(f"""
     total AS (
         INSERT INTO yield_summary AS summary ({SUMMARY_COLUMNS})
         SELECT session_id, worker_id, company_id, date, field_id, cost_center_id,
-            work_session.task_id, difference.unit_id,
+            work_session.task_id, difference.unit_id, device_id IS NULL,
             contractor_id, rate_id, price_per_unit, currency,
             entry_count, unpriced_entry_count, voided_entry_count, excluded_entry_count,
             quantity, amount
