@@ -1,9 +1,9 @@
 """Totals, from the summary table alone. Units and currencies are never added together."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from decimal import Decimal
 from itertools import groupby
+from operator import attrgetter
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -34,6 +34,7 @@ SUMMED_COLUMNS = (
     *("entry_count", "unpriced_entry_count", "voided_entry_count", "excluded_entry_count"),
     *("quantity", "amount"),
 )
+ZERO = Decimal(0)
 
 
 class Subtotal(NamedTuple):
@@ -83,17 +84,17 @@ def select_subtotals(
 
 def add_subtotals(rows: Sequence[Subtotal]) -> YieldTotals:
     entry_count = unpriced_entry_count = voided_entry_count = excluded_entry_count = 0
-    amounts: dict[str, Decimal] = defaultdict(Decimal)
-    quantities: dict[str, Decimal] = defaultdict(Decimal)
+    amounts: dict[str, Decimal] = {}
+    quantities: dict[str, Decimal] = {}
     for row in rows:
         entry_count += row.entry_count
         unpriced_entry_count += row.unpriced_entry_count
         voided_entry_count += row.voided_entry_count
         excluded_entry_count += row.excluded_entry_count
         if row.entry_count > 0:
-            quantities[row.unit_id] += row.quantity
+            quantities[row.unit_id] = quantities.get(row.unit_id, ZERO) + row.quantity
             if row.currency is not None:
-                amounts[row.currency] += row.amount
+                amounts[row.currency] = amounts.get(row.currency, ZERO) + row.amount
     return {
         "entry_count": entry_count,
         "unpriced_entry_count": unpriced_entry_count,
@@ -128,7 +129,7 @@ def build_report(
     return YieldReport.model_construct(
         totals=totals,
         groups=[
-            build_group(list(group), grouping) for _, group in groupby(rows, lambda row: row.key)
+            build_group(list(group), grouping) for _, group in groupby(rows, attrgetter("key"))
         ],
         units=list_units(session, [item["unit_id"] for item in totals["quantities"]]),
     )
