@@ -19,7 +19,7 @@ export class AppProcess {
     return Promise.race([operation, this.kill]);
   }
 
-  /** Lets the kill strike just before `operation`, or after it and before its caller knows. */
+  /** Allows a kill just before `operation`, or after it and before its result is returned. */
   wrap<Arguments extends unknown[], Result>(
     operation: AsyncFunction<Arguments, Result>,
   ): AsyncFunction<Arguments, Result> {

@@ -12,7 +12,7 @@ interface Mutation {
 }
 
 const MUTATIONS: Record<string, Mutation> = {
-  'Rule 2: an edit takes the clock as it is': {
+  'Rule 2: an edit uses the unadjusted clock': {
     file: 'mobile/domain/dates.ts',
     original: 'Math.max(now, Date.parse(previousUpdatedAt) + 1)',
     replacement: 'now',

@@ -12,11 +12,13 @@ import { tagLinksApi } from '@yieldband/mobile/store/api/tag-links';
 import { workersApi } from '@yieldband/mobile/store/api/workers';
 import { randomUUID } from 'node:crypto';
 
+import { bulkEntriesApi } from '../mobile/fakes/bulk-entries-api';
 import { getPlacement, type ExpectedEntry } from './ledger';
 import type { Phone } from './phone';
 import { TAG_VALUES, WORK_DATES, type Action, type Simulation } from './simulation';
 
-const { saveEntries, editEntry, voidEntries, moveEntries } = entriesApi.endpoints;
+const { saveEntries } = bulkEntriesApi.endpoints;
+const { editEntry, voidEntries, moveEntries } = entriesApi.endpoints;
 const { createSession, closeSession } = sessionsApi.endpoints;
 const { linkTag, resolveRefusedTagLink } = tagLinksApi.endpoints;
 const { recordClockAction, correctClockTime, voidClockEvents } = crewClockApi.endpoints;
@@ -158,7 +160,7 @@ export async function resolveTagConflicts({ random }: Simulation, phone: Phone):
 }
 
 /** What a supervisor does on a phone that is signed in and has master data. None needs a network. */
-export const SUPERVISOR_ACTIONS: Record<string, Action> = {
+const SUPERVISOR_ACTIONS: Record<string, Action> = {
   record: {
     weight: 24,
     run: (simulation, phone) =>

@@ -10,6 +10,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { bulkEntriesApi } from './fakes/bulk-entries-api';
 import { createLibsqlDriver } from './fakes/libsql-driver';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeStorage } from './fakes/storage';
@@ -54,7 +55,7 @@ async function createFixture(directory: string): Promise<void> {
     } as const;
     const entries = Array.from({ length }, () => entry);
     return dispatch(
-      entriesApi.endpoints.saveEntries.initiate({ sessionId: session.id, entries }),
+      bulkEntriesApi.endpoints.saveEntries.initiate({ sessionId: session.id, entries }),
     ).unwrap();
   };
   await saveEntries(rosa.id, 19);

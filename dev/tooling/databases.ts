@@ -5,7 +5,7 @@ import pg from 'pg';
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgresql://postgres@127.0.0.1:5432/yieldband_development';
 
-const CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_TIMEOUT_MILLISECONDS = 5000;
 
 function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
@@ -20,7 +20,7 @@ export function getDatabaseName(databaseUrl: string): string {
 async function queryMaintenanceDatabase(sql: string, values?: string[]): Promise<pg.QueryResult> {
   const client = new pg.Client({
     connectionString: replaceDatabaseName(DATABASE_URL, 'postgres'),
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
   });
   await client.connect();
   try {

@@ -5,7 +5,7 @@ import { getServerExecutable, resolveFromRoot, ROOT_DIRECTORY } from './paths';
 
 export const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
 
-const STARTUP_TIMEOUT_MS = 60_000;
+const STARTUP_TIMEOUT_MILLISECONDS = 60_000;
 
 export type ServerEnvironment = Record<string, string>;
 
@@ -110,7 +110,7 @@ export async function startApi(
     resources: [`http-get://127.0.0.1:${port}/health`],
     interval: 100,
     window: 0,
-    timeout: STARTUP_TIMEOUT_MS,
+    timeout: STARTUP_TIMEOUT_MILLISECONDS,
   });
   return api;
 }

@@ -2,11 +2,11 @@
 import { getLocalDate } from './dates';
 import { RuleError } from './errors';
 
-const MINUTE_MS = 60_000;
+const MINUTE_MILLISECONDS = 60_000;
 /** The server pairs no clock-out with a clock-in that is older than this. */
-export const MAXIMUM_SHIFT_MS = 20 * 60 * MINUTE_MS;
+export const MAXIMUM_SHIFT_MILLISECONDS = 20 * 60 * MINUTE_MILLISECONDS;
 /** Events of one kind at most this far apart, such as a queue clocking in, are one action. */
-const MAXIMUM_ACTION_GAP_MS = 3 * MINUTE_MS;
+const MAXIMUM_ACTION_GAP_MILLISECONDS = 3 * MINUTE_MILLISECONDS;
 
 export type ClockEventKind = 'clockIn' | 'restStart' | 'mealStart' | 'breakEnd' | 'clockOut';
 export type ClockStatus = 'working' | 'resting' | 'eating' | 'clockedOut' | 'missingClockOut';
@@ -67,7 +67,8 @@ export function isInShiftOf(member: CrewMember, date: string): boolean {
 function toCrewMember(events: ClockEventGroup, now: number): CrewMember {
   const lastEvent = events.at(-1) ?? events[0];
   const clockIn = events.findLast(({ kind }) => kind === 'clockIn') ?? events[0];
-  const isOverdue = lastEvent.kind !== 'clockOut' && now - getTime(clockIn) > MAXIMUM_SHIFT_MS;
+  const isOverdue =
+    lastEvent.kind !== 'clockOut' && now - getTime(clockIn) > MAXIMUM_SHIFT_MILLISECONDS;
   const status = isOverdue ? 'missingClockOut' : STATUS_BY_KIND[lastEvent.kind];
   const { occurredAt: since } = isOverdue || status === 'working' ? clockIn : lastEvent;
   return { workerId: lastEvent.workerId, workerName: lastEvent.workerName, status, since, events };
@@ -104,7 +105,8 @@ export function groupIntoActions(events: ClockEvent[]): ClockEventGroup[] {
     const group = groups.at(-1);
     const previous = group?.at(-1);
     const isSameAction =
-      previous?.kind === event.kind && getTime(event) - getTime(previous) <= MAXIMUM_ACTION_GAP_MS;
+      previous?.kind === event.kind &&
+      getTime(event) - getTime(previous) <= MAXIMUM_ACTION_GAP_MILLISECONDS;
     if (group && isSameAction) group.push(event);
     else groups.push([event]);
   }
@@ -134,19 +136,25 @@ export function requireValidTime(
   time: number,
   now: number,
 ): void {
-  if (time > now) throw new RuleError('clock_time_in_future', 'time is after now');
+  if (time > now) throw new RuleError('clock_time_in_future', `time ${time} is after now (${now})`);
   const [earlier, later] = splitAt(events, event);
   if (
     earlier.some((other) => getTime(other) >= time) ||
     later.some((other) => getTime(other) <= time)
   ) {
-    throw new RuleError('clock_time_out_of_order', `time reorders the events of ${event.workerId}`);
+    throw new RuleError(
+      'clock_time_out_of_order',
+      `time ${time} reorders the events of Worker ${event.workerId}`,
+    );
   }
   const oppositeTime = findOppositeTime(events, event, now);
   const isTooFar = (candidate: number) =>
-    oppositeTime !== null && Math.abs(candidate - oppositeTime) > MAXIMUM_SHIFT_MS;
+    oppositeTime !== null && Math.abs(candidate - oppositeTime) > MAXIMUM_SHIFT_MILLISECONDS;
   if (isTooFar(time) && !isTooFar(getTime(event))) {
-    throw new RuleError('shift_too_long', 'time makes the shift exceed MAXIMUM_SHIFT_MS');
+    throw new RuleError(
+      'shift_too_long',
+      `time ${time} makes the shift exceed ${MAXIMUM_SHIFT_MILLISECONDS} ms`,
+    );
   }
 }
 

@@ -9,6 +9,10 @@ export function roundDecimal(value: Big.BigSource, decimals: number): string {
   return new Big(value).toFixed(decimals, Big.roundHalfUp);
 }
 
+export function sumDecimals(values: string[]): string {
+  return values.reduce((sum, value) => sum.plus(value), new Big(0)).toFixed();
+}
+
 /** Returns `value` × 10^`decimals`, rounded half up: the form in which SQLite stores decimals. */
 export function toScaledInteger(value: string, decimals: number): number {
   return Number(roundDecimal(new Big(value).times(10 ** decimals), 0));

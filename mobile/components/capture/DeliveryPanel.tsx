@@ -6,7 +6,7 @@ import { joinNames, parseDeliveryQuantity } from '../../domain/capture/rules';
 import type { Delivery } from '../../domain/capture/types';
 import { calculateAmount } from '../../domain/pricing';
 import type { SessionDetails } from '../../domain/records';
-import { useGetWorkerStandingQuery } from '../../store/api/workers';
+import { useGetWorkerSummaryQuery } from '../../store/api/workers';
 import { Avatar } from '../common/Avatar';
 import { IconCircle } from '../common/IconCircle';
 import { useFormatters } from '../common/useFormatters';
@@ -25,10 +25,10 @@ export function DeliveryPanel({ session, delivery }: DeliveryProps): ReactNode {
   const { t } = useTranslation(['capture', 'common']);
   const { formatMoney } = useFormatters();
   const worker = delivery.workers.length === 1 ? delivery.workers[0] : undefined;
-  const { currentData: standing } = useGetWorkerStandingQuery(
+  const { currentData: summary } = useGetWorkerSummaryQuery(
     worker ? { sessionId: session.id, workerId: worker.id } : skipToken,
   );
-  const rate = standing?.rate;
+  const rate = summary?.rate;
 
   const parsed = parseDeliveryQuantity(delivery, session.unit);
   const amount =
@@ -40,7 +40,7 @@ export function DeliveryPanel({ session, delivery }: DeliveryProps): ReactNode {
         price: formatMoney(rate.pricePerUnit, rate.currency),
         unit: session.unit.name,
       })
-    : standing && t('common:noRate');
+    : summary && t('common:noRate');
 
   return (
     <Column>

@@ -20,10 +20,10 @@ import {
   endDelivery,
   getEditableDelivery,
   isBusy,
-  refuse,
   requireSaveForWeight,
   serveQueue,
   serveWorker,
+  setRefusal,
   startSaving,
 } from './transitions';
 import type {
@@ -59,7 +59,7 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
     ) {
       const nextState = { ...initialState, ...payload };
       const workerName = joinNames(listUnrecordedWorkers(state));
-      if (workerName !== '') refuse(nextState, { reason: 'sessionChanged', workerName });
+      if (workerName !== '') setRefusal(nextState, { reason: 'sessionChanged', workerName });
       return nextState;
     },
     sessionUpdated(state, { payload: session }: PayloadAction<SessionDetails>) {
@@ -77,7 +77,7 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
 
     workerIdentified(state, { payload: worker }: PayloadAction<IdentifiedWorker>) {
       if (!worker.active) {
-        refuse(state, { reason: 'inactiveWorker', workerName: worker.fullName });
+        setRefusal(state, { reason: 'inactiveWorker', workerName: worker.fullName });
       } else if (isBusy(state)) {
         deferWorker(state, worker);
       } else {
@@ -97,7 +97,7 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
         state.cue = { kind: 'identified' };
         return;
       }
-      refuse(state, refusal);
+      setRefusal(state, refusal);
       if (state.workerCheck) state.workerCheck.worker = null;
     },
     refusalDismissed(state) {
@@ -129,7 +129,10 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
     /** Ends an automatic delivery, which would otherwise take whichever load came next. */
     recordedLoadDetected(state) {
       if (!state.delivery?.isAutomatic) return;
-      refuse(state, { reason: 'loadNotRemoved', workerName: joinNames(state.delivery.workers) });
+      setRefusal(state, {
+        reason: 'loadNotRemoved',
+        workerName: joinNames(state.delivery.workers),
+      });
       endDelivery(state);
     },
     weighingTimedOut(state) {

@@ -17,9 +17,12 @@ test.each([
   [30_000, false],
   [-10_000, true],
   [-3_600_000, false],
-])('an entry %i ms after the previous one needs confirmation: %s', (elapsedMs, isAsked) => {
-  const previousEntries = [{ workerName: 'Rosa', capturedAt: CAPTURED_AT }];
-  const now = Date.parse(CAPTURED_AT) + elapsedMs;
+])(
+  'an entry %i ms after the previous one needs confirmation: %s',
+  (elapsedMilliseconds, isAsked) => {
+    const previousEntries = [{ workerName: 'Rosa', capturedAt: CAPTURED_AT }];
+    const now = Date.parse(CAPTURED_AT) + elapsedMilliseconds;
 
-  expect(findDuplicateQuestion(previousEntries, TASK, now) !== null).toBe(isAsked);
-});
+    expect(findDuplicateQuestion(previousEntries, TASK, now) !== null).toBe(isAsked);
+  },
+);

@@ -35,7 +35,7 @@ export function isAwaitingWeight(delivery: Delivery | null): delivery is Deliver
   return delivery?.step === 'scale' && delivery.measurement === null;
 }
 
-/** Whether `delivery` needs the supervisor, and so has the screen to itself. */
+/** Whether `delivery` needs the supervisor's input, and so replaces the waiting panel. */
 export function isManual(delivery: Delivery | null): boolean {
   return delivery !== null && !delivery.isAutomatic;
 }

@@ -1,10 +1,10 @@
 import Big from 'big.js';
 
-import type { SessionDetails, Unit } from '../records';
+import type { MassUnit, SessionDetails, Unit } from '../records';
 import type { WeighingOptions } from '../scale/weighing';
 import type { CaptureSettings } from './types';
 
-export function canWeigh(unit: Unit): boolean {
+export function canWeigh(unit: Unit): unit is Unit & { massUnit: MassUnit } {
   return unit.isWeight && unit.massUnit !== null;
 }
 
@@ -46,7 +46,7 @@ export function getWeighingOptions(
   { task, unit }: SessionDetails,
   { containerCount }: CaptureSettings,
 ): WeighingOptions | null {
-  if (!unit.isWeight || unit.massUnit === null) return null;
+  if (!canWeigh(unit)) return null;
   return {
     massUnit: unit.massUnit,
     decimals: unit.decimals,

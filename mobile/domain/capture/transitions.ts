@@ -22,7 +22,7 @@ export function getEditableDelivery(state: CaptureState): Delivery | null {
   return state.question || state.delivery?.isSaving ? null : state.delivery;
 }
 
-export function refuse(state: CaptureState, refusal: Refusal): void {
+export function setRefusal(state: CaptureState, refusal: Refusal): void {
   state.refusal = refusal;
   state.cue = { kind: 'refused' };
 }
@@ -93,7 +93,7 @@ export function deferWorker(state: CaptureState, worker: IdentifiedWorker): void
 
   if (state.settings.mode === 'weigh' && state.delivery?.step !== 'team') {
     // By the time a queued worker was served, the scale could hold somebody else's load.
-    refuse(state, { reason: 'scaleBusy', workerName: worker.fullName });
+    setRefusal(state, { reason: 'scaleBusy', workerName: worker.fullName });
     requireSaveForWeight(state);
     return;
   }

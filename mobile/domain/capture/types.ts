@@ -23,7 +23,7 @@ export type Question =
 
 export type DeliveryError = QuantityError | 'share_too_small' | 'not_saved';
 
-/** One quantity on its way to being saved, for one worker or for the team of a shared bin. */
+/** One quantity that is not saved yet, for one worker or for the team of a shared bin. */
 export interface Delivery {
   workers: IdentifiedWorker[];
   step: 'team' | 'keypad' | 'scale';

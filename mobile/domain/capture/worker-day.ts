@@ -1,5 +1,4 @@
-import Big from 'big.js';
-
+import { sumDecimals } from '../decimals';
 import type { Unit, YieldEntry } from '../records';
 
 export interface DayEntry extends Pick<
@@ -14,10 +13,6 @@ export interface DaySummary {
   quantities: { unit: DayEntry['unit']; quantity: string }[];
   amounts: { currency: string; amount: string }[];
   unpricedCount: number;
-}
-
-export function sumDecimals(values: string[]): string {
-  return values.reduce((sum, value) => sum.plus(value), new Big(0)).toFixed();
 }
 
 /** Totals `entries` per unit and per currency. */

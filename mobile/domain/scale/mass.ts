@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { roundDecimal } from '../decimals';
 import type { MassUnit } from '../records';
 
 export const massUnits: MassUnit[] = ['kg', 'g', 'lb', 'oz'];
@@ -24,7 +25,7 @@ export function convertToGrams({ value, unit }: Mass): Big {
 
 /** Returns `grams` in `unit`, rounded half up to `decimals`. */
 export function convertFromGrams(grams: Big, unit: MassUnit, decimals: number): string {
-  return grams.div(GRAMS_PER_UNIT[unit]).round(decimals, Big.roundHalfUp).toFixed(decimals);
+  return roundDecimal(grams.div(GRAMS_PER_UNIT[unit]), decimals);
 }
 
 export function countDecimals(value: string): number {

@@ -2,10 +2,10 @@ import { createStabilityFilter } from './stability';
 
 const FRAME = { kind: 'weight', value: '20.50', unit: 'kg', isStable: null, isNet: null };
 
-function getLastReading(frameOverrides, intervalMs = 100) {
+function getLastReading(frameOverrides, intervalMilliseconds = 100) {
   const toReading = createStabilityFilter('lb');
   return frameOverrides
-    .map((overrides, index) => toReading({ ...FRAME, ...overrides }, index * intervalMs))
+    .map((overrides, index) => toReading({ ...FRAME, ...overrides }, index * intervalMilliseconds))
     .at(-1);
 }
 

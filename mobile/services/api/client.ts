@@ -62,7 +62,7 @@ export function logIn(
 
 export function createSyncClient(http: AxiosInstance, token: string): SyncClient {
   const headers = { Authorization: `Bearer ${token}` };
-  const post = (url: string, data: object, params?: Checkpoints) => ({
+  const createPost = (url: string, data: object, params?: Checkpoints) => ({
     method: 'post',
     url,
     data,
@@ -72,10 +72,10 @@ export function createSyncClient(http: AxiosInstance, token: string): SyncClient
   });
   return {
     uploadRecords: (request, checkpoints) =>
-      sendRequest(http, post('/sync/entries', request, checkpoints), uploadSchema),
+      sendRequest(http, createPost('/sync/entries', request, checkpoints), uploadSchema),
     linkTag: (request, checkpoints) =>
-      sendRequest(http, post('/tags/link', request, checkpoints), tagLinkSchema),
-    refreshToken: (report) => sendRequest(http, post('/auth/refresh', report), tokenSchema),
+      sendRequest(http, createPost('/tags/link', request, checkpoints), tagLinkSchema),
+    refreshToken: (report) => sendRequest(http, createPost('/auth/refresh', report), tokenSchema),
     downloadMasterData: (since, checkpoints) =>
       sendRequest(
         http,

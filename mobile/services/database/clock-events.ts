@@ -4,7 +4,7 @@ import {
   getCrew,
   KINDS_BY_STATUS,
   listEventsToVoid,
-  MAXIMUM_SHIFT_MS,
+  MAXIMUM_SHIFT_MILLISECONDS,
   requireValidTime,
   type ClockEvent,
   type ClockEventKind,
@@ -18,7 +18,7 @@ import { getFirstVersion, getNextVersion } from './versions';
 import { getWorker } from './workers';
 
 /** How far back the phone shows and corrects events. The office corrects older ones. */
-const HISTORY_MS = 2 * MAXIMUM_SHIFT_MS;
+const HISTORY_MILLISECONDS = 2 * MAXIMUM_SHIFT_MILLISECONDS;
 
 export interface CrewClock {
   events: ClockEvent[];
@@ -42,8 +42,8 @@ function listRecentEvents(db: Queries, now: number, condition?: SQL): Promise<Cl
   const { id, workerId, kind, occurredAt } = clockEvents;
   const isRecent = between(
     occurredAt,
-    toTimestamp(now - HISTORY_MS),
-    toTimestamp(now + MAXIMUM_SHIFT_MS),
+    toTimestamp(now - HISTORY_MILLISECONDS),
+    toTimestamp(now + MAXIMUM_SHIFT_MILLISECONDS),
   );
   return db
     .select({ id, workerId, kind, occurredAt, workerName: workers.fullName })

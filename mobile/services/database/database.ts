@@ -25,7 +25,7 @@ export interface WriteContext {
   createUuid(): string;
 }
 
-/** Rows per statement or background transaction: few enough that a waiting save does not notice. */
+/** Rows per statement or background transaction: few enough not to delay a queued save. */
 export const CHUNK_SIZE = 200;
 
 const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'];

@@ -8,7 +8,8 @@ import {
 } from '../../domain/capture/rules';
 import { splitQuantity } from '../../domain/capture/shares';
 import type { Delivery, Question } from '../../domain/capture/types';
-import { sumDecimals, type DayEntry } from '../../domain/capture/worker-day';
+import type { DayEntry } from '../../domain/capture/worker-day';
+import { sumDecimals } from '../../domain/decimals';
 import { requireRecord } from '../../domain/errors';
 import { requireQuantity } from '../../domain/quantity';
 import type { SessionDetails, WorkerDetails } from '../../domain/records';
@@ -17,7 +18,8 @@ import type { Queries, WriteContext } from './database';
 import { saveEntries, type NewEntry } from './entries';
 import { storeRecordedWeight } from './recorded-load';
 import { tasks, units, workers, workSessions, yieldEntries } from './schema';
-import { getWorkerStanding } from './worker-standing';
+import { getWorkerSummary } from './worker-summary';
+import { getWorker } from './workers';
 
 export interface DeliveryRequest {
   session: SessionDetails;
@@ -40,14 +42,23 @@ export interface Receipt {
   isVoided: boolean;
 }
 
-async function listPreviousEntries(
-  db: Queries,
-  { session, delivery }: DeliveryRequest,
-): Promise<PreviousEntry[]> {
+/** Returns the time of the worker's last active entry, in any session. */
+async function getLastCapturedAt(db: Queries, workerId: string): Promise<string | null> {
+  const [entry] = await db
+    .select({ capturedAt: yieldEntries.capturedAt })
+    .from(yieldEntries)
+    .where(and(eq(yieldEntries.workerId, workerId), eq(yieldEntries.status, 'active')))
+    .orderBy(desc(yieldEntries.sequence))
+    .limit(1);
+  return entry?.capturedAt ?? null;
+}
+
+async function listPreviousEntries(db: Queries, delivery: Delivery): Promise<PreviousEntry[]> {
   const previousEntries: PreviousEntry[] = [];
   for (const { id, fullName } of delivery.workers) {
-    const { lastCapturedAt } = await getWorkerStanding(db, { sessionId: session.id, workerId: id });
-    if (lastCapturedAt) previousEntries.push({ workerName: fullName, capturedAt: lastCapturedAt });
+    const worker = await getWorker(db, id);
+    const capturedAt = await getLastCapturedAt(db, worker.id);
+    if (capturedAt) previousEntries.push({ workerName: fullName, capturedAt });
   }
   return previousEntries;
 }
@@ -72,14 +83,13 @@ function createEntries(delivery: Delivery, quantity: string, groupId: string | n
 /** Saves one entry per worker, or saves nothing and returns the first unanswered question. */
 export async function recordDelivery(
   db: Queries,
-  request: DeliveryRequest,
+  { session, delivery, recordedWeight }: DeliveryRequest,
   context: WriteContext,
 ): Promise<DeliveryResult> {
-  const { session, delivery, recordedWeight } = request;
   const quantity = requireQuantity(getDeliveryQuantityText(delivery), session.unit.decimals);
   const question = [
     findRangeQuestion(quantity, session.task),
-    findDuplicateQuestion(await listPreviousEntries(db, request), session.task, context.now),
+    findDuplicateQuestion(await listPreviousEntries(db, delivery), session.task, context.now),
   ].find((candidate) => candidate && !delivery.acceptedQuestions.includes(candidate.kind));
   if (question) return { question };
 
@@ -98,7 +108,7 @@ export async function getReceipt(db: Queries, entryIds: string[]): Promise<Recei
     .where(inArray(yieldEntries.id, entryIds))
     .orderBy(yieldEntries.sequence);
   const { entry: firstEntry } = requireRecord(rows[0], 'YieldEntry', entryIds.join());
-  const { worker: firstWorker, dayQuantity } = await getWorkerStanding(db, firstEntry);
+  const { worker: firstWorker, dayQuantity } = await getWorkerSummary(db, firstEntry);
   return {
     entryIds,
     workerNames: rows.map(({ workerName }) => workerName),

@@ -103,7 +103,11 @@ export async function listDownloadedIds(db: Queries, table: MasterTable): Promis
 }
 
 /** Deactivates rows that a restored server lacks. They stay, to name the entries that use them. */
-export async function retireRows(db: Queries, table: MasterTable, ids: string[]): Promise<void> {
+export async function deactivateRows(
+  db: Queries,
+  table: MasterTable,
+  ids: string[],
+): Promise<void> {
   await db.update(table).set({ active: false }).where(inArray(table.id, ids));
   if (table !== workers) return;
   await db

@@ -18,7 +18,7 @@ import {
 import { matchQueued, type RowVersion, type UploadTable } from './upload-queue';
 
 /** The server's limit for each kind of record in one request. */
-export const BATCH_SIZE = 200;
+const BATCH_SIZE = 200;
 
 /** Each kind of record that `POST /sync/entries` takes, by its name in the request. */
 export const RECORD_KINDS = {

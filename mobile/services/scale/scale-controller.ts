@@ -7,7 +7,7 @@ import type {
 import { startScaleReader, type ScaleReader, type ScaleReaderOptions } from './scale-reader';
 
 const RETRY_INTERVAL_MILLISECONDS = 5000;
-// Shorter than the interval, because a pending attempt would make the next retry skip its turn.
+// Shorter than the interval, because a retry is skipped while an attempt is pending.
 const CONNECTION_TIMEOUT_MILLISECONDS = 4500;
 
 /** `retrying`: an attempt failed or the connection was lost. */

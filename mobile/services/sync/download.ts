@@ -5,7 +5,7 @@ import {
   followWorkerMerge,
   listDownloadedIds,
   MASTER_TABLES,
-  retireRows,
+  deactivateRows,
   upsertRows,
   upsertWorkers,
 } from '../database/master-data-import';
@@ -42,13 +42,13 @@ async function storeRows(database: Database, data: MasterData): Promise<void> {
   }
 }
 
-async function retireMissingRows(database: Database, data: MasterData): Promise<void> {
+async function deactivateMissingRows(database: Database, data: MasterData): Promise<void> {
   for (const name of TABLE_NAMES) {
     const table = MASTER_TABLES[name];
     const serverIds = new Set(data[name].map(({ id }) => id));
     const localIds = await database.read((db) => listDownloadedIds(db, table));
     const missingIds = localIds.filter((id) => !serverIds.has(id));
-    await writeInChunks(database, missingIds, (db, ids) => retireRows(db, table, ids));
+    await writeInChunks(database, missingIds, (db, ids) => deactivateRows(db, table, ids));
   }
 }
 
@@ -72,7 +72,7 @@ export async function downloadMasterData(context: SyncContext): Promise<void> {
   if (data.nextSince === since) return;
 
   await storeRows(database, data);
-  if (since === null) await retireMissingRows(database, data);
+  if (since === null) await deactivateMissingRows(database, data);
   await database.write(async (db) => {
     await upsertRows(db, companies, [data.company]);
     await updateSyncProgress(db, { needsFullDownload: false });

@@ -2,10 +2,10 @@ import { createSerialQueue } from '../serial-queue';
 
 export const SAVE_DELAY_MILLISECONDS = 3_000;
 const FIRST_RETRY_MILLISECONDS = 5_000;
-const LONGEST_RETRY_MILLISECONDS = 300_000;
+const MAXIMUM_RETRY_MILLISECONDS = 300_000;
 
 export interface SyncOptions {
-  /** Also sends the records that the server refused before. Timers do not, to spare the battery. */
+  /** Also sends the records that the server refused before. Timers do not, to save battery. */
   retryRefused: boolean;
 }
 
@@ -49,7 +49,7 @@ export function createSyncScheduler(
     clearTimer();
     const { needsRetry } = await sync(options);
     if (needsRetry) {
-      setTimer(Math.min(FIRST_RETRY_MILLISECONDS * 2 ** failureCount, LONGEST_RETRY_MILLISECONDS));
+      setTimer(Math.min(FIRST_RETRY_MILLISECONDS * 2 ** failureCount, MAXIMUM_RETRY_MILLISECONDS));
     }
     failureCount = needsRetry ? failureCount + 1 : 0;
   }

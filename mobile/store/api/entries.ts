@@ -2,10 +2,8 @@ import type { EntryDetails, SessionDetails } from '../../domain/records';
 import {
   getEntry,
   listEntries,
-  saveEntries,
   type EntryFilter,
   type EntryPage,
-  type NewEntry,
 } from '../../services/database/entries';
 import {
   editEntry,
@@ -14,7 +12,7 @@ import {
   type EntryEdit,
   type EntryMove,
 } from '../../services/database/entry-corrections';
-import { api, createCaptureWrite, createRead, createWrite } from './base';
+import { api, createRead, createWrite } from './base';
 
 export const entriesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -29,10 +27,6 @@ export const entriesApi = api.injectEndpoints({
       },
       queryFn: createRead((db, { queryArg, pageParam }) => listEntries(db, queryArg, pageParam)),
       providesTags: ['Entry', 'Worker'],
-    }),
-    saveEntries: build.mutation<EntryDetails[], { sessionId: string; entries: NewEntry[] }>({
-      queryFn: createCaptureWrite(saveEntries),
-      invalidatesTags: ['Entry'],
     }),
     editEntry: build.mutation<void, EntryEdit>({
       queryFn: createWrite(editEntry),

@@ -1,6 +1,6 @@
 import type { Tag, WorkerDetails } from '../../domain/records';
 import { addProvisionalWorker, type NewWorker } from '../../services/database/provisional-workers';
-import { getWorkerStanding, type WorkerStanding } from '../../services/database/worker-standing';
+import { getWorkerSummary, type WorkerSummary } from '../../services/database/worker-summary';
 import { findWorkerByTag, searchWorkers, type WorkerSearch } from '../../services/database/workers';
 import { api, createCaptureWrite, createRead } from './base';
 
@@ -14,8 +14,8 @@ export const workersApi = api.injectEndpoints({
       queryFn: createRead(findWorkerByTag),
       providesTags: ['Worker'],
     }),
-    getWorkerStanding: build.query<WorkerStanding, { sessionId: string; workerId: string }>({
-      queryFn: createRead(getWorkerStanding),
+    getWorkerSummary: build.query<WorkerSummary, { sessionId: string; workerId: string }>({
+      queryFn: createRead(getWorkerSummary),
       providesTags: ['MasterData', 'Worker', 'Entry'],
     }),
     addWorker: build.mutation<WorkerDetails, NewWorker>({
@@ -28,6 +28,6 @@ export const workersApi = api.injectEndpoints({
 export const {
   useSearchWorkersQuery,
   useLazyFindWorkerByTagQuery,
-  useGetWorkerStandingQuery,
+  useGetWorkerSummaryQuery,
   useAddWorkerMutation,
 } = workersApi;

@@ -77,7 +77,10 @@ function readScale(_: UnknownAction, { dispatch, getState }: EffectApi): void {
   }
 }
 
-async function limitWeighing(_: UnknownAction, { dispatch, condition }: EffectApi): Promise<void> {
+async function runWeighingTimeout(
+  _: UnknownAction,
+  { dispatch, condition }: EffectApi,
+): Promise<void> {
   const hasEnded = await condition(
     (__, state) => !isWeighing(state),
     WEIGHING_TIMEOUT_MILLISECONDS,
@@ -109,7 +112,7 @@ export function createCaptureMiddleware(extra: ThunkExtra): Middleware {
       isWeighing(state) && (!isWeighing(previous) || captureEvents.inputChosen.match(action)),
     effect: (action, effectApi) => {
       effectApi.cancelActiveListeners();
-      return limitWeighing(action, effectApi);
+      return runWeighingTimeout(action, effectApi);
     },
   });
   startListening({ predicate: (_, state) => isWeighing(state), effect: readScale });

@@ -24,7 +24,7 @@ test('identifying a worker, saving and reading the totals scan no table that gro
 
   const scans = await listLargeTableScans(phone, async () => {
     await phone.findHolderName(rosa.nfcUid);
-    await phone.call('getWorkerStanding', { sessionId: phone.session.id, workerId: rosa.id });
+    await phone.call('getWorkerSummary', { sessionId: phone.session.id, workerId: rosa.id });
     await phone.record();
     await phone.getTotals();
     await phone.call('getSyncCounts');

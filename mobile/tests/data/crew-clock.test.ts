@@ -1,6 +1,6 @@
 import { setUpPhone } from '../support/headless-phone';
 
-const HOUR_MS = 3_600_000;
+const HOUR_MILLISECONDS = 3_600_000;
 const START_TIME = new Date(2027, 0, 10, 6).getTime();
 
 let phone, server, office, rosa, mateo;
@@ -10,7 +10,7 @@ beforeEach(async () => {
 });
 
 function record(kind, hour, workers = [rosa]) {
-  jest.setSystemTime(START_TIME + hour * HOUR_MS);
+  jest.setSystemTime(START_TIME + hour * HOUR_MILLISECONDS);
   return phone.call('recordClockAction', { kind, workerIds: workers.map(({ id }) => id) });
 }
 
@@ -21,7 +21,7 @@ const listServerEvents = () => Object.values(server.state.clockEvents);
 
 async function correct(index, hour) {
   const { id } = (await listEvents())[index];
-  return phone.call('correctClockTime', { ids: [id], time: START_TIME + hour * HOUR_MS });
+  return phone.call('correctClockTime', { ids: [id], time: START_TIME + hour * HOUR_MILLISECONDS });
 }
 
 test('a crew break leaves out a worker who is on a break already', async () => {
@@ -36,7 +36,7 @@ test('a crew break leaves out a worker who is on a break already', async () => {
 test('a worker stays on the clock past midnight', async () => {
   await record('clockIn', 16);
 
-  jest.setSystemTime(START_TIME + 22 * HOUR_MS);
+  jest.setSystemTime(START_TIME + 22 * HOUR_MILLISECONDS);
 
   expect(await listStatuses()).toEqual(['working']);
 });

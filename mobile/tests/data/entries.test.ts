@@ -102,10 +102,10 @@ test("a worker's day quantity adds sessions of the same unit only", async () => 
   const session = await phone.startSession();
   await phone.record({ quantity: '3' });
 
-  const standing = await phone.call('getWorkerStanding', {
+  const summary = await phone.call('getWorkerSummary', {
     sessionId: session.id,
     workerId: rosa.id,
   });
 
-  expect(standing.dayQuantity).toBe('5.000');
+  expect(summary.dayQuantity).toBe('5.000');
 });

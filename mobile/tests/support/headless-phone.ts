@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import '../../../dev/mobile/fakes/bulk-entries-api';
 import { createLibsqlDriver } from '../../../dev/mobile/fakes/libsql-driver';
 import { createFakeNetwork, failRequestsWhileOffline } from '../../../dev/mobile/fakes/network';
 import { createFakeStorage } from '../../../dev/mobile/fakes/storage';
