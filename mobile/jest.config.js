@@ -33,6 +33,9 @@ const screenOptions = {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows by about 50 MB with each screen test file, and freeing a large one takes
+  // longer than the 500 ms that Jest allows a worker to exit.
+  workerIdleMemoryLimit: '250MB',
   projects: [
     // Without React Native's preset, whose set-up takes longer than any of these files' tests.
     {

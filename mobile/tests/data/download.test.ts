@@ -1,6 +1,7 @@
 import { CHUNK_SIZE } from '../../services/database/database';
-import { createTemporaryDirectory, setUpPhone } from '../support/headless-phone';
+import { setUpPhone } from '../support/headless-phone';
 import { getRequests } from '../support/server-inspection';
+import { createTemporaryDirectory } from '../support/sqlite';
 
 const searchNames = async (phone, text) =>
   (await phone.call('searchWorkers', { text })).map(({ fullName }) => fullName);

@@ -1,7 +1,6 @@
 import { copyFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { createLibsqlDriver } from '../../../dev/mobile/fakes/libsql-driver';
 import { createTestFarm } from '../../../dev/mobile/in-memory-server/test-farm';
 import { createDatabase } from '../../services/database/database';
 import { migrate, MIGRATIONS } from '../../services/database/migrate';
@@ -9,8 +8,9 @@ import { getSyncCounts } from '../../services/database/sync-status';
 import { getSessionTotals } from '../../services/database/totals';
 import { FIRST_CURSOR, readUploadBatch } from '../../services/database/upload-batch';
 import { signIn } from '../../store/auth-thunks';
-import { createTemporaryDirectory, HeadlessPhone, setUpPhone } from '../support/headless-phone';
+import { HeadlessPhone, setUpPhone } from '../support/headless-phone';
 import { getRequests } from '../support/server-inspection';
+import { createTemporaryDirectory, createTestDriver } from '../support/sqlite';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');
 const FIXTURE_NAMES = readdirSync(FIXTURE_DIRECTORY);
@@ -19,7 +19,7 @@ const FILE_NAME = 'company-fixture.db';
 function installFixture(name) {
   const directory = createTemporaryDirectory();
   copyFileSync(path.join(FIXTURE_DIRECTORY, name), path.join(directory, FILE_NAME));
-  return createLibsqlDriver(directory);
+  return createTestDriver(directory);
 }
 
 /** SQLite raises a limit that is below the file's size to that size. */

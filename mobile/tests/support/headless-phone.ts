@@ -1,9 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import '../../../dev/mobile/fakes/bulk-entries-api';
-import { createLibsqlDriver } from '../../../dev/mobile/fakes/libsql-driver';
 import { createFakeNetwork, failRequestsWhileOffline } from '../../../dev/mobile/fakes/network';
 import { createFakeStorage } from '../../../dev/mobile/fakes/storage';
 import { createFakeSystem } from '../../../dev/mobile/fakes/system';
@@ -20,8 +15,7 @@ import '../../store/api/workers';
 import { loadSignIn, signIn } from '../../store/auth-thunks';
 import { createStore } from '../../store/store';
 import { syncNow } from '../../store/sync-thunks';
-
-const directories = [];
+import { createTemporaryDirectory, createTestDriver } from './sqlite';
 
 // A fixed time of day, so that no test runs across midnight.
 const START_TIME = new Date(2027, 0, 10, 10);
@@ -29,16 +23,6 @@ const START_TIME = new Date(2027, 0, 10, 10);
 beforeEach(() =>
   jest.useFakeTimers({ now: START_TIME, doNotFake: ['nextTick', 'queueMicrotask'] }),
 );
-
-afterEach(() => {
-  for (const directory of directories.splice(0)) rmSync(directory, { recursive: true });
-});
-
-export function createTemporaryDirectory() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'yieldband-phone-'));
-  directories.push(directory);
-  return directory;
-}
 
 /** The store on real SQLite, without screens. It syncs only when told to. */
 export class HeadlessPhone {
@@ -65,7 +49,7 @@ export class HeadlessPhone {
   }
 
   async openRecordedConnection(fileName) {
-    const connection = await createLibsqlDriver(this.directory).open(fileName);
+    const connection = await createTestDriver(this.directory).open(fileName);
     this.connection = connection;
     const execute = async (sql, parameters) => {
       await this.beforeStatement?.(sql);
