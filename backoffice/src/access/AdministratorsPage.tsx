@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { IoKeyOutline } from 'react-icons/io5';
 
 import { Person } from '../common/Person';
-import { saveRecord } from '../common/records/record-api';
 import type { RecordFormProps } from '../common/records/RecordDrawer';
 import { RecordForm } from '../common/records/RecordForm';
 import { RecordsPage } from '../common/records/RecordsPage';
@@ -12,6 +11,7 @@ import { useRecordForm } from '../common/records/useRecordForm';
 import { useAccount } from '../common/useAccount';
 import { InvitationStatus } from './InvitationStatus';
 import { PasswordField } from './PasswordField';
+import { saveAccount } from './save-account';
 
 function AdministratorForm(props: RecordFormProps<'/admin/administrators'>): ReactNode {
   const { path, record, onClose } = props;
@@ -20,8 +20,7 @@ function AdministratorForm(props: RecordFormProps<'/admin/administrators'>): Rea
     path,
     record,
     getValues: (saved) => ({ name: saved?.name ?? '', email: saved?.email ?? '', password: '' }),
-    save: (values, saved) =>
-      saveRecord(path, saved, { ...values, password: values.password || undefined }),
+    save: (values, saved) => saveAccount(path, saved, values),
     onSaved: onClose,
   });
   const { getInputProps } = editor.form;

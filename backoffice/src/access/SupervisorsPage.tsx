@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { IoShieldCheckmarkOutline } from 'react-icons/io5';
 
 import { Person } from '../common/Person';
-import { saveRecord } from '../common/records/record-api';
 import type { RecordFormProps } from '../common/records/RecordDrawer';
 import { RecordForm } from '../common/records/RecordForm';
 import { RecordsPage } from '../common/records/RecordsPage';
@@ -12,6 +11,7 @@ import { useRecordForm } from '../common/records/useRecordForm';
 import { RelativeTime } from '../common/RelativeTime';
 import { CompanyCode } from './CompanyCode';
 import { PasswordField } from './PasswordField';
+import { saveAccount } from './save-account';
 
 function SupervisorForm(props: RecordFormProps<'/admin/supervisors'>): ReactNode {
   const { path, record, onClose } = props;
@@ -25,8 +25,7 @@ function SupervisorForm(props: RecordFormProps<'/admin/supervisors'>): ReactNode
       password: '',
       canLinkTags: saved?.canLinkTags ?? false,
     }),
-    save: (values, saved) =>
-      saveRecord(path, saved, { ...values, password: values.password || undefined }),
+    save: (values, saved) => saveAccount(path, saved, values),
     onSaved: onClose,
   });
   const { getInputProps } = editor.form;

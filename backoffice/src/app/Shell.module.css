@@ -85,7 +85,7 @@
   display: flex;
   flex-direction: column;
   gap: 16px;
-  padding: 26px 32px 32px;
+  padding: 24px 32px 32px;
 }
 
 .skipLink {

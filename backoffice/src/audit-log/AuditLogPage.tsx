@@ -19,11 +19,13 @@ import { getRecordPath, isRecordType, RECORD_TYPES } from './record-types';
 
 function RecordLink({ recordType, recordId, recordName }: AuditRecord): ReactNode {
   const { t } = useTranslation('auditLog');
+  const format = useFormat();
   if (!isRecordType(recordType)) return recordName;
   return (
     <>
       <Anchor component={Link} to={getRecordPath(recordType, recordId)}>
-        {recordName}
+        {/* The log names a wage rule by its first day. */}
+        {recordType === 'wageRule' ? format.date(recordName) : recordName}
       </Anchor>
       <Text size="xs" c="dimmed">
         {t(`recordTypes.${recordType}`)}
@@ -67,20 +69,20 @@ export function AuditLogPage(): ReactNode {
           {
             accessor: 'when',
             title: t('when'),
-            width: 200,
+            width: '0%',
             noWrap: true,
             render: ({ createdAt }) => format.dateTime(createdAt),
           },
           {
             accessor: 'actorName',
             title: t('who'),
-            width: 180,
+            width: 160,
             render: ({ actorName }) => actorName && <Person name={actorName} />,
           },
           {
             accessor: 'recordName',
             title: t('record'),
-            width: '22%',
+            width: '20%',
             render: (record) => <RecordLink {...record} />,
           },
           {

@@ -9,7 +9,7 @@ import { formatAuditValue, type AuditValue } from './format-value';
 export type AuditRecord = Schemas['AuditRecord'];
 type ChangedRecord = Pick<AuditRecord, 'recordType' | 'action' | 'changes'>;
 
-/** The name of a new record already stands beside its changes. */
+/** Secrets, and what already stands beside a new record's changes: its name and its author. */
 const FIELDS_HIDDEN_ON_CREATION = [
   'name',
   'fullName',
@@ -18,6 +18,7 @@ const FIELDS_HIDDEN_ON_CREATION = [
   'qrCode',
   'worker',
   'kind',
+  'createdBy',
 ];
 const FIELDS_WITHOUT_PREVIOUS_VALUE = [
   'signedOutDevice',
@@ -84,7 +85,7 @@ export function ChangeList({ record, hasCreationBadge = true }: ChangeListProps)
     .filter(([field, { after }]) => !isCreation || isShownOnCreation(field, after))
     .sort(([first], [second]) => fieldOrder.indexOf(first) - fieldOrder.indexOf(second));
   return (
-    <Group gap="2px 14px">
+    <Group gap="0 16px">
       {isCreation && hasCreationBadge && <Badge color="success">{t('created')}</Badge>}
       {changes.map(([field, change]) => (
         <Change key={field} record={record} field={field} {...change} />

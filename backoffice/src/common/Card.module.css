@@ -10,14 +10,14 @@
 .statGrid {
   display: flex;
   flex-wrap: wrap;
-  gap: 14px;
+  gap: 16px;
 }
 
 .stat {
   composes: card;
   flex: 1 1 160px;
   min-width: min-content;
-  padding: 14px 18px;
+  padding: 12px 20px;
 
   &[data-highlighted] {
     --mantine-color-dimmed: var(--color-text-inverse-muted);

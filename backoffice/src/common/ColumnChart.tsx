@@ -25,7 +25,7 @@ export function ColumnChart(props: ColumnChartProps): ReactNode {
     const column = data.find(({ key }) => key === label);
     if (!column) return null;
     return (
-      <Paper bg={colors.surfaceInverse} c={colors.textInverse} px="sm" py={6}>
+      <Paper bg={colors.surfaceInverse} c={colors.textInverse} px="sm" py={8}>
         <Text size="xs">{formatKey(column.key)}</Text>
         <Text fw={700}>{formatValue(column.value)}</Text>
       </Paper>
@@ -47,7 +47,7 @@ export function ColumnChart(props: ColumnChartProps): ReactNode {
       barChartProps={{
         title,
         barCategoryGap: '14%',
-        margin: { top: 8 },
+        margin: { top: 8, left: 12 },
         onClick: ({ activeLabel }) => activeLabel && onSelect?.(String(activeLabel)),
       }}
       xAxisProps={{ height: 24, tickFormatter: formatTick }}

@@ -2,14 +2,14 @@
   margin: 0;
   font-size: var(--mantine-font-size-sm);
 
-  div {
+  > div {
     display: flex;
     justify-content: space-between;
     gap: 16px;
-    padding: 6px 0;
+    padding: 8px 0;
   }
 
-  div + div {
+  > div + div {
     border-top: 1px solid var(--color-border);
   }
 

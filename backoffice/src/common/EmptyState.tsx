@@ -20,7 +20,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   return (
-    <Stack align="center" gap={6} py={56} px="md" ta="center">
+    <Stack align="center" gap={8} py={56} px="md" ta="center">
       <ThemeIcon variant="light" color={tone} size={72} radius="xl" mb="xs">
         <Icon size={34} aria-hidden />
       </ThemeIcon>

@@ -40,7 +40,7 @@ export function ExportMenu({ label, variant, items }: ExportMenuProps): ReactNod
   const decimalSeparator =
     chosenSeparator ?? (getDecimalSeparator(locale) === ',' ? 'comma' : 'point');
 
-  function download({ request }: ExportItem): void {
+  function downloadExport({ request }: ExportItem): void {
     setIsExporting(true);
     request({ language: i18n.language as Language, decimalSeparator })
       .then(({ response }) => saveResponse(response))
@@ -64,7 +64,7 @@ export function ExportMenu({ label, variant, items }: ExportMenuProps): ReactNod
           <Menu.Item
             key={item.label}
             leftSection={<item.icon size={18} aria-hidden />}
-            onClick={() => download(item)}
+            onClick={() => downloadExport(item)}
           >
             {item.label}
           </Menu.Item>

@@ -1,9 +1,9 @@
 .pill {
   display: inline-flex;
   align-items: center;
-  gap: 6px;
+  gap: 4px;
   height: 40px;
-  padding: 0 14px 0 16px;
+  padding: 0 12px 0 16px;
   border-radius: var(--mantine-radius-xl);
   background: var(--color-surface-muted);
   font-size: var(--mantine-font-size-sm);

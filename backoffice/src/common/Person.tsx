@@ -13,7 +13,7 @@ export function PersonAvatar({ name, size = 28 }: { name: string; size?: number 
 /** An avatar beside a name, for a table cell or a list row. */
 export function Person({ name, caption }: { name: string; caption?: ReactNode }): ReactNode {
   return (
-    <Group gap={10} wrap="nowrap">
+    <Group gap={8} wrap="nowrap">
       <PersonAvatar name={name} />
       <Box miw={0}>
         <Text size="sm" fw={600} lineClamp={2}>

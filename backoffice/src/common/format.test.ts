@@ -22,6 +22,7 @@ test('a plain date is not shifted by the time zone', () => {
 test.each([
   ['2026-12-28', '2027-01-10', '28 Dec – 10 Jan'],
   ['2027-01-10', '2027-01-10', '10 Jan'],
+  ['2026-03-09', '2026-03-15', '9 Mar – 15 Mar 2026'],
   ['2026-01-05', '2027-01-10', '5 Jan 2026 – 10 Jan 2027'],
 ])('the range from %s to %s reads "%s"', (dateFrom, dateTo, expected) => {
   expect(format.dateRange(dateFrom, dateTo)).toBe(expected);

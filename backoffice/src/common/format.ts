@@ -43,16 +43,16 @@ export function createFormat(locale: string, timeZone: string, companyCurrency: 
     return new Date().toLocaleDateString('sv', { timeZone });
   }
 
-  /** Leaves out the year of a recent range. */
+  /** Leaves out the year of a recent range, and writes a year that both dates share once. */
   function formatDateRange(dateFrom: string, dateTo: string): string {
-    const dates = [...new Set([dateFrom, dateTo])];
     const today = dayjs(getToday());
-    const isRecent = dates.every(
+    const isRecent = [dateFrom, dateTo].every(
       (date) => Math.abs(today.diff(date, 'month')) < RECENT_MONTH_COUNT,
     );
-    return dates
-      .map((date) => (isRecent ? dayFormat : dateFormat).format(new Date(date)))
-      .join(' – ');
+    const isSameYear = dayjs(dateFrom).isSame(dateTo, 'year');
+    const start = (isRecent || isSameYear ? dayFormat : dateFormat).format(new Date(dateFrom));
+    const end = (isRecent ? dayFormat : dateFormat).format(new Date(dateTo));
+    return dateFrom === dateTo ? end : `${start} – ${end}`;
   }
 
   function formatHours(seconds: number): string {

@@ -50,7 +50,7 @@ export function CorrectionPage(): ReactNode {
           >
             <UndoButton correction={correction} />
           </PageHeader>
-          <Card px={10} py={12}>
+          <Card px={8} py={12}>
             <EntryList
               key={correctionId}
               filters={{ correctionId }}

@@ -6,12 +6,13 @@ import { fetchClient, type Schemas } from '../api/client';
 import { ConfirmDialog } from '../common/records/ConfirmDialog';
 import { DateField } from '../common/records/DateField';
 import { DecimalInput } from '../common/records/DecimalInput';
+import { NamedRecordSelect } from '../common/records/NamedRecordSelect';
 import { useFormat } from '../common/useFormat';
 import { WorkerSelect } from '../workers/WorkerSelect';
 import type { CorrectionDialogProps } from './ReasonDialog';
 import { ReasonInput } from './ReasonInput';
 import { useCorrectionForm } from './useCorrectionForm';
-import { WORK_KINDS, WorkSelect } from './WorkSelect';
+import { WORK_KINDS } from './work-kinds';
 
 const NO_CHANGES: Schemas['EntryChanges'] = {
   workerId: null,
@@ -58,7 +59,7 @@ export function ReplacementDialog(props: CorrectionDialogProps): ReactNode {
           {...getChangeProps('date')}
         />
         {WORK_KINDS.map((kind) => (
-          <WorkSelect key={kind} kind={kind} clearable {...getChangeProps(`${kind}Id`)} />
+          <NamedRecordSelect key={kind} kind={kind} clearable {...getChangeProps(`${kind}Id`)} />
         ))}
       </SimpleGrid>
       <DecimalInput label={t('replace.quantity', { count })} {...getChangeProps('quantity')} />

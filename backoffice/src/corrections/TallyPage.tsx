@@ -9,6 +9,7 @@ import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { PageHeader } from '../common/PageHeader';
 import { DateField } from '../common/records/DateField';
+import { NamedRecordSelect } from '../common/records/NamedRecordSelect';
 import { useRecord } from '../common/records/record-api';
 import { UnsavedChangesGuard } from '../common/records/UnsavedChangesGuard';
 import { useFormat } from '../common/useFormat';
@@ -23,7 +24,7 @@ import {
 } from './tally';
 import { TallyRowInputs } from './TallyRowInputs';
 import { useCorrectionForm } from './useCorrectionForm';
-import { WORK_KINDS, WorkSelect } from './WorkSelect';
+import { WORK_KINDS } from './work-kinds';
 
 function WorkCard({ form }: { form: TallyForm }): ReactNode {
   const { t } = useTranslation(['corrections', 'reports']);
@@ -37,7 +38,7 @@ function WorkCard({ form }: { form: TallyForm }): ReactNode {
           {...form.getInputProps('date')}
         />
         {WORK_KINDS.map((kind) => (
-          <WorkSelect key={kind} kind={kind} {...form.getInputProps(`${kind}Id`)} />
+          <NamedRecordSelect key={kind} kind={kind} {...form.getInputProps(`${kind}Id`)} />
         ))}
       </SimpleGrid>
       <ReasonInput placeholder={t('tally.reasonExample')} {...form.getInputProps('reason')} />

@@ -9,6 +9,7 @@ import { Person } from '../common/Person';
 import { RelativeTime } from '../common/RelativeTime';
 import { useFormat } from '../common/useFormat';
 import { getReportPath } from '../reports/filters';
+import classes from './SessionsCard.module.css';
 
 type Session = Schemas['DashboardSession'];
 
@@ -42,9 +43,9 @@ function SessionRow({ session, today }: { session: Session; today: string }): Re
         </Badge>
       </Table.Td>
       <Table.Td c="dimmed">{lastContactAt && <RelativeTime timestamp={lastContactAt} />}</Table.Td>
-      <Table.Td ta="right">{format.count(session.workerCount)}</Table.Td>
-      <Table.Td ta="right">{format.count(session.entryCount)}</Table.Td>
-      <Table.Td ta="right">
+      <Table.Td className={classes.figure}>{format.count(session.workerCount)}</Table.Td>
+      <Table.Td className={classes.figure}>{format.count(session.entryCount)}</Table.Td>
+      <Table.Td className={classes.figure}>
         <strong>{format.quantity(session.quantity, session.unitDecimals)}</strong>{' '}
         {session.unitName}
       </Table.Td>
@@ -70,7 +71,7 @@ export function SessionsCard({
         </Text>
       }
     >
-      <Table>
+      <Table className={classes.table}>
         <Table.Thead>
           <Table.Tr>
             <Table.Th>{t('sessions.work')}</Table.Th>

@@ -7,7 +7,7 @@
 .step {
   display: flex;
   align-items: center;
-  gap: 14px;
+  gap: 16px;
   min-height: 64px;
   padding: 8px 12px;
   border-radius: 16px;

@@ -16,7 +16,7 @@ function DayHistory({ events, corrections }: Schemas['WorkedDayHistory']): React
   const { t } = useTranslation('hours');
   const format = useFormat();
   return (
-    <Stack gap={6}>
+    <Stack gap={8}>
       {corrections.length > 0 && <Title order={2}>{t('history.corrections')}</Title>}
       {corrections.map(({ paidSeconds, reason, administratorName, createdAt }) => (
         <div key={createdAt}>

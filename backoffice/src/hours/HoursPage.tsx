@@ -8,12 +8,14 @@ import { api, type Schemas } from '../api/client';
 import { Banner } from '../common/Banner';
 import { DateRangeFilter } from '../common/DateRangeFilter';
 import { PageHeader } from '../common/PageHeader';
+import { PAGE_SIZE } from '../common/paging';
 import { AddButton, NEW_RECORD_ID } from '../common/records/AddButton';
 import { FormDrawer } from '../common/records/FormDrawer';
 import { ListFilters } from '../common/records/ListFilters';
 import { useCloseForm } from '../common/records/useCloseForm';
-import { PAGE_SIZE, useListState } from '../common/records/useListState';
+import { useListState } from '../common/records/useListState';
 import { SelectFilter } from '../common/SelectFilter';
+import { SelectionBar } from '../common/SelectionBar';
 import { StatCard, StatGrid } from '../common/StatCard';
 import { useFormat } from '../common/useFormat';
 import { useUrlDateRange } from '../common/useUrlDateRange';
@@ -78,20 +80,6 @@ export function HoursPage(): ReactNode {
   return (
     <>
       <PageHeader title={t('title')} description={t('description')}>
-        {selectedDays.length > 0 && (
-          <>
-            <Button variant="subtle" onClick={() => setSelectedDays([])}>
-              {t('clearSelection')}
-            </Button>
-            <Button
-              component={Link}
-              to={{ pathname: SELECTION_PATH, search: location.search }}
-              preventScrollReset
-            >
-              {t('correctSelection', { count: selectedDays.length })}
-            </Button>
-          </>
-        )}
         <AddButton pagePath={PAGE_PATH}>{t('add')}</AddButton>
       </PageHeader>
       <ListFilters list={list} searchLabel={t('search')} hasStatusFilter={false}>
@@ -110,6 +98,16 @@ export function HoursPage(): ReactNode {
         selectedDays={selectedDays}
         onSelectionChange={setSelectedDays}
       />
+      <SelectionBar count={selectedDays.length} onClear={() => setSelectedDays([])}>
+        <Button
+          component={Link}
+          to={{ pathname: SELECTION_PATH, search: location.search }}
+          size="sm"
+          preventScrollReset
+        >
+          {t('correctSelection', { count: selectedDays.length })}
+        </Button>
+      </SelectionBar>
 
       {workerId && workDate && (
         <DayDrawer key={location.pathname} day={{ workerId, workDate }} onClose={closeForm} />

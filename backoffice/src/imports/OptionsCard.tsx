@@ -6,7 +6,7 @@ import { api, type Schemas } from '../api/client';
 import { Card } from '../common/Card';
 import { notifyError } from '../common/notifications';
 import { useFilterOptions } from '../common/records/useFilterOptions';
-import { OWN_WORKERS } from '../workers/WorkerForm';
+import { OWN_WORKERS } from '../reports/filters';
 import type { ImportDetail, ImportField, ImportOptions } from './import-api';
 
 const MAXIMUM_HEADER_ROW_NUMBER = 50;

@@ -1,13 +1,12 @@
 import { Badge, Group, Stack, Tabs, Text } from '@mantine/core';
-import { DataTable } from 'mantine-datatable';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChangeList } from '../audit-log/ChangeList';
 import { Card } from '../common/Card';
-import { PAGE_SIZE, type ListState } from '../common/records/useListState';
+import { PagedTable } from '../common/PagedTable';
+import { type ListState } from '../common/records/useListState';
 import { useFormat } from '../common/useFormat';
-import { useTableLabels } from '../common/useTableLabels';
 import { describeProblem } from './describe-problem';
 import {
   OUTCOMES,
@@ -43,16 +42,15 @@ interface RowsCardProps {
 export function RowsCard({ workerImport: { counts, rows }, list }: RowsCardProps): ReactNode {
   const { t } = useTranslation('imports');
   const format = useFormat();
-  const tableLabels = useTableLabels();
   const tab = (list.parameters.outcome as Outcome | undefined) ?? ALL_ROWS;
   const countByTab = { ...counts, all: OUTCOMES.reduce((sum, key) => sum + counts[key], 0) };
   return (
-    <Card px={12} pt={14} pb={8}>
+    <Card p={12}>
       <Tabs
         value={tab}
         onChange={(value) => list.update({ outcome: value === ALL_ROWS ? null : value })}
       >
-        <Tabs.List px={8} mb="xs">
+        <Tabs.List px={8} pb={4}>
           {([ALL_ROWS, ...OUTCOMES] as const).map((value) => (
             <Tabs.Tab key={value} value={value}>
               {t(`tabs.${value}`)} · {format.count(countByTab[value])}
@@ -65,11 +63,9 @@ export function RowsCard({ workerImport: { counts, rows }, list }: RowsCardProps
               {t('rows.none')}
             </Group>
           ) : (
-            <DataTable
-              {...tableLabels}
+            <PagedTable
               records={rows}
               idAccessor="rowNumber"
-              verticalSpacing={8}
               columns={[
                 { accessor: 'rowNumber', title: t('rows.number'), width: 70, textAlign: 'right' },
                 {
@@ -95,8 +91,6 @@ export function RowsCard({ workerImport: { counts, rows }, list }: RowsCardProps
               page={list.page}
               onPageChange={(page) => list.update({ page: String(page) })}
               totalRecords={countByTab[tab]}
-              recordsPerPage={PAGE_SIZE}
-              paginationSize="md"
             />
           )}
         </Tabs.Panel>

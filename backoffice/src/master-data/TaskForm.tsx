@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../api/client';
 import { trimDecimal } from '../common/records/decimal-text';
 import { DecimalInput } from '../common/records/DecimalInput';
+import { NamedRecordSelect } from '../common/records/NamedRecordSelect';
 import { saveRecord, useRecord } from '../common/records/record-api';
 import type { RecordFormProps } from '../common/records/RecordDrawer';
 import { RecordForm } from '../common/records/RecordForm';
-import { getName, RecordSelect } from '../common/records/RecordSelect';
 import { useRecordForm } from '../common/records/useRecordForm';
 
 const CAPTURE_MODES = ['quantity', 'fixed', 'weigh'] as const;
@@ -47,16 +47,14 @@ export function TaskForm({ path, record, onClose }: RecordFormProps<'/admin/task
   return (
     <RecordForm editor={editor} onCancel={onClose}>
       <TextInput label={t('name')} data-autofocus {...getInputProps('name')} />
-      <RecordSelect
-        path="/admin/units"
-        getLabel={getName}
-        label={t('tasks.unit')}
+      <NamedRecordSelect
+        kind="unit"
         description={t('tasks.unitHint')}
         disabled={record !== undefined}
         {...getInputProps('unitId')}
       />
       <Radio.Group label={t('tasks.mode')} {...getInputProps('captureMode')}>
-        <Stack gap="sm" my={6}>
+        <Stack gap="sm" my={8}>
           {CAPTURE_MODES.map((mode) => (
             <Radio
               key={mode}
@@ -96,7 +94,7 @@ export function TaskForm({ path, record, onClose }: RecordFormProps<'/admin/task
             {...getInputProps('maximumQuantity')}
           />
         </Group>
-        <Input.Description mt={6}>{t('tasks.rangeHint')}</Input.Description>
+        <Input.Description mt={8}>{t('tasks.rangeHint')}</Input.Description>
       </div>
       <NumberInput
         label={t('tasks.duplicateWindow')}

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../api/client';
+import { PAGE_SIZE } from '../common/paging';
 import { QueryState } from '../common/QueryState';
-import { PAGE_SIZE } from '../common/records/useListState';
 import type { PeriodPanelProps } from './pay-api';
 import { PayLineTable } from './PayLineTable';
 
@@ -26,7 +26,7 @@ export function AdjustmentsPanel({ period, summary }: PeriodPanelProps): ReactNo
       <QueryState query={query}>
         {({ items }) => <PayLineTable lines={items} showsPayee />}
       </QueryState>
-      <Group justify="space-between" p={10} wrap="nowrap">
+      <Group justify="space-between" p={8} wrap="nowrap">
         <Text size="xs" c="dimmed">
           {t('adjustments.hint')}
         </Text>

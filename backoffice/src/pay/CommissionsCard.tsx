@@ -5,9 +5,9 @@ import { Banner } from '../common/Banner';
 import { DateField } from '../common/records/DateField';
 import { trimDecimal } from '../common/records/decimal-text';
 import { DecimalInput } from '../common/records/DecimalInput';
+import { NamedRecordSelect } from '../common/records/NamedRecordSelect';
 import type { RecordFormProps } from '../common/records/RecordDrawer';
 import { RecordForm } from '../common/records/RecordForm';
-import { getName, RecordSelect } from '../common/records/RecordSelect';
 import { useRecordForm } from '../common/records/useRecordForm';
 import { useFormat } from '../common/useFormat';
 import { TermsCard } from './TermsCard';
@@ -30,13 +30,7 @@ function CommissionForm(props: RecordFormProps<'/admin/commissions'>): ReactNode
   return (
     <RecordForm editor={editor} onCancel={onClose}>
       {record && <Banner tone="info">{t('terms.editHint')}</Banner>}
-      <RecordSelect
-        path="/admin/contractors"
-        getLabel={getName}
-        data-autofocus
-        label={t('columns.contractor')}
-        {...getInputProps('contractorId')}
-      />
+      <NamedRecordSelect kind="contractor" data-autofocus {...getInputProps('contractorId')} />
       <DecimalInput
         label={t('figures.commission')}
         description={t('commissions.percentageHint')}

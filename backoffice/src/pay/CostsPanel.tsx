@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { IoLeafOutline } from 'react-icons/io5';
 
 import { EmptyState } from '../common/EmptyState';
-import { PagedTable } from './PagedTable';
+import { PagedTable } from '../common/PagedTable';
+import { usePaging } from '../common/paging';
 import type { PeriodPanelProps } from './pay-api';
 import { useAmountColumn } from './useAmountColumn';
 
 export function CostsPanel({ summary }: PeriodPanelProps): ReactNode {
   const { t } = useTranslation('pay');
   const createAmountColumn = useAmountColumn();
+  const paging = usePaging(summary.costs);
   if (summary.costs.length === 0)
     return (
       <EmptyState
@@ -22,8 +24,8 @@ export function CostsPanel({ summary }: PeriodPanelProps): ReactNode {
   return (
     <>
       <PagedTable
-        rows={summary.costs}
-        getKey={(row) => JSON.stringify(row)}
+        {...paging}
+        idAccessor={(row) => JSON.stringify(row)}
         columns={[
           {
             accessor: 'fieldName',
@@ -41,7 +43,7 @@ export function CostsPanel({ summary }: PeriodPanelProps): ReactNode {
           createAmountColumn('cost', { isTotal: true }),
         ]}
       />
-      <Text size="xs" c="dimmed" p={10}>
+      <Text size="xs" c="dimmed" p={8}>
         {t('costs.hint')}
       </Text>
     </>

@@ -60,7 +60,7 @@ body:has(.sheet) {
   text-align: left;
 
   :where(th, td) {
-    padding: 12px 10px;
+    padding: 12px 8px;
   }
 
   th {

@@ -57,7 +57,7 @@ function PeriodTabs({ period, summary }: PeriodPanelProps): ReactNode {
   const tab = tabs.find((name) => name === parameters.tab) ?? 'workers';
   const Panel = PERIOD_TABS[tab];
   return (
-    <Card px={10} py={12}>
+    <Card p={12}>
       <Tabs
         value={tab}
         onChange={(value) => updateParameters({ tab: value, page: null, search: null })}

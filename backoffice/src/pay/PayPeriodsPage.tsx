@@ -8,12 +8,13 @@ import { api, type Schemas } from '../api/client';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
+import { PagedTable } from '../common/PagedTable';
 import { PageHeader } from '../common/PageHeader';
+import { usePaging } from '../common/paging';
 import { QueryState } from '../common/QueryState';
 import { AddButton } from '../common/records/AddButton';
 import { useFormat } from '../common/useFormat';
 import { buildPath, useUrlParameters } from '../common/useUrlParameters';
-import { PagedTable } from './PagedTable';
 import { usePaySummary, type PayPeriod } from './pay-api';
 import { suggestPeriodDates } from './period-dates';
 import { PeriodForm } from './PeriodForm';
@@ -39,12 +40,15 @@ function PeriodTable({ list }: { list: PeriodList }): ReactNode {
   const { t } = useTranslation('pay');
   const format = useFormat();
   const rows: Row[] = [...list.items, ...list.uncoveredDates];
+  const paging = usePaging(
+    rows.toSorted((first, second) => second.dateFrom.localeCompare(first.dateFrom)),
+  );
 
   function renderDates(row: Row): ReactNode {
     const dates = format.dateRange(row.dateFrom, row.dateTo);
     if (!('id' in row)) return dates;
     return (
-      <Anchor component={Link} to={`/pay/${row.id}`} display="block" py={6}>
+      <Anchor component={Link} to={`/pay/${row.id}`} display="block" py={8}>
         {dates}
       </Anchor>
     );
@@ -70,8 +74,8 @@ function PeriodTable({ list }: { list: PeriodList }): ReactNode {
 
   return (
     <PagedTable
-      rows={rows.toSorted((first, second) => second.dateFrom.localeCompare(first.dateFrom))}
-      getKey={({ dateFrom }) => dateFrom}
+      {...paging}
+      idAccessor="dateFrom"
       columns={[
         { accessor: 'dateFrom', title: t('columns.dates'), noWrap: true, render: renderDates },
         {

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../api/client';
 import { Banner } from '../common/Banner';
+import { ReviewBanner } from '../common/records/ReviewBanner';
 import { StatCard, StatGrid } from '../common/StatCard';
 import { useFormat } from '../common/useFormat';
+import { getReportPath } from '../reports/filters';
 import { listUsedParts, type PeriodPanelProps } from './pay-api';
 
 const SECONDS_PER_HOUR = 3600;
@@ -51,18 +53,28 @@ function TotalCards({ total }: { total: Schemas['PayTotal'] }): ReactNode {
 export function PayWarnings({ period, summary }: PeriodPanelProps): ReactNode {
   const { t } = useTranslation('pay');
   const unpricedRows = period.closedAt ? [] : summary.workers.filter((row) => row.hasUnpricedWork);
-  const warnings = [
-    ['unpriced', new Set(unpricedRows.map(({ workerId }) => workerId)).size],
-    ['negative', summary.negativePayWorkerCount],
-    ['otherCurrency', summary.otherCurrencyWorkerCount],
-  ] as const;
-  return warnings.map(
-    ([name, count]) =>
-      count > 0 && (
-        <Banner key={name} tone="warning">
-          {t(`warnings.${name}`, { count })}
+  const unpricedWorkerCount = new Set(unpricedRows.map(({ workerId }) => workerId)).size;
+  const { dateFrom, dateTo } = period;
+  const { negativePayWorkerCount, otherCurrencyWorkerCount } = summary;
+  return (
+    <>
+      {unpricedWorkerCount > 0 && (
+        <ReviewBanner
+          tone="warning"
+          path={getReportPath({ dateFrom, dateTo, view: 'entries', kind: 'unpriced' })}
+        >
+          {t('warnings.unpriced', { count: unpricedWorkerCount })}
+        </ReviewBanner>
+      )}
+      {negativePayWorkerCount > 0 && (
+        <Banner tone="warning">{t('warnings.negative', { count: negativePayWorkerCount })}</Banner>
+      )}
+      {otherCurrencyWorkerCount > 0 && (
+        <Banner tone="warning">
+          {t('warnings.otherCurrency', { count: otherCurrencyWorkerCount })}
         </Banner>
-      ),
+      )}
+    </>
   );
 }
 

@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
-import { PagedTable } from './PagedTable';
+import { PagedTable } from '../common/PagedTable';
+import { usePaging } from '../common/paging';
 import type { PeriodPanelProps } from './pay-api';
 import { useAmountColumn } from './useAmountColumn';
 
 export function SettlementsPanel({ period, summary }: PeriodPanelProps): ReactNode {
   const { t } = useTranslation(['pay', 'records']);
   const createAmountColumn = useAmountColumn();
+  const paging = usePaging(summary.settlements);
 
   const renderLink = (page: string, contractorId: string, label: string): ReactNode => (
     <Button
@@ -24,8 +26,8 @@ export function SettlementsPanel({ period, summary }: PeriodPanelProps): ReactNo
 
   return (
     <PagedTable
-      rows={summary.settlements}
-      getKey={({ contractorId, currency }) => contractorId + currency}
+      {...paging}
+      idAccessor={({ contractorId, currency }) => contractorId + currency}
       columns={[
         {
           accessor: 'contractorName',

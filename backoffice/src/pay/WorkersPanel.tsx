@@ -5,10 +5,11 @@ import { IoPeopleOutline, IoSearch } from 'react-icons/io5';
 import { Link } from 'react-router';
 
 import { EmptyState } from '../common/EmptyState';
+import { PagedTable } from '../common/PagedTable';
+import { usePaging } from '../common/paging';
 import { Person } from '../common/Person';
 import { SearchInput } from '../common/records/SearchInput';
 import { useFormat } from '../common/useFormat';
-import { PagedTable } from './PagedTable';
 import { listUsedParts, type PeriodPanelProps, type WorkerPay } from './pay-api';
 import { useAmountColumn } from './useAmountColumn';
 
@@ -26,23 +27,22 @@ function filterRows(rows: WorkerPay[], search: string): WorkerPay[] {
 
 function WorkerLink({ row, periodId }: { row: WorkerPay; periodId: string }): ReactNode {
   const { t } = useTranslation(['pay', 'common']);
-  const caption = [row.employeeCode, row.contractorName ?? t('common:ownWorkers')];
-  return (
-    <Group gap="2px 10px">
-      <Anchor
-        component={Link}
-        to={`/statements/${periodId}?workerId=${row.workerId}`}
-        c="inherit"
-        fw={400}
-      >
-        <Person name={row.workerName} caption={caption.filter(Boolean).join(' · ')} />
-      </Anchor>
-      {row.hasUnpricedWork && (
-        <Badge color="info" flex="none">
-          {t('noRate')}
-        </Badge>
-      )}
+  const details = [row.employeeCode, row.contractorName ?? t('common:ownWorkers')];
+  const caption = (
+    <Group gap="0 8px">
+      {details.filter(Boolean).join(' · ')}
+      {row.hasUnpricedWork && <Badge color="info">{t('noRate')}</Badge>}
     </Group>
+  );
+  return (
+    <Anchor
+      component={Link}
+      to={`/statements/${periodId}?workerId=${row.workerId}`}
+      c="inherit"
+      fw={400}
+    >
+      <Person name={row.workerName} caption={caption} />
+    </Anchor>
   );
 }
 
@@ -52,6 +52,12 @@ export function WorkersPanel({ period, summary }: PeriodPanelProps): ReactNode {
   const createAmountColumn = useAmountColumn();
   const [search, setSearch] = useState('');
   const rows = filterRows(summary.workers, search);
+  const paging = usePaging(rows);
+
+  function changeSearch(text: string): void {
+    setSearch(text);
+    paging.onPageChange(1);
+  }
 
   if (summary.workers.length === 0)
     return (
@@ -64,7 +70,7 @@ export function WorkersPanel({ period, summary }: PeriodPanelProps): ReactNode {
   return (
     <>
       <Box p={8}>
-        <SearchInput label={t('period.search')} value={search} onChange={setSearch} />
+        <SearchInput label={t('period.search')} value={search} onChange={changeSearch} />
       </Box>
       {rows.length === 0 ? (
         <EmptyState
@@ -75,9 +81,8 @@ export function WorkersPanel({ period, summary }: PeriodPanelProps): ReactNode {
         />
       ) : (
         <PagedTable
-          key={search}
-          rows={rows}
-          getKey={(row) => [row.workerId, row.contractorId, row.currency].join()}
+          {...paging}
+          idAccessor={(row) => [row.workerId, row.contractorId, row.currency].join()}
           columns={[
             {
               accessor: 'workerName',

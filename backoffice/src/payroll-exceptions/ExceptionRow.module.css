@@ -1,5 +1,5 @@
 .row {
-  padding: 10px 0;
+  padding: 12px 0;
   border-top: 1px solid var(--color-border);
 
   &:last-child {

@@ -12,7 +12,7 @@ export function OpenExceptionBadge({ dates }: { dates: DateRange }): ReactNode {
   const { count, isBlocking } = useOpenExceptions(dates);
   if (count === 0) return null;
   return (
-    <Badge component="span" size="sm" ml={6} my={-4} color={isBlocking ? 'danger' : 'warning'}>
+    <Badge component="span" size="sm" ml={8} my={-4} color={isBlocking ? 'danger' : 'warning'}>
       {format.count(count)}
     </Badge>
   );

@@ -34,7 +34,7 @@ export function describeException(
 ): string {
   const { kind, unitDecimals, unitName, occurredAt, seconds, entryCount } = exception;
   const formatQuantity = (quantity: string | null) =>
-    quantity ? `${format.quantity(quantity, unitDecimals ?? 0)} ${unitName}` : '';
+    quantity ? `${format.quantity(quantity, unitDecimals ?? 0)}\u00a0${unitName}` : '';
   return t(`kinds.${kind}.row`, {
     context: getVariant(exception),
     quantity: formatQuantity(exception.quantity),

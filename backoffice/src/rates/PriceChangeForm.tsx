@@ -51,7 +51,7 @@ function PriceChangeInputs({ rate, onClose }: { rate: Rate; onClose: () => void 
 
   return (
     <RecordForm editor={editor} onCancel={onClose}>
-      <Stack gap={6}>
+      <Stack gap={8}>
         <Text size="sm" fw={600}>
           {rate.taskName}
         </Text>

@@ -8,7 +8,7 @@ import { api } from '../api/client';
 import { Banner } from '../common/Banner';
 import { QueryState } from '../common/QueryState';
 import { DateField } from '../common/records/DateField';
-import { getName, RecordSelect } from '../common/records/RecordSelect';
+import { NamedRecordSelect } from '../common/records/NamedRecordSelect';
 import { StatCard } from '../common/StatCard';
 import { useFormat } from '../common/useFormat';
 import { RateSummary } from './RateSummary';
@@ -49,7 +49,7 @@ function ApplicableRates({ work }: { work: Work }): ReactNode {
   function renderRates([selected, ...overridden]: Rate[]): ReactNode {
     if (!selected) return <NoRateBanner work={work} />;
     return (
-      <Stack gap={6} role="status">
+      <Stack gap={8} role="status">
         <div>
           <StatCard
             label={t('checker.applies')}
@@ -83,25 +83,15 @@ export function RateChecker(): ReactNode {
   const { taskId } = values;
   return (
     <Stack pb="lg">
-      <RecordSelect
-        path="/admin/tasks"
-        getLabel={getName}
-        label={t('task')}
-        data-autofocus
-        {...getInputProps('taskId')}
-      />
-      <RecordSelect
-        path="/admin/contractors"
-        getLabel={getName}
-        label={t('contractor')}
+      <NamedRecordSelect kind="task" data-autofocus {...getInputProps('taskId')} />
+      <NamedRecordSelect
+        kind="contractor"
         placeholder={t('common:ownWorkers')}
         clearable
         {...getInputProps('contractorId')}
       />
-      <RecordSelect
-        path="/admin/fields"
-        getLabel={getName}
-        label={t('field')}
+      <NamedRecordSelect
+        kind="field"
         placeholder={t('checker.anyField')}
         clearable
         {...getInputProps('fieldId')}

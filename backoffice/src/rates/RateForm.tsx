@@ -10,10 +10,10 @@ import { CurrencySelect } from '../common/records/CurrencySelect';
 import { DateField } from '../common/records/DateField';
 import { trimDecimal } from '../common/records/decimal-text';
 import { DecimalInput } from '../common/records/DecimalInput';
+import { NamedRecordSelect } from '../common/records/NamedRecordSelect';
 import { useRecord } from '../common/records/record-api';
 import type { RecordFormProps } from '../common/records/RecordDrawer';
 import { RecordForm } from '../common/records/RecordForm';
-import { getName, RecordSelect } from '../common/records/RecordSelect';
 import { useRecordForm } from '../common/records/useRecordForm';
 import { useAccount } from '../common/useAccount';
 import { useFormat } from '../common/useFormat';
@@ -108,10 +108,8 @@ export function RateForm({ path, record, onClose }: RecordFormProps<'/admin/rate
       }
     >
       {record && <Banner tone="info">{t('editHint')}</Banner>}
-      <RecordSelect
-        path="/admin/tasks"
-        getLabel={getName}
-        label={t('task')}
+      <NamedRecordSelect
+        kind="task"
         disabled={record !== undefined}
         data-autofocus={!hasInitialTask || undefined}
         {...getInputProps('taskId')}
@@ -126,19 +124,15 @@ export function RateForm({ path, record, onClose }: RecordFormProps<'/admin/rate
         />
         <CurrencySelect {...getInputProps('currency')} />
       </Group>
-      <RecordSelect
-        path="/admin/contractors"
-        getLabel={getName}
-        label={t('contractor')}
+      <NamedRecordSelect
+        kind="contractor"
         description={t('contractorHint')}
         placeholder={t('allWorkers')}
         clearable
         {...getInputProps('contractorId')}
       />
-      <RecordSelect
-        path="/admin/fields"
-        getLabel={getName}
-        label={t('field')}
+      <NamedRecordSelect
+        kind="field"
         placeholder={t('allFields')}
         clearable
         {...getInputProps('fieldId')}

@@ -6,7 +6,7 @@ import { useRateText, type Rate } from './useRateText';
 export function RateSummary({ rate }: { rate: Rate }): ReactNode {
   const { getPrice, getScope, getDates } = useRateText();
   return (
-    <Group bg="var(--color-surface-muted)" c="black" bdrs="md" px="md" py={10} wrap="nowrap">
+    <Group bg="var(--color-surface-muted)" c="black" bdrs="md" px="md" py="sm" wrap="nowrap">
       <Box flex={1}>
         <Text size="sm" fw={600}>
           {getScope(rate)}

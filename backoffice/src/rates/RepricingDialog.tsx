@@ -39,7 +39,7 @@ function RepricingDialog({ subject, ...handlers }: OpenQuestion<Preview>): React
         </Group>
       ))}
       {overridingRates.length > 0 && (
-        <Stack gap={6}>
+        <Stack gap={8}>
           <Text size="sm">{t('preview.overriding', { count: overridingRates.length })}</Text>
           {overridingRates.map((rate) => (
             <RateSummary key={rate.id} rate={rate} />

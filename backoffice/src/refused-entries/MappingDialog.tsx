@@ -5,17 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { api, type Schemas } from '../api/client';
 import { notifySuccess } from '../common/notifications';
 import { ConfirmDialog } from '../common/records/ConfirmDialog';
-import { getName, RecordSelect } from '../common/records/RecordSelect';
+import { NamedRecordSelect } from '../common/records/NamedRecordSelect';
 import { WorkerSelect } from '../workers/WorkerSelect';
 import type { RefusedEntry } from './useRefusalText';
-
-const PATH_BY_KIND = {
-  field: '/admin/fields',
-  costCenter: '/admin/cost-centers',
-  task: '/admin/tasks',
-  unit: '/admin/units',
-  supervisor: '/admin/supervisors',
-} as const;
 
 interface MappingDialogProps {
   entry: RefusedEntry;
@@ -24,7 +16,7 @@ interface MappingDialogProps {
 }
 
 export function MappingDialog({ entry, kind, onClose }: MappingDialogProps): ReactNode {
-  const { t } = useTranslation('refusedEntries');
+  const { t } = useTranslation(['refusedEntries', 'records']);
   const [targetId, setTargetId] = useState<string | null>(null);
   const { mutate, isPending, error } = api.useMutation('post', '/admin/refused-entries/{id}/map', {
     onSuccess({ storedCount: count }) {
@@ -33,11 +25,11 @@ export function MappingDialog({ entry, kind, onClose }: MappingDialogProps): Rea
     },
   });
   const { id, knownNames } = entry;
-  const selectProps = { label: t(`kinds.${kind}`), value: targetId, onChange: setTargetId };
+  const selectProps = { label: t(`records:kinds.${kind}`), value: targetId, onChange: setTargetId };
 
   return (
     <ConfirmDialog
-      title={t('mapping.title', { name: knownNames[kind] || t(`kinds.${kind}`) })}
+      title={t('mapping.title', { name: knownNames[kind] || t(`records:kinds.${kind}`) })}
       confirmLabel={t('mapping.confirm')}
       isDisabled={targetId === null}
       isPending={isPending}
@@ -49,7 +41,7 @@ export function MappingDialog({ entry, kind, onClose }: MappingDialogProps): Rea
       {kind === 'worker' ? (
         <WorkerSelect {...selectProps} />
       ) : (
-        <RecordSelect path={PATH_BY_KIND[kind]} filters={{}} getLabel={getName} {...selectProps} />
+        <NamedRecordSelect kind={kind} filters={{}} {...selectProps} />
       )}
     </ConfirmDialog>
   );

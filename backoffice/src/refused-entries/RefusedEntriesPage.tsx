@@ -9,10 +9,11 @@ import { useParams } from 'react-router';
 import { api } from '../api/client';
 import { EmptyState } from '../common/EmptyState';
 import { PageHeader } from '../common/PageHeader';
+import { PAGE_SIZE } from '../common/paging';
 import { Person } from '../common/Person';
 import { RecordListCard } from '../common/records/RecordListCard';
 import { useCloseForm } from '../common/records/useCloseForm';
-import { PAGE_SIZE, useListState } from '../common/records/useListState';
+import { useListState } from '../common/records/useListState';
 import { useFormat } from '../common/useFormat';
 import { MappingDialog } from './MappingDialog';
 import { RefusedEntryDrawer } from './RefusedEntryDrawer';
@@ -35,7 +36,7 @@ function MappingButton({ entry }: { entry: RefusedEntry }): ReactNode {
 }
 
 export function RefusedEntriesPage(): ReactNode {
-  const { t } = useTranslation('refusedEntries');
+  const { t } = useTranslation(['refusedEntries', 'records']);
   const format = useFormat();
   const { getWorkerName, getQuantity, getReason } = useRefusalText();
   const { entryId } = useParams();
@@ -59,7 +60,7 @@ export function RefusedEntriesPage(): ReactNode {
         columns={[
           {
             accessor: 'knownNames.worker',
-            title: t('kinds.worker'),
+            title: t('records:kinds.worker'),
             render: (entry) => <Person name={getWorkerName(entry)} />,
           },
           {
@@ -68,8 +69,8 @@ export function RefusedEntriesPage(): ReactNode {
             noWrap: true,
             render: ({ workDate }) => workDate && format.date(workDate),
           },
-          { accessor: 'knownNames.task', title: t('kinds.task') },
-          { accessor: 'knownNames.field', title: t('kinds.field') },
+          { accessor: 'knownNames.task', title: t('records:kinds.task') },
+          { accessor: 'knownNames.field', title: t('records:kinds.field') },
           { accessor: 'quantity', title: t('quantity'), textAlign: 'right', render: getQuantity },
           {
             accessor: 'code',

@@ -1,4 +1,4 @@
-import { Button, Code, Stack, Text, Title } from '@mantine/core';
+import { Accordion, Button, Code, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ function DismissButton({ entry: { id }, onClose }: RefusedEntryDrawerProps): Rea
 }
 
 export function RefusedEntryDrawer({ entry, onClose }: RefusedEntryDrawerProps): ReactNode {
-  const { t } = useTranslation('refusedEntries');
+  const { t } = useTranslation(['refusedEntries', 'records']);
   const format = useFormat();
   const { getWorkerName, getQuantity, getReason } = useRefusalText();
   // The payloads may not be valid JSON, so they are shown as they arrived.
@@ -65,17 +65,27 @@ export function RefusedEntryDrawer({ entry, onClose }: RefusedEntryDrawerProps):
             [t('quantity'), getQuantity(entry)],
             [t('workDate'), entry.workDate && format.date(entry.workDate)],
             ...NAMED_KINDS.map((kind): [string, ReactNode] => [
-              t(`kinds.${kind}`),
+              t(`records:kinds.${kind}`),
               entry.knownNames[kind],
             ]),
             [t('sentBy'), entry.uploadedByName],
             [t('refusedAt'), format.dateTime(entry.refusedAt)],
           ]}
         />
-        <Title order={3}>{t('payload')}</Title>
-        <Code block p="md" style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
-          {payloads.join('\n\n')}
-        </Code>
+        <Accordion variant="contained" order={3}>
+          <Accordion.Item value="payload">
+            <Accordion.Control>
+              <Text span size="sm" fw={600}>
+                {t('payload')}
+              </Text>
+            </Accordion.Control>
+            <Accordion.Panel>
+              <Code block p={0} style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
+                {payloads.join('\n\n')}
+              </Code>
+            </Accordion.Panel>
+          </Accordion.Item>
+        </Accordion>
         <DismissButton entry={entry} onClose={onClose} />
       </Stack>
     </FormDrawer>

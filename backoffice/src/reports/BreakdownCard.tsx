@@ -51,7 +51,7 @@ export function BreakdownCard({ filters, totals, view, kind }: BreakdownCardProp
   };
 
   return (
-    <Card px={10} py={12}>
+    <Card p={12}>
       <Tabs value={view} onChange={(value) => updateParameters({ view: value, kind: null })}>
         <Group justify="space-between" px={8} pb={4} gap="xs">
           <Tabs.List aria-label={t('views.label')}>

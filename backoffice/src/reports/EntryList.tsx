@@ -6,14 +6,13 @@ import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 
 import { api } from '../api/client';
 import { EmptyState } from '../common/EmptyState';
+import { PAGE_SIZE } from '../common/paging';
 import { QueryState } from '../common/QueryState';
 import { useUrlParameters } from '../common/useUrlParameters';
+import { EntrySelectionBar } from '../corrections/EntrySelectionBar';
 import { EMPTY_SELECTION } from '../corrections/selection';
-import { SelectionBar } from '../corrections/SelectionBar';
 import { EntryTable } from './EntryTable';
 import type { EntryFilters, EntryKind } from './filters';
-
-const PAGE_SIZE = 25;
 
 interface EntryListProps {
   filters: EntryFilters;
@@ -34,6 +33,7 @@ export function EntryList({ filters, kind, totalCount }: EntryListProps): ReactN
     { placeholderData: keepPreviousData },
   );
   const offset = cursors.length * PAGE_SIZE;
+  const hasSeveralPages = offset > 0 || Boolean(query.data?.nextCursor);
 
   if (query.data?.items.length === 0 && offset === 0) {
     return (
@@ -54,19 +54,19 @@ export function EntryList({ filters, kind, totalCount }: EntryListProps): ReactN
             onSelectionChange={setSelection}
             onOpenEntry={(entryId) => updateParameters({ entryId })}
           />
-          <SelectionBar
+          <EntrySelectionBar
             selection={selection}
             onChange={setSelection}
             filters={filters}
             kind={kind}
-            hasSeveralPages={offset > 0 || nextCursor !== null}
+            hasSeveralPages={hasSeveralPages}
           />
           <Group
             gap="xs"
-            px={10}
+            px={8}
             pt="sm"
             pb={4}
-            display={offset > 0 || nextCursor || totalCount ? undefined : 'none'}
+            display={hasSeveralPages || totalCount ? undefined : 'none'}
           >
             <Text size="sm" c="dimmed" flex={1}>
               {totalCount !== undefined &&
@@ -76,24 +76,28 @@ export function EntryList({ filters, kind, totalCount }: EntryListProps): ReactN
                   totalRecords: totalCount,
                 })}
             </Text>
-            <Button
-              variant="default"
-              size="xs"
-              disabled={offset === 0}
-              onClick={() => setCursors(cursors.slice(0, -1))}
-            >
-              {t('pages.newer')}
-            </Button>
-            <Button
-              variant="default"
-              size="xs"
-              disabled={!nextCursor}
-              onClick={() =>
-                nextCursor && !query.isPlaceholderData && setCursors([...cursors, nextCursor])
-              }
-            >
-              {t('pages.older')}
-            </Button>
+            {hasSeveralPages && (
+              <>
+                <Button
+                  variant="default"
+                  size="xs"
+                  disabled={offset === 0}
+                  onClick={() => setCursors(cursors.slice(0, -1))}
+                >
+                  {t('pages.newer')}
+                </Button>
+                <Button
+                  variant="default"
+                  size="xs"
+                  disabled={!nextCursor}
+                  onClick={() =>
+                    nextCursor && !query.isPlaceholderData && setCursors([...cursors, nextCursor])
+                  }
+                >
+                  {t('pages.older')}
+                </Button>
+              </>
+            )}
           </Group>
         </>
       )}

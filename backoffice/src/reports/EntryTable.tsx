@@ -48,7 +48,7 @@ function EntrySource({ entry }: { entry: ReportEntry }): ReactNode {
   const source = getEntrySource(entry);
   const Icon = ICON_BY_SOURCE[source];
   return (
-    <Group gap={6} c="dimmed" wrap="nowrap">
+    <Group gap={8} c="dimmed" wrap="nowrap">
       <Icon aria-hidden />
       {t(`sources.${source}`)}
     </Group>
@@ -61,7 +61,7 @@ function EntryStatus({ entry }: { entry: ReportEntry }): ReactNode {
     <>
       <EntryBadges entry={entry} />
       {(isExcluded || isOfficeEntry) && (
-        <Text size="xs" c="dimmed" maw={220} lineClamp={isExcluded ? 1 : 2}>
+        <Text size="xs" c="dimmed" maw={160} lineClamp={isExcluded ? 1 : 2}>
           {correctedBy}: {correctionReason}
         </Text>
       )}
@@ -152,7 +152,7 @@ export function EntryTable(props: EntryTableProps): ReactNode {
           quantity: formatEntryQuantity(format, entry),
         }),
       })}
-      verticalSpacing={6}
+      verticalSpacing={8}
       onRowClick={({ record }) => onOpenEntry(record.id)}
     />
   );

@@ -1,13 +1,14 @@
 import { Anchor, Badge, Group, Text } from '@mantine/core';
-import { DataTable, type DataTableColumn, type DataTableSortStatus } from 'mantine-datatable';
+import type { DataTableColumn, DataTableSortStatus } from 'mantine-datatable';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
 
 import type { Schemas } from '../api/client';
+import { PagedTable } from '../common/PagedTable';
+import { usePaging } from '../common/paging';
 import { Person } from '../common/Person';
 import { useFormat } from '../common/useFormat';
-import { useTableLabels } from '../common/useTableLabels';
 import { getGroupFilters, getReportPath, type Grouping, type ReportFilters } from './filters';
 import { useMeasures, type Measure } from './useMeasures';
 import type { YieldReport } from './useYieldReport';
@@ -20,7 +21,6 @@ interface GroupTableProps {
   filters: ReportFilters;
 }
 
-const PAGE_SIZE = 25;
 const DAY_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' } as const;
 
 function createMeasureColumn(measure: Measure, fontWeight?: number): DataTableColumn<ReportGroup> {
@@ -69,9 +69,7 @@ function GroupName(props: { group: ReportGroup; grouping: Grouping; path: string
 export function GroupTable({ report, grouping, filters }: GroupTableProps): ReactNode {
   const { t } = useTranslation(['reports', 'common']);
   const navigate = useNavigate();
-  const tableLabels = useTableLabels();
   const { amounts, quantities, entryCount } = useMeasures(report);
-  const [requestedPage, setPage] = useState(1);
   const [sort, setSort] = useState<DataTableSortStatus<ReportGroup>>({
     columnAccessor: grouping === 'day' ? 'name' : (amounts[0] ?? entryCount).id,
     direction: 'desc',
@@ -82,7 +80,7 @@ export function GroupTable({ report, grouping, filters }: GroupTableProps): Reac
   );
   const ascendingGroups = sortGroups(report.groups, measure);
   const groups = sort.direction === 'asc' ? ascendingGroups : ascendingGroups.toReversed();
-  const page = Math.min(requestedPage, Math.ceil(groups.length / PAGE_SIZE));
+  const paging = usePaging(groups);
   const getEntriesPath = ({ key }: ReportGroup) =>
     getReportPath({ ...filters, ...getGroupFilters(grouping, key), view: 'entries' });
 
@@ -110,22 +108,16 @@ export function GroupTable({ report, grouping, filters }: GroupTableProps): Reac
   ];
 
   return (
-    <DataTable
+    <PagedTable
+      {...paging}
       columns={columns}
-      records={groups.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE)}
       idAccessor={({ key }) => String(key)}
-      highlightOnHover
       onRowClick={({ record }) => navigate(getEntriesPath(record))}
       sortStatus={sort}
       onSortStatusChange={(status) => {
         setSort(status);
-        setPage(1);
+        paging.onPageChange(1);
       }}
-      page={page}
-      onPageChange={setPage}
-      recordsPerPage={PAGE_SIZE}
-      totalRecords={groups.length}
-      {...tableLabels}
     />
   );
 }

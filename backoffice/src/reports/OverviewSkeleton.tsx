@@ -8,7 +8,7 @@ export function OverviewSkeleton(): ReactNode {
   const { t } = useTranslation();
   return (
     <Stack role="status" aria-label={t('states.loading')}>
-      <SimpleGrid cols={CARD_COUNT} spacing={14}>
+      <SimpleGrid cols={CARD_COUNT} spacing={16}>
         {Array.from({ length: CARD_COUNT }, (_, index) => (
           <Skeleton key={index} height={106} radius="lg" />
         ))}

@@ -1,16 +1,8 @@
-import { useDebouncedValue } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 
-import {
-  useRecord,
-  useRecordList,
-  type RecordOf,
-  type RecordPath,
-} from '../common/records/record-api';
+import { useRecord, type RecordOf, type RecordPath } from '../common/records/record-api';
+import { useRecordSearch } from '../common/records/useRecordSearch';
 import { SelectFilter, type FilterOption } from '../common/SelectFilter';
-
-const OPTION_COUNT = 50;
-const DEBOUNCE_MILLISECONDS = 200;
 
 interface RecordFilterProps<Path extends RecordPath> {
   label: string;
@@ -26,15 +18,14 @@ interface RecordFilterProps<Path extends RecordPath> {
 export function RecordFilter<Path extends RecordPath>(props: RecordFilterProps<Path>): ReactNode {
   const { path, getLabel, extraOption, ...filterProps } = props;
   const [typedText, setTypedText] = useState('');
-  const [search] = useDebouncedValue(typedText, DEBOUNCE_MILLISECONDS);
-  const records = useRecordList(path, { search, limit: OPTION_COUNT }).data?.items ?? [];
+  const records = useRecordSearch(path, typedText).data?.items ?? [];
   const selected = useRecord(path, props.value === extraOption?.value ? null : props.value).data;
   const options = records.map((record) => ({ value: record.id, label: getLabel(record) }));
 
   return (
     <SelectFilter
       {...filterProps}
-      options={extraOption && !search ? [extraOption, ...options] : options}
+      options={extraOption && !typedText ? [extraOption, ...options] : options}
       valueLabel={selected && getLabel(selected)}
       onSearchChange={setTypedText}
     />

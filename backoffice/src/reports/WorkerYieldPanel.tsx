@@ -42,7 +42,7 @@ export function WorkerYieldPanel({ workerId }: { workerId: string }): ReactNode 
         onSelectDay={(date) => setDateRange({ dateFrom: date, dateTo: date })}
       >
         {({ totals }) => (
-          <Card px={10} py={12}>
+          <Card px={8} py={12}>
             <EntryList
               key={JSON.stringify(filters)}
               filters={filters}

@@ -37,21 +37,19 @@ export function SettingsPage(): ReactNode {
   return (
     <>
       <PageHeader title={t('title')} description={t('description')} />
-      <SimpleGrid cols={{ md: 2 }} maw={1200} style={{ alignItems: 'start' }}>
-        <Stack>
-          <Card title={t('company.title')}>
-            <CompanyForm />
-          </Card>
-          <WageRulesCard />
-        </Stack>
+      <SimpleGrid cols={{ md: 2 }} maw={1200}>
+        <Card title={t('company.title')}>
+          <CompanyForm />
+        </Card>
         <Stack>
           <LanguageCard />
           <DailySummaryCard />
-          <Card title={t('password.title')}>
+          <Card title={t('password.title')} flex={1}>
             <PasswordForm />
           </Card>
-          <CommissionsCard />
         </Stack>
+        <WageRulesCard />
+        <CommissionsCard />
       </SimpleGrid>
     </>
   );

@@ -41,6 +41,19 @@ body {
   font-weight: 700;
 }
 
+/* A toast usually lies over a white card. */
+.mantine-Notification-root {
+  width: fit-content;
+  margin-inline: auto;
+  padding-inline: 12px 20px;
+  border-radius: var(--mantine-radius-lg);
+  background: var(--color-surface-inverse);
+
+  :is(.mantine-Notification-description, .mantine-Notification-closeButton:not(:hover)) {
+    color: var(--color-text-inverse);
+  }
+}
+
 .mantine-SegmentedControl-root {
   background: var(--color-surface-muted);
 }
@@ -50,11 +63,12 @@ body {
 }
 
 .mantine-Tabs-list {
-  gap: 6px;
+  gap: 8px;
 }
 
 .mantine-Tabs-tab {
-  padding: 9px 14px;
+  height: 32px;
+  padding: 0 12px;
   font-size: 13px;
   font-weight: 600;
 }
@@ -71,6 +85,10 @@ body {
 .mantine-Table-table {
   --table-border-color: var(--color-border);
   --table-hover-color: var(--color-surface-subtle);
+}
+
+/* Only for figures: in text, tabular digits also widen the hyphens. */
+td.mantine-datatable-text-align-right {
   font-variant-numeric: tabular-nums;
 }
 
@@ -105,7 +123,7 @@ body {
 }
 
 .mantine-datatable-pagination {
-  padding: 12px 10px 4px;
+  padding: 12px 8px 4px;
   color: var(--color-text-muted);
 }
 

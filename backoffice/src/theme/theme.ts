@@ -46,6 +46,8 @@ export const theme = createTheme({
   },
   variantColorResolver: resolveVariantColors,
   defaultGradient: { from: colors.primary, to: colors.primaryLight, deg: 90 },
+  // Mantine's other steps are already on the 4 px grid.
+  spacing: { xs: '8px' },
   defaultRadius: 'md',
   radius: { md: '12px', lg: `${radii.tile}px`, xl: `${radii.control}px` },
   cursorType: 'pointer',

@@ -1,7 +1,6 @@
 import { Box, Button, Group, Menu, Text, ThemeIcon } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IconType } from 'react-icons';
 import { IoQrCodeOutline, IoWatchOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 
@@ -13,18 +12,21 @@ import { RowMenu } from '../common/records/RowMenu';
 import { LinkTagDialog, RemoveTagDialog, ReplaceCardDialog } from './TagDialogs';
 import type { Worker } from './useWorkerSave';
 
+const ICON_BY_KIND = { nfc: IoWatchOutline, qr: IoQrCodeOutline };
+
 export function formatUid(uid: string): string {
   return uid.replace(/(..)(?!$)/g, '$1:');
 }
 
 interface TagValueProps {
-  icon: IconType;
+  kind: keyof typeof ICON_BY_KIND;
   value: string | null;
   caption: string;
 }
 
-function TagValue({ icon: Icon, value, caption }: TagValueProps): ReactNode {
+function TagValue({ kind, value, caption }: TagValueProps): ReactNode {
   const { t } = useTranslation('workers');
+  const Icon = ICON_BY_KIND[kind];
   return (
     <Group gap="sm" wrap="nowrap" mb="md" align="flex-start" mih={64}>
       <ThemeIcon variant="light" color={value ? 'success' : 'neutral'} size={44} radius="xl">
@@ -32,7 +34,7 @@ function TagValue({ icon: Icon, value, caption }: TagValueProps): ReactNode {
       </ThemeIcon>
       <Box miw={0}>
         <Text fw={700} style={{ overflowWrap: 'anywhere' }}>
-          {value ?? t('tags.none')}
+          {value ?? t(`tags.missing.${kind}`)}
         </Text>
         <Text size="xs" c="dimmed">
           {caption}
@@ -50,7 +52,7 @@ export function WristbandCard({ worker }: { worker: Worker }): ReactNode {
   return (
     <Card title={t('tags.nfc.title')}>
       <TagValue
-        icon={IoWatchOutline}
+        kind="nfc"
         value={nfcUid && formatUid(nfcUid)}
         caption={t(nfcUid ? 'tags.nfc.presentCaption' : 'tags.nfc.absentCaption')}
       />
@@ -98,7 +100,7 @@ export function QrCodeCard({ worker }: { worker: Worker }): ReactNode {
   return (
     <Card title={t('tags.qr.title')}>
       <TagValue
-        icon={IoQrCodeOutline}
+        kind="qr"
         value={cardCode ?? qrCode}
         caption={t(qrCode ? captionKey : 'tags.qr.absentCaption')}
       />

@@ -46,6 +46,7 @@ export function LinkTagDialog({ worker, kind, onClose }: TagDialogProps): ReactN
       title={t(`tags.${kind}.link`)}
       confirmLabel={t('tags.confirmLink')}
       isDisabled={!form.values[field]?.trim()}
+      isCovered={Boolean(moveDialog)}
       isPending={isPending}
       error={error instanceof ApiError && error.fields ? undefined : error}
       onConfirm={mutate}

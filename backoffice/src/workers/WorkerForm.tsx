@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { fetchClient } from '../api/client';
 import { DateField } from '../common/records/DateField';
+import { NamedRecordSelect } from '../common/records/NamedRecordSelect';
 import type { RecordFormProps } from '../common/records/RecordDrawer';
 import { RecordForm } from '../common/records/RecordForm';
-import { getName, RecordSelect } from '../common/records/RecordSelect';
 import { useRecordForm } from '../common/records/useRecordForm';
 import { useFormat } from '../common/useFormat';
 import { useUrlParameters } from '../common/useUrlParameters';
 import { useRepricingDialog } from '../rates/RepricingDialog';
+import { OWN_WORKERS } from '../reports/filters';
 import { useWorkerSave, type Worker } from './useWorkerSave';
-
-export const OWN_WORKERS = 'own';
 
 /** A new worker joins the contractor that the list is filtered by. */
 function useValueGetter() {
@@ -60,10 +59,8 @@ export function WorkerForm({
   return (
     <RecordForm editor={editor} onCancel={onClose}>
       <TextInput label={t('fullName')} data-autofocus {...getInputProps('fullName')} />
-      <RecordSelect
-        path="/admin/contractors"
-        getLabel={getName}
-        label={t('contractor')}
+      <NamedRecordSelect
+        kind="contractor"
         placeholder={t('common:ownWorkers')}
         clearable
         {...getInputProps('contractorId')}

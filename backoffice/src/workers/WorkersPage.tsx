@@ -12,11 +12,13 @@ import { RecordDrawer } from '../common/records/RecordDrawer';
 import { useFilterOptions } from '../common/records/useFilterOptions';
 import { useListState } from '../common/records/useListState';
 import { SelectFilter } from '../common/SelectFilter';
+import { SelectionBar } from '../common/SelectionBar';
 import { DownloadButton } from '../imports/DownloadButton';
 import { IMPORT_PAGE_PATH } from '../imports/import-api';
+import { OWN_WORKERS } from '../reports/filters';
 import { ProvisionalWorkersBanner } from './ProvisionalWorkersBanner';
 import type { Worker } from './useWorkerSave';
-import { OWN_WORKERS, WorkerForm } from './WorkerForm';
+import { WorkerForm } from './WorkerForm';
 import { WorkerTable } from './WorkerTable';
 
 const MISSING_TAGS = ['nfc', 'qr', 'both'] as const;
@@ -33,32 +35,24 @@ export function WorkersPage(): ReactNode {
   return (
     <>
       <PageHeader title={t('title')} description={t('description')}>
-        {count > 0 ? (
-          <Button variant="subtle" onClick={() => setSelectedWorkers([])}>
-            {t('clearSelection')}
-          </Button>
-        ) : (
-          <>
-            <Button
-              component={Link}
-              to={IMPORT_PAGE_PATH}
-              variant="default"
-              leftSection={<IoCloudUploadOutline size={18} aria-hidden />}
-            >
-              {t('imports:import')}
-            </Button>
-            <DownloadButton path="/admin/exports/workers.xlsx" filters={list.query}>
-              {t('imports:export')}
-            </DownloadButton>
-          </>
-        )}
         <Button
           component={Link}
-          to={getCardsPath(count > 0 ? { workerIds } : { contractorId })}
-          variant={count > 0 ? 'filled' : 'default'}
+          to={IMPORT_PAGE_PATH}
+          variant="default"
+          leftSection={<IoCloudUploadOutline size={18} aria-hidden />}
+        >
+          {t('imports:import')}
+        </Button>
+        <DownloadButton path="/admin/exports/workers.xlsx" filters={list.query}>
+          {t('imports:export')}
+        </DownloadButton>
+        <Button
+          component={Link}
+          to={getCardsPath({ contractorId })}
+          variant="default"
           leftSection={<IoPrintOutline size={18} aria-hidden />}
         >
-          {count > 0 ? t('printSelected', { count }) : t('printCards')}
+          {t('printCards')}
         </Button>
         <AddButton pagePath="/workers">{t('add')}</AddButton>
       </PageHeader>
@@ -82,6 +76,16 @@ export function WorkersPage(): ReactNode {
         selectedWorkers={selectedWorkers}
         onSelectionChange={setSelectedWorkers}
       />
+      <SelectionBar count={count} onClear={() => setSelectedWorkers([])}>
+        <Button
+          component={Link}
+          to={getCardsPath({ workerIds })}
+          size="sm"
+          leftSection={<IoPrintOutline size={18} aria-hidden />}
+        >
+          {t('printSelected', { count })}
+        </Button>
+      </SelectionBar>
       <RecordDrawer
         path="/admin/workers"
         texts={{ add: t('add'), edit: t('edit') }}

@@ -16,7 +16,7 @@ function WorkerTags({ worker }: { worker: Worker }): ReactNode {
     <Group gap="sm" wrap="nowrap" mih={20}>
       {worker.nfcUid && <IoWatchOutline size={18} role="img" title={t('tags.nfc.title')} />}
       {worker.qrCode && (
-        <Group gap={6} wrap="nowrap">
+        <Group gap={8} wrap="nowrap">
           <IoQrCodeOutline size={16} role="img" title={t('tags.qr.title')} />
           {worker.cardCode}
         </Group>

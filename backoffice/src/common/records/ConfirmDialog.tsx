@@ -14,6 +14,8 @@ interface ConfirmDialogProps {
   isDestructive?: boolean;
   isDisabled?: boolean;
   isPending?: boolean;
+  /** Hides the dialog while one of its children asks a further question. */
+  isCovered?: boolean;
   error?: unknown;
   onConfirm: () => void;
   onCancel: () => void;
@@ -27,6 +29,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { title, error, onCancel, cancelLabel = t('actions.cancel') } = props;
   return (
     <Modal
+      styles={{ inner: { opacity: props.isCovered ? 0 : 1 } }}
       opened
       title={title}
       onClose={onCancel}

@@ -31,7 +31,7 @@ export function DecimalInput({ value, onChange, suffix, ...props }: DecimalInput
       rightSectionWidth={suffix ? `calc(${Math.min(suffix.length, 14)}ch + 24px)` : undefined}
       rightSection={
         suffix && (
-          <Text size="sm" c="dimmed" pr={6} truncate>
+          <Text size="sm" c="dimmed" pr={8} truncate>
             {suffix}
           </Text>
         )

@@ -5,10 +5,10 @@ import { IoSearch } from 'react-icons/io5';
 
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
+import { PAGE_SIZE } from '../paging';
 import { QueryState } from '../QueryState';
 import type { RecordList } from './record-api';
 import { RecordTable, type RecordTableProps } from './RecordTable';
-import { PAGE_SIZE } from './useListState';
 
 interface RecordListCardProps<Item> extends RecordTableProps<Item> {
   query: UseQueryResult<RecordList<Item>, unknown>;

@@ -1,20 +1,11 @@
 import { Select, type SelectProps } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { translateError } from '../../api/errors';
-import {
-  useRecord,
-  useRecordList,
-  type ListQuery,
-  type RecordOf,
-  type RecordPath,
-} from './record-api';
+import { useRecord, type ListQuery, type RecordOf, type RecordPath } from './record-api';
 import { MAXIMUM_SEARCH_LENGTH } from './SearchInput';
-
-const OPTION_COUNT = 50;
-const DEBOUNCE_MILLISECONDS = 200;
+import { useRecordSearch } from './useRecordSearch';
 
 interface RecordSelectProps<Path extends RecordPath> extends Omit<SelectProps, 'data'> {
   path: Path;
@@ -34,8 +25,7 @@ export function RecordSelect<Path extends RecordPath>({
 }: RecordSelectProps<Path>): ReactNode {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState('');
-  const [search] = useDebouncedValue(typedText, DEBOUNCE_MILLISECONDS);
-  const matches = useRecordList(path, { ...filters, search, limit: OPTION_COUNT });
+  const matches = useRecordSearch(path, typedText, filters);
   const records = matches.data?.items ?? [];
   const isListed = records.some(({ id }) => id === props.value);
   const { data: selected } = useRecord(path, props.value);

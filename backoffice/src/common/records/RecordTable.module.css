@@ -14,12 +14,4 @@
   &[data-outdated] {
     opacity: 0.6;
   }
-
-  :global(.mantine-datatable-pagination-text) {
-    font-size: var(--mantine-font-size-sm);
-  }
-
-  &[data-single-page] :global(.mantine-Pagination-root) {
-    display: none;
-  }
 }

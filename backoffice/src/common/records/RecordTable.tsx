@@ -1,13 +1,13 @@
 import { VisuallyHidden } from '@mantine/core';
-import { DataTable, type DataTableColumn, type DataTableSelectionProps } from 'mantine-datatable';
+import type { DataTableColumn, DataTableSelectionProps } from 'mantine-datatable';
 import type { MouseEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation, useNavigate, type To } from 'react-router';
 
-import { useTableLabels } from '../useTableLabels';
+import { PagedTable } from '../PagedTable';
 import type { RecordList } from './record-api';
 import classes from './RecordTable.module.css';
-import { PAGE_SIZE, type ListState } from './useListState';
+import { type ListState } from './useListState';
 
 export interface RecordTableProps<Item> {
   list: ListState;
@@ -29,7 +29,6 @@ export function RecordTable<Item extends { id: string }>(
 ): ReactNode {
   const { list, columns, pagePath, renderActions, selection, data, isOutdated } = props;
   const { t } = useTranslation('records');
-  const tableLabels = useTableLabels();
   const navigate = useNavigate();
   const { search } = useLocation();
   const [firstColumn, ...otherColumns] = columns;
@@ -60,18 +59,11 @@ export function RecordTable<Item extends { id: string }>(
   }
 
   return (
-    <div
-      className={classes.table}
-      data-outdated={isOutdated || undefined}
-      data-single-page={data.totalCount <= PAGE_SIZE || undefined}
-    >
-      <DataTable
-        {...selection}
-        {...tableLabels}
+    <div className={classes.table} data-outdated={isOutdated || undefined}>
+      <PagedTable
+        selection={selection}
         records={data.items}
         columns={[pagePath ? linkColumn : firstColumn, ...otherColumns, actionsColumn]}
-        highlightOnHover
-        verticalSpacing={8}
         onRowClick={pagePath ? openRecord : undefined}
         sortStatus={list.sortStatus}
         onSortStatusChange={({ columnAccessor, direction }) =>
@@ -80,8 +72,6 @@ export function RecordTable<Item extends { id: string }>(
         page={list.page}
         onPageChange={(page) => list.update({ page: String(page) })}
         totalRecords={data.totalCount}
-        recordsPerPage={PAGE_SIZE}
-        paginationSize="md"
       />
     </div>
   );

@@ -1,9 +1,8 @@
 import type { DataTableSortStatus } from 'mantine-datatable';
 
+import { PAGE_SIZE } from '../paging';
 import { useUrlParameters, type ParameterChanges } from '../useUrlParameters';
 import type { ListQuery } from './record-api';
-
-export const PAGE_SIZE = 25;
 
 const ACTIVE_BY_STATUS: Record<string, boolean | undefined> = {
   active: true,

@@ -54,7 +54,7 @@ export function useRecordForm<Path extends RecordPath, Values extends Record<str
     },
   });
 
-  function rebase(latestRecord: RecordOf<Path>): void {
+  function rebaseOnRecord(latestRecord: RecordOf<Path>): void {
     rebaseForm(form, getValues(latestRecord));
     setBaseRecord(latestRecord);
     setIsReloaded(true);
@@ -66,7 +66,8 @@ export function useRecordForm<Path extends RecordPath, Values extends Record<str
     submit: form.onSubmit((values) => mutation.mutate(values)),
     isSaving: mutation.isPending,
     error: mutation.error,
-    reload: () => baseRecord && void fetchRecord(path, baseRecord.id).then(rebase, notifyError),
+    reload: () =>
+      baseRecord && void fetchRecord(path, baseRecord.id).then(rebaseOnRecord, notifyError),
     isReloaded,
   };
 }

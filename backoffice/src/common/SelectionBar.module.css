@@ -1,4 +1,4 @@
-/* The actions stay in view while a long page of entries scrolls. */
+/* The actions stay in view while a long page of rows scrolls. */
 .bar {
   position: sticky;
   bottom: 16px;
@@ -6,7 +6,7 @@
   width: fit-content;
   margin: 12px auto 0;
   padding: 8px 8px 8px 20px;
-  border: 1px solid var(--color-border);
+  border: 1px solid var(--color-border-strong);
   border-radius: var(--mantine-radius-xl);
   background: var(--color-surface);
   box-shadow: var(--mantine-shadow-lg);

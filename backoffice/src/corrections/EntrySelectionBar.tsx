@@ -1,15 +1,15 @@
-import { Button, CloseButton, Group, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchClient } from '../api/client';
 import { notifyError } from '../common/notifications';
+import { SelectionBar } from '../common/SelectionBar';
 import type { EntryFilters, EntryKind } from '../reports/filters';
 import { CorrectionButtons } from './CorrectionButtons';
 import { EMPTY_SELECTION, listSelectedIds, type EntrySelection } from './selection';
-import classes from './SelectionBar.module.css';
 
-interface SelectionBarProps {
+interface EntrySelectionBarProps {
   selection: EntrySelection;
   onChange: (selection: EntrySelection) => void;
   filters: EntryFilters;
@@ -17,7 +17,7 @@ interface SelectionBarProps {
   hasSeveralPages: boolean;
 }
 
-export function SelectionBar(props: SelectionBarProps): ReactNode {
+export function EntrySelectionBar(props: EntrySelectionBarProps): ReactNode {
   const { selection, onChange, filters, kind, hasSeveralPages } = props;
   const { t } = useTranslation('corrections');
   const [isSelecting, setIsSelecting] = useState(false);
@@ -34,19 +34,14 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
       .finally(() => setIsSelecting(false));
   }
 
-  if (count === 0) return null;
   return (
-    <Group className={classes.bar} gap="xs" role="group" aria-label={t('selection.label')}>
-      <Text size="sm" fw={600} role="status">
-        {t('selection.count', { count })}
-      </Text>
+    <SelectionBar count={count} onClear={clear}>
       {hasSeveralPages && (kind === 'all' || kind === 'unpriced') && (
         <Button variant="subtle" size="sm" loading={isSelecting} onClick={selectCountedEntries}>
           {t('selection.everyPage')}
         </Button>
       )}
       <CorrectionButtons selection={selection} size="sm" onSaved={clear} />
-      <CloseButton size="lg" aria-label={t('selection.clear')} onClick={clear} />
-    </Group>
+    </SelectionBar>
   );
 }
