@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getDate } from '../support/crew-clock';
 import { uploadEntry } from '../support/farm';
 import { expect, test } from '../support/fixtures';
 import { openLoadedPage } from '../support/office-loading';
@@ -37,8 +38,7 @@ test('pages of a new company', async ({ office }) => {
 test('a first day', async ({ office, farm, translateOffice: t }) => {
   await capturePage(office, '/today', 'today-checklist');
 
-  const yesterday = new Date(Date.now() - 24 * 3_600_000).toISOString().slice(0, 10);
-  await uploadEntry(farm, { quantity: '12', date: yesterday });
+  await uploadEntry(farm, { quantity: '12', date: getDate(-1) });
   await capturePage(office, '/today', 'today-no-yield');
 
   await uploadEntry(farm, { quantity: '18.5', task: farm.weightTask });

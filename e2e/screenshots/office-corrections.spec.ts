@@ -1,7 +1,6 @@
-import { getButton, pickRecord } from '../support/corrections';
 import { uploadEntry } from '../support/farm';
 import { expect, test } from '../support/fixtures';
-import { getDialog } from '../support/master-data';
+import { chooseRecord, getButton, getDialog } from '../support/office-controls';
 import { openLoadedPage } from '../support/office-loading';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -18,7 +17,7 @@ test('correcting entries', async ({ office, farm, translateOffice: t }) => {
   await saveScreenshot(office, 'corrections-selection');
 
   await getButton(office, t('corrections:replace.action')).click();
-  await pickRecord(office, t('reports:columns.worker'), 'Diego');
+  await chooseRecord(office, t('reports:columns.worker'), 'Diego');
   await getDialog(office).getByLabel(t('corrections:reason')).fill('Wore the wrong wristband');
   await saveScreenshot(office, 'corrections-replace');
 
@@ -41,10 +40,10 @@ test('correcting entries', async ({ office, farm, translateOffice: t }) => {
 
 test('a paper tally', async ({ office, farm, translateOffice: t }) => {
   await openLoadedPage(office, '/yield/tally');
-  await pickRecord(office, t('reports:columns.task'), farm.boxTask.name);
-  await pickRecord(office, t('reports:columns.field'), farm.field.name);
+  await chooseRecord(office, t('reports:columns.task'), farm.boxTask.name);
+  await chooseRecord(office, t('reports:columns.field'), farm.field.name);
   for (const [index, name] of ['Rosa', 'Mateo', 'Diego'].entries()) {
-    await pickRecord(office, t('corrections:tally.worker', { number: index + 1 }), name);
+    await chooseRecord(office, t('corrections:tally.worker', { number: index + 1 }), name);
     await office.keyboard.type(String(14 + index));
   }
   await saveScreenshot(office, 'corrections-tally');

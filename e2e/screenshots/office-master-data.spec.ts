@@ -3,16 +3,14 @@ import type { Page } from '@playwright/test';
 import { readData } from '../support/api-clients';
 import { ROSA_WRISTBAND, uploadEntry } from '../support/farm';
 import { test } from '../support/fixtures';
+import { RECORD_PAGES, uploadRefusedEntry, uploadWorker } from '../support/master-data';
 import {
   chooseAction,
   chooseRecord,
   fillFields,
   getDialog,
   pressDialogButton,
-  RECORD_PAGES,
-  uploadRefusedEntry,
-  uploadWorker,
-} from '../support/master-data';
+} from '../support/office-controls';
 import { openLoadedPage } from '../support/office-loading';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -40,6 +38,9 @@ test.describe('with the demo farm', () => {
       const path = await office.getByRole('table').getByRole('link').first().getAttribute('href');
       await capturePage(office, path!.slice(1), `${page}-record`);
     }
+    await openLoadedPage(office, 'workers');
+    await office.getByRole('checkbox').nth(2).check();
+    await saveScreenshot(office, 'workers-selection');
     await capturePage(office, 'workers?search=nobody', 'workers-no-match');
   });
 

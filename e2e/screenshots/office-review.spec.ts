@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { createSupervisorClient, type ApiClient } from '../support/api-clients';
-import { addTally, getButton } from '../support/corrections';
+import { addTally } from '../support/corrections';
 import { getDate, uploadClockEvents } from '../support/crew-clock';
 import { ROSA_WRISTBAND, uploadEntry, type Farm } from '../support/farm';
 import { expect, test } from '../support/fixtures';
-import { getDialog } from '../support/master-data';
+import { uploadWorker } from '../support/master-data';
+import { getButton, getDialog } from '../support/office-controls';
 import { openLoadedPage } from '../support/office-loading';
 import { createPayPeriod } from '../support/pay';
 import { saveScreenshot } from '../support/screenshots';
@@ -35,6 +36,19 @@ async function addDoubtfulShifts(farm: Farm): Promise<void> {
   await uploadClockEvents(farm, mateo, date, { clockIn: '06:05' });
   await uploadClockEvents(farm, mateo, DATES.dateFrom, { clockOut: '14:45' });
   await uploadClockEvents(farm, diego, DATES.dateFrom, { clockIn: '05:00', clockOut: '22:30' });
+}
+
+async function addMergedHours(api: ApiClient, farm: Farm): Promise<void> {
+  const { rosa } = farm.workers;
+  const { id } = await uploadWorker(farm, { fullName: 'Rosa Q.' });
+  for (const workerId of [rosa.id, id]) {
+    const days = [{ workerId, workDate: DATES.dateFrom, paidSeconds: 6 * 3600 }];
+    await api.POST('/admin/hours/corrections', { body: { days, reason: 'Paper sheet' } });
+  }
+  await api.POST('/admin/workers/{id}/merge', {
+    params: { path: { id } },
+    body: { targetId: rosa.id },
+  });
 }
 
 /** The entry has no rate, an edited weight, and a wristband that had moved to another worker. */
@@ -69,6 +83,7 @@ test('an empty review list', async ({ office }) => {
 test('every kind of exception', async ({ office, farm, adminApi, logins, translateOffice: t }) => {
   await addCorrectionConflicts(adminApi, farm);
   await addDoubtfulShifts(farm);
+  await addMergedHours(adminApi, farm);
   await addDoubtfulEntry(farm);
   await addSecondPhone(farm, await createSupervisorClient(logins));
 

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Locator, Page } from '@playwright/test';
-
 import type { ApiClient } from './api-clients';
 import { getToday, type Farm } from './farm';
 
@@ -23,14 +21,4 @@ export async function addTally(
       entries: [{ ...work, workerId: worker.id, date, quantity }],
     },
   });
-}
-
-/** Searches the record picker named `label` for `text`, and chooses the first match. */
-export async function pickRecord(office: Page, label: string, text: string): Promise<void> {
-  await office.getByRole('combobox', { name: label, exact: true }).fill(text);
-  await office.getByRole('option', { name: text }).first().click();
-}
-
-export function getButton(container: Page | Locator, name: string): Locator {
-  return container.getByRole('button', { name, exact: true });
 }

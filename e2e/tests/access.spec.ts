@@ -1,22 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { findSeriousViolations } from '../support/accessibility';
 import { createAdministratorClient, createSupervisorClient } from '../support/api-clients';
 import { expect, test } from '../support/fixtures';
+import { fillFields, getButton, saveForm } from '../support/office-controls';
 import { openLoadedPage } from '../support/office-loading';
 
 const NEW_PASSWORD = 'a longer password';
-
-async function fillFields(office: Page, textByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await office.getByLabel(label, { exact: true }).fill(text);
-  }
-}
-
-async function saveForm(office: Page) {
-  await office.getByRole('button', { name: 'Save' }).click();
-  await office.getByText('Saved', { exact: true }).waitFor();
-}
 
 test('a supervisor added in the office can sign in', async ({ office, logins }) => {
   await office.goto('/supervisors/new');
@@ -80,7 +68,8 @@ test('an administrator changes their own password', async ({ office, logins }) =
 test('Activity shows who changed a company setting, from what to what', async ({ office }) => {
   await office.goto('/settings');
   await fillFields(office, { 'Company name': 'Fundo El Maitén' });
-  await saveForm(office);
+  await getButton(office, 'Save').click();
+  await office.getByText('Saved', { exact: true }).waitFor();
 
   await office.getByRole('link', { name: 'Activity' }).click();
 
@@ -89,7 +78,7 @@ test('Activity shows who changed a company setting, from what to what', async ({
   );
 });
 
-test('the chosen language survives a reload', async ({ office }) => {
+test('the language chosen in Settings survives a reload', async ({ office }) => {
   await office.goto('/settings');
   await office.getByRole('radiogroup').getByText('Português').click();
 

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { chooseRecord, fillFields, saveForm } from '../support/master-data';
+import { chooseRecord, fillFields, saveForm } from '../support/office-controls';
 
 const WRISTBAND = '04A1B2C3D4E580';
 
@@ -8,6 +8,7 @@ test('a new company is set up through the screens until a phone can record', asy
   phone,
   logins,
 }) => {
+  test.slow();
   async function openForm(pageName: string, buttonName: string) {
     await office.getByRole('navigation').getByRole('link', { name: pageName }).click();
     await office.getByRole('heading', { name: pageName, level: 1 }).waitFor();

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { findSeriousViolations } from '../support/accessibility';
-import { addTally, getButton, pickRecord } from '../support/corrections';
+import { addTally } from '../support/corrections';
 import { uploadEntry } from '../support/farm';
 import { expect, test } from '../support/fixtures';
-import { getDialog, pressDialogButton } from '../support/master-data';
+import { chooseRecord, getButton, getDialog, pressDialogButton } from '../support/office-controls';
 import { YieldReport } from '../support/yield-report';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -23,7 +23,7 @@ test('entries on every page move to another worker, and back', async ({ office, 
   await getButton(office, 'Select all pages').click();
   await expect(office.getByText('26 selected')).toBeVisible();
   await getButton(office, 'Correct').click();
-  await pickRecord(office, 'Worker', 'Diego');
+  await chooseRecord(office, 'Worker', 'Diego');
   expect(await findSeriousViolations(office)).toEqual([]);
   await confirmWithReason(office, 'Save correction', 'Wristbands were swapped');
   await expect(report.getTotal('Amount')).toContainText('$31.20');
@@ -52,14 +52,14 @@ test('an excluded entry names who excluded it and why', async ({ office, farm })
 
 test('a tally that is saved again after a lost response counts once', async ({ office, farm }) => {
   await office.goto('/yield/tally');
-  await pickRecord(office, 'Task', farm.boxTask.name);
-  await pickRecord(office, 'Field', farm.field.name);
-  await pickRecord(office, 'Cost centre', farm.costCenter.name);
+  await chooseRecord(office, 'Task', farm.boxTask.name);
+  await chooseRecord(office, 'Field', farm.field.name);
+  await chooseRecord(office, 'Cost centre', farm.costCenter.name);
   await office.getByLabel('Reason').fill('Paper tally');
-  await pickRecord(office, 'Worker, row 1', 'Rosa');
+  await chooseRecord(office, 'Worker, row 1', 'Rosa');
   await office.keyboard.type('10\n');
   await expect(office.getByRole('combobox', { name: 'Worker, row 2' })).toBeFocused();
-  await pickRecord(office, 'Worker, row 2', 'Diego');
+  await chooseRecord(office, 'Worker, row 2', 'Diego');
   await office.keyboard.type('5');
   expect(await findSeriousViolations(office)).toEqual([]);
 

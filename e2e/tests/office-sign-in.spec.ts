@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { findSeriousViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
-import { fillFields, pressDialogButton, saveForm } from '../support/master-data';
+import { fillFields, pressDialogButton, saveForm } from '../support/office-controls';
 
 async function submitSignIn(page: Page, email: string, password: string) {
   await page.getByLabel('Email').fill(email);
@@ -68,7 +68,7 @@ test('a form keeps its text when the sign-in expires', async ({ office, logins }
   await expect(office.getByRole('row', { name: 'Block 5 B5' })).toBeVisible();
 });
 
-test('the chosen language survives a reload', async ({ page }) => {
+test('the language chosen before signing in survives a reload', async ({ page }) => {
   await page.goto('/sign-in');
   await page.getByText('Español').click();
 

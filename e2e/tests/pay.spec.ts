@@ -27,11 +27,11 @@ test('a late entry appears in the next period', async ({ office, farm, adminApi 
   await expect(office.getByText('Pay for a closed period has changed.')).toBeVisible();
   await office.getByRole('link', { name: 'Add period' }).click();
   await office.getByRole('button', { name: 'Save' }).click();
-  await expect(office.getByRole('heading', { name: '16 Mar 2026 – 22 Mar 2026' })).toBeVisible();
+  await expect(office.getByRole('heading', { name: '16 Mar – 22 Mar 2026' })).toBeVisible();
   await expect(grossPay).toContainText('$5.00');
   await office.getByRole('link', { name: 'Rosa Quispe' }).click();
   await expect(
-    office.getByRole('row', { name: 'Late change for 9 Mar 2026 – 15 Mar 2026' }),
+    office.getByRole('row', { name: 'Late change for 9 Mar – 15 Mar 2026' }),
   ).toContainText(/5 box.*\$5\.00/);
 });
 
@@ -62,6 +62,29 @@ test('pay in another currency names that currency once', async ({ office, farm, 
   await office.goto(`/statements/${await createPayPeriod(adminApi, FIRST_WEEK)}`);
 
   await expect(office.getByRole('definition').last()).toHaveText('EUR 12.00');
+});
+
+test('the warning about unpriced work leads to its entries', async ({ office, farm, adminApi }) => {
+  await uploadEntry(farm, { quantity: '2.5', task: farm.weightTask, date });
+  await office.goto(`/pay/${await createPayPeriod(adminApi, FIRST_WEEK)}`);
+
+  await office.getByRole('link', { name: 'Review' }).click();
+
+  await expect(office.getByRole('row', { name: 'Blueberry picking' })).toContainText('No rate');
+});
+
+test('Activity shows a bonus without the id of its author', async ({ office, farm, adminApi }) => {
+  const bonus = { kind: 'bonus', amount: '7.5', currency: 'USD', reason: 'Cleanest bins' } as const;
+  await adminApi.POST('/admin/extra-pay', {
+    body: { ...bonus, workerId: farm.workers.rosa.id, workDate: date },
+  });
+
+  await office.goto('/activity');
+
+  const changes = office.getByRole('cell', { name: 'Cleanest bins' });
+  await expect(changes).toHaveText(
+    'AddedCurrency USDAmount 7.50Date 9 Mar 2026Reason Cleanest bins',
+  );
 });
 
 test('a wage rule is added in the settings', async ({ office }) => {

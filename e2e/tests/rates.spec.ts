@@ -6,7 +6,7 @@ import {
   fillFields,
   getDialog,
   pressDialogButton,
-} from '../support/master-data';
+} from '../support/office-controls';
 
 test('a price change is previewed, then ends one rate and starts the next', async ({
   office,

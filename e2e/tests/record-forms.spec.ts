@@ -6,7 +6,7 @@ import {
   getDialog,
   pressDialogButton,
   saveForm,
-} from '../support/master-data';
+} from '../support/office-controls';
 
 test('a refused value is shown at its field, and the typed text stays', async ({
   office,

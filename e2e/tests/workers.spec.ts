@@ -4,14 +4,13 @@ import { PNG } from 'pngjs';
 
 import { ROSA_WRISTBAND, uploadEntry } from '../support/farm';
 import { expect, test } from '../support/fixtures';
+import { uploadRefusedEntry, uploadWorker } from '../support/master-data';
 import {
   chooseAction,
   chooseRecord,
   getDialog,
   pressDialogButton,
-  uploadRefusedEntry,
-  uploadWorker,
-} from '../support/master-data';
+} from '../support/office-controls';
 
 async function decodeQrCode(card: Locator): Promise<string> {
   const { data, width, height } = PNG.sync.read(await card.screenshot());
@@ -115,10 +114,10 @@ test('a refused entry is paid once its worker is matched', async ({ office, farm
 test("the footer of a worker's entries stays inside its card", async ({ office, farm }) => {
   await uploadEntry(farm, { quantity: '10' });
   await office.goto(`/workers/${farm.workers.rosa.id}`);
-  const button = office.getByRole('button', { name: 'Older' });
+  const footer = office.getByText('1–1 of 1');
 
-  const buttonBox = (await button.boundingBox())!;
-  const cardBox = (await office.locator('section', { has: button }).last().boundingBox())!;
+  const footerBox = (await footer.boundingBox())!;
+  const cardBox = (await office.locator('section', { has: footer }).last().boundingBox())!;
 
-  expect(buttonBox.y + buttonBox.height).toBeLessThan(cardBox.y + cardBox.height);
+  expect(footerBox.y + footerBox.height).toBeLessThan(cardBox.y + cardBox.height);
 });

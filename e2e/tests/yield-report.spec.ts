@@ -1,10 +1,11 @@
 import { findSeriousViolations } from '../support/accessibility';
-import { getToday, uploadEntry } from '../support/farm';
+import { getDate } from '../support/crew-clock';
+import { uploadEntry } from '../support/farm';
 import { test as base, expect } from '../support/fixtures';
 import { uploadRefusedEntry } from '../support/master-data';
 import { YieldReport } from '../support/yield-report';
 
-const YESTERDAY = new Date(Date.parse(getToday()) - 86_400_000).toISOString().slice(0, 10);
+const YESTERDAY = getDate(-1);
 
 const test = base.extend<{ report: YieldReport }>({
   // Rosa earned 10.00 yesterday. Today Diego earned 6.00, and Mateo picked 2.5 kg with no rate.
