@@ -6,33 +6,36 @@ import { isDeepStrictEqual } from 'node:util';
 import { ClockLedger, type ExpectedClockEvent } from './clock-ledger';
 import type { Phone } from './phone';
 
-export type Placement = Pick<
+export type SessionAttributes = Pick<
   WorkSession,
   'supervisorId' | 'fieldId' | 'costCenterId' | 'taskId' | 'date'
 >;
 
 /** `quantity` has 3 decimals. */
-export type ExpectedEntry = Pick<YieldEntry, 'id' | 'workerId' | 'quantity' | 'status'> & Placement;
+export type ExpectedEntry = Pick<YieldEntry, 'id' | 'workerId' | 'quantity' | 'status'> &
+  SessionAttributes;
 
-export function getPlacement({
+export function getSessionAttributes({
   supervisorId,
   fieldId,
   costCenterId,
   taskId,
   date,
-}: Placement): Placement {
+}: SessionAttributes): SessionAttributes {
   return { supervisorId, fieldId, costCenterId, taskId, date };
 }
 
 export async function readPhoneEntries(phone: Phone): Promise<ExpectedEntry[]> {
   return phone.read(async (db) => {
     const rows = await db.select().from(yieldEntries);
-    const placements = new Map<string, Placement>();
+    const attributesBySessionId = new Map<string, SessionAttributes>();
     const entries: ExpectedEntry[] = [];
     for (const { id, sessionId, workerId, quantity, status } of rows) {
-      const placement = placements.get(sessionId) ?? getPlacement(await getSession(db, sessionId));
-      placements.set(sessionId, placement);
-      entries.push({ id, workerId, quantity, status, ...placement });
+      const attributes =
+        attributesBySessionId.get(sessionId) ??
+        getSessionAttributes(await getSession(db, sessionId));
+      attributesBySessionId.set(sessionId, attributes);
+      entries.push({ id, workerId, quantity, status, ...attributes });
     }
     return entries;
   });

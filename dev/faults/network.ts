@@ -20,7 +20,7 @@ interface RequestFault extends Weighted {
   apply(deliver: Deliver, simulation: Simulation, phone: Phone): Promise<Reply>;
 }
 
-/** A fault that strikes after the server has handled the request. */
+/** A fault that occurs after the server has handled the request. */
 function defineReplyFault(
   weight: number,
   replace: (reply: Reply, simulation: Simulation, phone: Phone) => Reply | Promise<Reply>,

@@ -13,7 +13,7 @@ import { workersApi } from '@yieldband/mobile/store/api/workers';
 import { randomUUID } from 'node:crypto';
 
 import { bulkEntriesApi } from '../mobile/fakes/bulk-entries-api';
-import { getPlacement, type ExpectedEntry } from './ledger';
+import { getSessionAttributes, type ExpectedEntry } from './ledger';
 import type { Phone } from './phone';
 import { TAG_VALUES, WORK_DATES, type Action, type Simulation } from './simulation';
 
@@ -90,7 +90,7 @@ export async function recordEntries(
   const expectedEntries = values.map((entry): ExpectedEntry => ({
     ...entry,
     status: 'active',
-    ...getPlacement(session),
+    ...getSessionAttributes(session),
   }));
   await simulation.ledger.recordWrite(phone, expectedEntries, () =>
     isSaved(phone.store.dispatch(saveEntries.initiate({ sessionId: session.id, entries }))),
