@@ -11,9 +11,9 @@ def source(factory):
 
 @pytest.fixture
 def merge(factory, admin_client, source):
-    def post_merge():
+    def post_merge(worker=source):
         request = {"targetId": str(factory.worker.id)}
-        admin_client.post(f"/admin/workers/{source.id}/merge", json=request).raise_for_status()
+        admin_client.post(f"/admin/workers/{worker.id}/merge", json=request).raise_for_status()
 
     return post_merge
 
@@ -109,3 +109,15 @@ def test_hours_of_only_one_worker_need_no_review(factory, admin_client, source, 
     merge()
 
     assert list_merged_hours(admin_client) == []
+
+
+def test_sum_stays_listed_after_another_merge(factory, admin_client, source, merge):
+    correct_hours(admin_client, source, 8)
+    correct_hours(admin_client, factory.worker, 8)
+    merge()
+    other_source = factory.create_worker(provisional=True)
+    correct_hours(admin_client, other_source, 0)
+
+    merge(other_source)
+
+    assert list_merged_hours(admin_client) == [16]

@@ -22,12 +22,13 @@ READ_CONFLICTING_DATES = text("""
     corrected AS (
         SELECT work_date,
             (array_agg(paid_seconds ORDER BY created_at DESC, id))[1] AS newest_seconds,
-            string_agg(DISTINCT reason, '; ') FILTER (WHERE paid_seconds IS NOT NULL) AS reason
+            string_agg(DISTINCT reason, '; ') FILTER (WHERE paid_seconds IS NOT NULL) AS reason,
+            bool_or(is_merged_sum) AS is_merged_sum
         FROM latest
         GROUP BY work_date
         HAVING count(paid_seconds) > 0
     )
-    SELECT work_date, reason, total.*
+    SELECT work_date, reason, is_merged_sum, total.*
     FROM corrected, LATERAL (
         SELECT coalesce(sum(paid_seconds), 0) AS paid_seconds,
             coalesce(sum(rest_seconds), 0) AS rest_seconds, count(*) AS worker_count
@@ -52,7 +53,7 @@ def add_corrected_days(write: MasterWrite, source_id: UUID, target_id: UUID) -> 
             paid_seconds=min(day.paid_seconds, SECONDS_PER_DAY),
             rest_seconds=min(day.rest_seconds, SECONDS_PER_DAY),
             reason=day.reason,
-            is_merged_sum=day.worker_count > 1,
+            is_merged_sum=day.is_merged_sum or day.worker_count > 1,
             administrator_id=write.administrator.id,
             created_at=write.timestamp,
         )
