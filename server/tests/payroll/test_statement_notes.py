@@ -130,3 +130,13 @@ def test_late_correction_is_on_one_statement_only(office, periods):
     office.record_yield("5")
 
     assert list_reasons(office, office.create_period(THIRD_WEEK)) == []
+
+
+def test_closed_statement_keeps_its_notes_when_a_gap_is_closed_later(office):
+    office.close(office.create_period(FIRST_WEEK))
+    correct_hours(office, 8, "Paper tally")
+    third_period = office.close(office.create_period(THIRD_WEEK))
+
+    office.close(office.create_period(SECOND_WEEK))
+
+    assert list_reasons(office, third_period) == ["Paper tally"]

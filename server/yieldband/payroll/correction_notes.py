@@ -83,6 +83,17 @@ def read_notes(
     ]
 
 
+def get_previous_closing_time(session: Session, period: PayPeriod) -> datetime:
+    """Skip a period that was added to a gap, and closed, after `period` had closed."""
+    return next(
+        other.closed_at
+        for other in list_periods(session, period.company_id)
+        if other.date_to < period.date_from
+        and other.closed_at
+        and (period.closed_at is None or other.closed_at <= period.closed_at)
+    )
+
+
 def list_adjustment_notes(
     session: Session, period: PayPeriod, lines: Sequence[PayLine]
 ) -> list[CorrectionNote]:
@@ -95,11 +106,7 @@ def list_adjustment_notes(
     if not adjusted_days:
         return []
     work_dates = [work_date for _, work_date in adjusted_days]
-    previous_closed_at = next(
-        other.closed_at
-        for other in list_periods(session, period.company_id)
-        if other.date_to < period.date_from and other.closed_at
-    )
+    previous_closed_at = get_previous_closing_time(session, period)
     return [
         note
         for note in read_notes(
