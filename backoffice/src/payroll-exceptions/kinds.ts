@@ -57,7 +57,8 @@ export function getFix(exception: PayrollException, dates: DateRange): Fix {
     case 'wrongClock':
       return { type: 'entries', filters: { ...dates, deviceId } };
     case 'noRate':
-      return { type: 'rates', filters: { ...dates, taskId } };
+      // The work may be of an earlier, closed period.
+      return { type: 'rates', filters: { ...dates, dateFrom: date ?? dates.dateFrom, taskId } };
     case 'unsyncedDevice':
       return { type: 'page', path: buildPath('/phones', { search: deviceId }) };
     case 'missingClockOut':

@@ -1,6 +1,8 @@
 import pytest
 
 from tests.factories import WORK_DATE
+from tests.payroll.office import Office
+from tests.payroll_exceptions.late_work import NEXT_DATE
 
 DATES = {"dateFrom": str(WORK_DATE), "dateTo": str(WORK_DATE)}
 
@@ -22,3 +24,20 @@ def accept(admin_client):
         return admin_client.post("/admin/payroll-exceptions/accept", json=request)
 
     return post_acceptance
+
+
+@pytest.fixture
+def close_date(factory):
+    office = Office(factory)
+    return lambda day: office.close(office.create_period((day, day)))
+
+
+@pytest.fixture
+def list_dates(list_exceptions):
+    """List the dates of the exceptions that the review of `reviewed_date` shows."""
+
+    def get_dates(kind, reviewed_date=NEXT_DATE):
+        items = list_exceptions(kind, dateFrom=reviewed_date, dateTo=reviewed_date)
+        return [item["date"] for item in items]
+
+    return get_dates

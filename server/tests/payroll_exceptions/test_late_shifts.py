@@ -1,32 +1,10 @@
 """An open period reviews the shifts that reach closed dates after their period was closed."""
 
-from datetime import timedelta
-
 import pytest
 
 from tests.clocking import build_clock_event, build_shift, correct_hours, post_clock_events
 from tests.factories import WORK_DATE
-from tests.payroll.office import Office
-
-NEXT_DATE = WORK_DATE + timedelta(days=1)
-THIRD_DATE = WORK_DATE + timedelta(days=2)
-
-
-@pytest.fixture
-def close_date(factory):
-    office = Office(factory)
-    return lambda day: office.close(office.create_period((day, day)))
-
-
-@pytest.fixture
-def list_dates(list_exceptions):
-    """List the dates of the exceptions that the review of `reviewed_date` shows."""
-
-    def get_dates(kind, reviewed_date=NEXT_DATE):
-        items = list_exceptions(kind, dateFrom=reviewed_date, dateTo=reviewed_date)
-        return [item["date"] for item in items]
-
-    return get_dates
+from tests.payroll_exceptions.late_work import NEXT_DATE, THIRD_DATE, upload_across_closing
 
 
 @pytest.fixture
@@ -78,3 +56,10 @@ def test_late_clock_out_after_midnight_lists_the_long_shift(
     post_clock_events(phone_client, [clock_out])
 
     assert list_dates("longShift") == [str(WORK_DATE)]
+
+
+def test_upload_that_waited_for_the_closing_is_late(factory, close_date, list_dates):
+    with upload_across_closing(factory, clock_events=[build_clock_event(factory, "clockIn", 6)]):
+        close_date(WORK_DATE)
+
+    assert list_dates("missingClockOut") == [str(WORK_DATE)]

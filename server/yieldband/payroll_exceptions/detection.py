@@ -3,7 +3,8 @@
 Each selects some of `FACT_COLUMNS`. The selected values identify the exception, so an acceptance
 lapses when one of them changes. None reads a period's entries without narrowing them first.
 
-Some also cover earlier dates, because a change to a closed period is paid in this one.
+Most also cover earlier dates, because a change to a closed period is paid in this one.
+`READ_LAST_CLOSING` gives the parameters that say which records arrived late.
 """
 
 from yieldband.hours.queries import CORRECTIONS_IN_FORCE, IS_IN_RANGE, IS_INCOMPLETE
@@ -14,8 +15,23 @@ FACT_COLUMNS = """
     is_voided boolean, occurred_at timestamptz, quantity numeric, other_quantity numeric,
     other_worker_id uuid, seconds bigint, lacks_clock_in boolean
 """
-IS_IN_PERIOD = "summary.company_id = :company_id AND work_date BETWEEN :date_from AND :date_to"
 IS_COUNTED = "entry.status = 'active' AND NOT entry.is_excluded"
+
+# Always one row. Without an earlier closed period, its first two columns are null.
+# `scanned_date_from` goes back to the first closed period that was written to since the closing.
+READ_LAST_CLOSING = """
+    SELECT max(date_to) AS closed_date_to,
+        (array_agg(closed_at ORDER BY date_to DESC))[1] AS closed_at,
+        least(
+            min(date_from) FILTER (WHERE id IN (SELECT period_id FROM pay_input_change)), :date_from
+        ) AS scanned_date_from
+    FROM pay_period
+    WHERE company_id = :company_id AND date_to < :date_from AND closed_at IS NOT NULL
+"""
+IS_SCANNED = "work_date BETWEEN :scanned_date_from AND :date_to"
+IS_SCANNED_SUMMARY = f"summary.company_id = :company_id AND {IS_SCANNED}"
+IS_LATE = "(work_date <= :closed_date_to AND received_at > :closed_at)"
+IS_IN_PERIOD_OR_LATE = f"(work_date >= :date_from OR {IS_LATE})"
 
 # A replacement counts on the side that its original came from.
 HAND_ENTERED_DUPLICATE = f"""
@@ -67,31 +83,31 @@ UNSYNCED_DEVICE = """
         AND (last_contact_at < :period_end OR pending_count > 0)
 """
 
-NO_RATE = f"""
+# Unpriced work stays unpaid, so every closed period keeps its rows here. They have the facts of
+# that period's own review, and so its acceptances.
+NO_RATE = """
     SELECT task_id, min(work_date) AS date, sum(unpriced_entry_count) AS entry_count,
         sum(quantity) AS quantity
     FROM yield_summary AS summary
-    WHERE {IS_IN_PERIOD} AND unpriced_entry_count > 0
-    GROUP BY task_id
-"""
-
-LAST_CLOSED_PERIOD = """
-    SELECT date_to, closed_at FROM pay_period
-    WHERE company_id = :company_id AND date_to < :date_from AND closed_at IS NOT NULL
-    ORDER BY date_to DESC LIMIT 1
+    LEFT JOIN pay_period AS closed
+        ON closed.company_id = :company_id AND closed_at IS NOT NULL
+        AND work_date BETWEEN date_from AND date_to AND work_date < :date_from
+    WHERE summary.company_id = :company_id AND unpriced_entry_count > 0
+        AND (work_date BETWEEN :date_from AND :date_to OR closed.id IS NOT NULL)
+    GROUP BY task_id, closed.id
 """
 
 # The shifts of closed dates with an event that arrived after the last closing. The clock-out of a
 # night shift has the next date.
-LATE_SHIFTS = f"""
+LATE_SHIFTS = """
     SELECT shift.*
-    FROM ({LAST_CLOSED_PERIOD}) AS closed, LATERAL (
+    FROM (
         SELECT worker_id, work_date, occurred_at FROM clock_event
-        WHERE company_id = :company_id AND received_at > closed.closed_at
-            AND work_date <= closed.date_to + 1
+        WHERE company_id = :company_id AND received_at > :closed_at
+            AND work_date <= CAST(:closed_date_to AS date) + 1
     ) AS event, LATERAL (
         SELECT * FROM shift
-        WHERE worker_id = event.worker_id AND work_date <= closed.date_to
+        WHERE worker_id = event.worker_id AND work_date <= :closed_date_to
             AND work_date BETWEEN event.work_date - 1 AND event.work_date
             AND (work_date = event.work_date OR ended_at = event.occurred_at)
     ) AS shift
@@ -134,7 +150,7 @@ MERGED_HOURS = f"""
 YIELD_WITHOUT_HOURS = f"""
     WITH guaranteed_date AS (
         SELECT work_date FROM (
-            SELECT DISTINCT work_date FROM yield_summary AS summary WHERE {IS_IN_PERIOD}
+            SELECT DISTINCT work_date FROM yield_summary AS summary WHERE {IS_SCANNED_SUMMARY}
         ) AS day
         WHERE 0 < (
             SELECT hourly_minimum FROM wage_rule
@@ -144,12 +160,11 @@ YIELD_WITHOUT_HOURS = f"""
     )
     SELECT worker_id, work_date AS date, sum(entry_count) AS entry_count
     FROM yield_summary AS summary
-    WHERE {IS_IN_PERIOD} AND entry_count > 0
+    WHERE {IS_SCANNED_SUMMARY} AND entry_count > 0
         AND (
             work_date IN (TABLE guaranteed_date)
             OR work_date IN (
-                SELECT work_date FROM worked_time
-                WHERE company_id = :company_id AND work_date BETWEEN :date_from AND :date_to
+                SELECT work_date FROM worked_time WHERE company_id = :company_id AND {IS_SCANNED}
             )
         )
         AND NOT EXISTS (
@@ -159,13 +174,18 @@ YIELD_WITHOUT_HOURS = f"""
         )
         AND (worker_id, work_date) NOT IN (SELECT worker_id, date FROM ({MISSING_CLOCK_OUT}) AS day)
     GROUP BY worker_id, work_date
+    HAVING bool_or(work_date >= :date_from OR EXISTS (
+        SELECT FROM yield_entry AS entry
+        WHERE session_id = summary.session_id AND worker_id = summary.worker_id
+            AND {IS_COUNTED} AND {IS_LATE}
+    ))
 """
 
 TWO_DEVICES = f"""
     WITH worker_day AS (
         SELECT worker_id, work_date, array_agg(session_id) AS session_ids
         FROM yield_summary AS summary JOIN work_session ON work_session.id = session_id
-        WHERE {IS_IN_PERIOD} AND entry_count > 0 AND device_id IS NOT NULL
+        WHERE {IS_SCANNED_SUMMARY} AND entry_count > 0 AND device_id IS NOT NULL
         GROUP BY worker_id, work_date
         HAVING min(device_id) <> max(device_id)
     )
@@ -174,12 +194,13 @@ TWO_DEVICES = f"""
     FROM worker_day, LATERAL (
         SELECT id, task_id, quantity, captured_at,
             device_id <> lag(device_id) OVER capture_order AS is_other_device,
-            captured_at - lag(captured_at) OVER capture_order AS gap
+            captured_at - lag(captured_at) OVER capture_order AS gap,
+            greatest(received_at, lag(received_at) OVER capture_order) AS received_at
         FROM yield_entry AS entry
         WHERE session_id = ANY(session_ids) AND worker_id = worker_day.worker_id AND {IS_COUNTED}
         WINDOW capture_order AS (ORDER BY captured_at, id)
     ) AS entry
-    WHERE is_other_device AND gap <= :two_devices_window
+    WHERE is_other_device AND gap <= :two_devices_window AND {IS_IN_PERIOD_OR_LATE}
 """
 
 # Only a tag's previous holder can be credited by a phone that has not heard of the move.
@@ -207,7 +228,7 @@ MOVED_TAG = f"""
         ORDER BY linked_at DESC, worker.id NULLS LAST
         LIMIT 1
     ) AS holder
-    WHERE {IS_IN_PERIOD} AND {IS_COUNTED}
+    WHERE {IS_SCANNED_SUMMARY} AND {IS_IN_PERIOD_OR_LATE} AND {IS_COUNTED}
         AND entry.tag_value = lost_tag.value AND captured_at >= taken_at
         AND holder.id <> entry.worker_id
 """
@@ -215,10 +236,10 @@ MOVED_TAG = f"""
 EDITED_WEIGHT = f"""
     SELECT entry.id AS entry_id, worker_id, date, entry.task_id, quantity,
         original_quantity AS other_quantity
-    FROM work_session
+    FROM (SELECT *, date AS work_date FROM work_session) AS work_session
     JOIN yield_entry AS entry ON entry.session_id = work_session.id
     JOIN unit ON unit.id = unit_id
-    WHERE work_session.company_id = :company_id AND date BETWEEN :date_from AND :date_to
+    WHERE work_session.company_id = :company_id AND {IS_SCANNED} AND {IS_IN_PERIOD_OR_LATE}
         AND is_weight AND original_quantity <> quantity AND {IS_COUNTED}
 """
 

@@ -14,7 +14,7 @@ from yieldband.clock import get_start_of_day
 from yieldband.errors import ApiError, ErrorCode
 from yieldband.master_data.listing import TEXT_COLLATION, RecordList
 from yieldband.models import Administrator, Company, PayPeriod, PayrollExceptionAcceptance
-from yieldband.payroll_exceptions.detection import FACT_COLUMNS, QUERY_BY_KIND
+from yieldband.payroll_exceptions.detection import FACT_COLUMNS, QUERY_BY_KIND, READ_LAST_CLOSING
 from yieldband.payroll_exceptions.schemas import (
     AcceptanceRequest,
     ExceptionCount,
@@ -98,8 +98,10 @@ def run_statement(
         "long_shift_seconds": LONG_SHIFT_SECONDS,
         **values,
     }
+    connection = session.connection()
+    parameters |= connection.execute(text(READ_LAST_CLOSING), parameters).one()._asdict()
     sql = WITH_EXCEPTION.format(query=QUERY_BY_KIND[kind]) + statement
-    return session.connection().execute(text(sql), parameters).all()
+    return connection.execute(text(sql), parameters).all()
 
 
 def count_exceptions(

@@ -11,6 +11,7 @@ from yieldband.hours.worked_time import WorkerDay, lock_hours, refresh_worked_ti
 from yieldband.models import Supervisor
 from yieldband.pricing.prices import load_paid_workers
 from yieldband.sync.batches import OTHER_DEVICE_REFUSAL, Refusals, Uploader
+from yieldband.sync.entry_statements import RECEIVED_AT
 from yieldband.sync.references import build_unknown_refusal, find_known_ids
 from yieldband.sync.schemas import ClockEventUpload
 
@@ -31,8 +32,8 @@ UPSERT_EVENTS = text(f"""
     ),
     written AS (
         INSERT INTO clock_event AS event ({COLUMNS}, company_id, device_id, received_at)
-        SELECT *, :company_id, :device_id, now() FROM uploaded
-        ON CONFLICT (id) DO UPDATE SET {ASSIGNMENTS}, received_at = now()
+        SELECT *, :company_id, :device_id, {RECEIVED_AT} FROM uploaded
+        ON CONFLICT (id) DO UPDATE SET {ASSIGNMENTS}, received_at = excluded.received_at
         WHERE event.company_id = excluded.company_id
             AND event.device_id = excluded.device_id
             AND event.updated_at < excluded.updated_at

@@ -4,6 +4,10 @@ from sqlalchemy import text
 
 from yieldband.pricing.prices import IS_COUNTED, PRICE_COLUMNS
 
+# `now()` is from before the wait for the company lock, so it can precede a closing that the
+# upload follows. The review list would then not see the upload as late.
+RECEIVED_AT = "statement_timestamp()"
+
 # The entries of one worker in one session share these, so the statement receives them once.
 WORK_COLUMNS = ("session_id", "worker_id", "task_id", "unit_id")
 ENTRY_COLUMN_TYPES = {
@@ -84,8 +88,8 @@ UPSERT_ENTRIES = text(f"""
     written AS (
         INSERT INTO yield_entry AS entry ({", ".join(WRITTEN_COLUMNS)}, company_id, device_id)
         SELECT {", ".join([*ENTRY_COLUMN_TYPES, *WORK_COLUMNS])},
-            contractor_id, payable_rate_id, round(quantity * price_per_unit, 2), currency, now(),
-            :company_id, :device_id
+            contractor_id, payable_rate_id, round(quantity * price_per_unit, 2), currency,
+            {RECEIVED_AT}, :company_id, :device_id
         FROM uploaded
         ON CONFLICT (id) DO UPDATE SET {ASSIGNMENTS}
         WHERE entry.company_id = excluded.company_id
