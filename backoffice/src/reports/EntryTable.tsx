@@ -1,4 +1,4 @@
-import { Anchor, Group, Text, VisuallyHidden } from '@mantine/core';
+import { Anchor, Box, Group, Text, VisuallyHidden } from '@mantine/core';
 import { DataTable, type DataTableColumn } from 'mantine-datatable';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,14 +58,14 @@ function EntrySource({ entry }: { entry: ReportEntry }): ReactNode {
 function EntryStatus({ entry }: { entry: ReportEntry }): ReactNode {
   const { correctedBy, correctionReason, isExcluded, isOfficeEntry } = entry;
   return (
-    <>
+    <Box maw={160}>
       <EntryBadges entry={entry} />
       {(isExcluded || isOfficeEntry) && (
-        <Text size="xs" c="dimmed" maw={160} lineClamp={isExcluded ? 1 : 2}>
+        <Text size="xs" c="dimmed" lineClamp={isExcluded ? 1 : 2}>
           {correctedBy}: {correctionReason}
         </Text>
       )}
-    </>
+    </Box>
   );
 }
 
