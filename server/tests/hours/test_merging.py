@@ -1,6 +1,12 @@
 import pytest
 
-from tests.clocking import build_shift, correct_hours, post_clock_events, read_paid_hours
+from tests.clocking import (
+    build_clock_event,
+    build_shift,
+    correct_hours,
+    post_clock_events,
+    read_paid_hours,
+)
 from tests.factories import WORK_DATE
 
 
@@ -121,3 +127,25 @@ def test_sum_stays_listed_after_another_merge(factory, admin_client, source, mer
     merge(other_source)
 
     assert list_merged_hours(admin_client) == [16]
+
+
+def test_incomplete_shift_under_the_other_workers_correction_is_listed(
+    factory, admin_client, phone_client, source, merge
+):
+    correct_hours(admin_client, factory.worker, 4)
+    post_clock_events(phone_client, [build_clock_event(factory, "clockIn", 13, workerId=source.id)])
+
+    merge()
+
+    assert list_merged_hours(admin_client) == [4]
+
+
+def test_incomplete_shift_that_was_corrected_needs_no_review(
+    factory, admin_client, phone_client, source, merge
+):
+    post_clock_events(phone_client, [build_clock_event(factory, "clockIn", 13, workerId=source.id)])
+    correct_hours(admin_client, source, 4)
+
+    merge()
+
+    assert list_merged_hours(admin_client) == []

@@ -6,14 +6,15 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import col, update
 
+from yieldband.hours.queries import IS_INCOMPLETE
 from yieldband.hours.schemas import SECONDS_PER_DAY
 from yieldband.hours.worked_time import WorkerDay, refresh_worked_time
 from yieldband.master_data.writing import MasterWrite
 from yieldband.models import ClockEvent, HoursCorrection
 
 # The dates on which either worker has a correction in force, and on which the newest correction
-# of the two would not give their total time.
-READ_CONFLICTING_DATES = text("""
+# of the two would not give their total time, or would hide the other's incomplete shift.
+READ_CONFLICTING_DATES = text(f"""
     WITH latest AS (
         SELECT DISTINCT ON (worker_id, work_date) * FROM hours_correction
         WHERE worker_id = ANY(:worker_ids)
@@ -23,19 +24,24 @@ READ_CONFLICTING_DATES = text("""
         SELECT work_date,
             (array_agg(paid_seconds ORDER BY created_at DESC, id))[1] AS newest_seconds,
             string_agg(DISTINCT reason, '; ') FILTER (WHERE paid_seconds IS NOT NULL) AS reason,
+            array_agg(worker_id) FILTER (WHERE paid_seconds IS NOT NULL) AS corrected_ids,
             bool_or(is_merged_sum) AS is_merged_sum
         FROM latest
         GROUP BY work_date
         HAVING count(paid_seconds) > 0
     )
-    SELECT work_date, reason, is_merged_sum, total.*
+    SELECT work_date, reason, is_merged_sum, total.*, hides_shift
     FROM corrected, LATERAL (
         SELECT coalesce(sum(paid_seconds), 0) AS paid_seconds,
             coalesce(sum(rest_seconds), 0) AS rest_seconds, count(*) AS worker_count
         FROM worked_time
         WHERE worker_id = ANY(:worker_ids) AND work_date = corrected.work_date
-    ) AS total
-    WHERE newest_seconds IS DISTINCT FROM total.paid_seconds
+    ) AS total, LATERAL (
+        SELECT count(*) > 0 AS hides_shift FROM shift
+        WHERE worker_id = ANY(:worker_ids) AND worker_id <> ALL(corrected_ids)
+            AND work_date = corrected.work_date AND {IS_INCOMPLETE}
+    ) AS incomplete
+    WHERE newest_seconds IS DISTINCT FROM total.paid_seconds OR hides_shift
 """)
 
 
@@ -53,7 +59,7 @@ def add_corrected_days(write: MasterWrite, source_id: UUID, target_id: UUID) -> 
             paid_seconds=min(day.paid_seconds, SECONDS_PER_DAY),
             rest_seconds=min(day.rest_seconds, SECONDS_PER_DAY),
             reason=day.reason,
-            is_merged_sum=day.is_merged_sum or day.worker_count > 1,
+            is_merged_sum=day.is_merged_sum or day.worker_count > 1 or day.hides_shift,
             administrator_id=write.administrator.id,
             created_at=write.timestamp,
         )

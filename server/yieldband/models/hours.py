@@ -62,7 +62,7 @@ class HoursCorrection(CompanyRecord, table=True):
     paid_seconds: int | None
     rest_seconds: int
     reason: str
-    # True if a merge added up two workers' time, which may overlap.
+    # True if a merge added up two workers' time, which may overlap or lack an incomplete shift.
     is_merged_sum: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     administrator_id: UUID = Field(foreign_key="administrator.id")
     created_at: datetime
