@@ -41,6 +41,14 @@ def test_a_row_describes_its_entry(factory, record_entry, export_rows):
     ]
 
 
+def test_a_workers_sessions_follow_each_other_in_time(factory, export_rows):
+    for hour in (14, 11, 15, 12, 13):
+        work_session = factory.build_session(createdAt=f"2026-03-10T{hour}:00:00Z")
+        factory.upload([work_session], [factory.build_entry(work_session, quantity=str(hour))])
+
+    assert [row["Quantity"] for row in export_rows()] == ["11", "12", "13", "14", "15"]
+
+
 def test_the_columns_add_up_to_the_report(factory, record_entry, export_rows, get_report):
     factory.create_rate("0.335")
     record_entry("3")

@@ -114,6 +114,15 @@ def test_match_without_an_identifier_gives_a_warning(importer, factory):
     assert (row["outcome"], row["problem"]["code"]) == ("unchanged", "matched_by_name")
 
 
+@pytest.mark.parametrize("name", ["Personal propio", "Trabajadores propios", "Equipe própria"])
+def test_own_workers_are_recognised_in_each_language(importer, factory, name):
+    factory.create_worker(full_name="Luis Paz")
+
+    (row,) = importer.preview(HEADINGS + f"Luis Paz,,,{name},,,Yes")["rows"]
+
+    assert row["outcome"] == "unchanged"
+
+
 @pytest.mark.parametrize("row", ["Luis Paz,,,,,,", "Luis Paz,,,Valle Verde,,,Yes"])
 def test_row_without_an_identifier_must_repeat_the_worker_in_full(importer, factory, row):
     factory.create_worker(full_name="Luis Paz")

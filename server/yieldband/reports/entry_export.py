@@ -29,6 +29,7 @@ COLUMN_NAMES = (
     *("excluded_quantity", "correction_reason", "corrected_by"),
     *("supervisor", "captured_at", "group_id", "entry_id"),
 )
+SORT_COLUMN_NAMES = ("day", "worker", "worker_id", "session_start", "session_id")
 
 
 def select_escaped(table: FromClause, company_id: UUID, *column_names: str) -> CTE:
@@ -55,6 +56,7 @@ def select_shared_columns(company_id: UUID, csv_format: CsvFormat) -> Select[*tu
         select(
             *summary.c["session_id", "worker_id", "currency"],
             summary.c.work_date.label("day"),
+            work_session.c.created_at.label("session_start"),
             worker.c.full_name.collate(TEXT_COLLATION).label("worker"),
             worker.c.employee_code,
             func.coalesce(contractor.c.name, own_workers).label("contractor"),
@@ -128,7 +130,7 @@ def select_entries(
     shared = (
         select_shared_columns(company_id, csv_format)
         .where(build_entry_summary_condition(company_id, filters))
-        .order_by("day", "worker")
+        .order_by(*SORT_COLUMN_NAMES)
         .subquery()
     )
     entries = (
@@ -141,7 +143,7 @@ def select_entries(
     return (
         select(*(columns[name] for name in COLUMN_NAMES))
         .join_from(shared, entries, true())
-        .order_by(shared.c.day, shared.c.worker)
+        .order_by(*shared.c[SORT_COLUMN_NAMES])
     )
 
 

@@ -17,8 +17,8 @@ LABELS = {
     "no": ("No", "No", "Não"),
     "employee_code": ("Employee code", "Código de empleado", "Matrícula"),
     "contractor": ("Contractor", "Contratista", "Empreiteiro"),
-    "own_workers": ("Own workers", "Trabajadores propios", "Trabalhadores próprios"),
-    "field": ("Field", "Campo", "Campo"),
+    "own_workers": ("Own workers", "Personal propio", "Equipe própria"),
+    "field": ("Field", "Campo", "Talhão"),
     "costCenter": ("Cost centre", "Centro de costo", "Centro de custo"),
     "payroll": ("Payroll", "Nómina", "Folha de pagamento"),
     "date_from": ("First day", "Primer día", "Primeiro dia"),
@@ -48,8 +48,8 @@ LABELS = {
     "voided": ("Voided", "Anulado", "Anulado"),
     "voided_quantity": ("Voided quantity", "Cantidad anulada", "Quantidade anulada"),
     "void_reason": ("Void reason", "Motivo de anulación", "Motivo da anulação"),
-    "excluded": ("Excluded", "Excluido", "Excluído"),
-    "excluded_quantity": ("Excluded quantity", "Cantidad excluida", "Quantidade excluída"),
+    "excluded": ("Excluded", "Excluido", "Desconsiderado"),
+    "excluded_quantity": ("Excluded quantity", "Cantidad excluida", "Quantidade desconsiderada"),
     "correction_reason": ("Correction reason", "Motivo de la corrección", "Motivo da correção"),
     "corrected_by": ("Corrected by", "Corregido por", "Corrigido por"),
     "office": ("Office", "Oficina", "Escritório"),
@@ -60,7 +60,7 @@ LABELS = {
     "tare": ("Tare", "Tara", "Tara"),
     "supervisor": ("Supervisor", "Supervisor", "Supervisor"),
     "captured_at": ("Recorded at", "Hora de registro", "Hora do registro"),
-    "group_id": ("Shared bin", "Contenedor compartido", "Caixa compartilhada"),
+    "group_id": ("Shared bin", "Bin compartido", "Caixa compartilhada"),
     "entry_id": ("Entry id", "Id del registro", "Id do registro"),
     "entry_count": ("Entries", "Registros", "Registros"),
     "unpriced_entry_count": (
@@ -68,7 +68,7 @@ LABELS = {
         "Registros sin tarifa",
         "Registros sem tarifa",
     ),
-    "yield": ("Yield", "Cantidad", "Produção"),
+    "yield": ("Yield", "Rendimiento", "Produção"),
 }
 
 

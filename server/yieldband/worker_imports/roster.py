@@ -14,7 +14,15 @@ from yieldband.worker_imports.problems import ImportProblemError
 from yieldband.worker_imports.text import fold_code, fold_identifier, fold_text
 
 OWN_WORKER_NAMES = {
-    fold_text(name) for name in (*LABELS["own_workers"], "own", "propio", "próprio")
+    fold_text(name)
+    for name in (
+        *LABELS["own_workers"],
+        "own",
+        "propio",
+        "próprio",
+        "trabajadores propios",
+        "trabalhadores próprios",
+    )
 }
 
 SELECT_WORKERS = text("""
