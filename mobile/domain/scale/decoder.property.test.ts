@@ -12,7 +12,7 @@ function appendChecksum(text) {
 
 const ENCODERS = {
   statusHeader: (value) => `ST,GS,1\xc4,${value.padStart(8, '0')} kg\r\n`,
-  diniArgeo: (value) => `ST,1,${value.padStart(10)}Kg,PT      1.20Kg\r\n`,
+  diniArgeo: (value) => `ST,1,${value.padStart(10)}Kg,        0.00Kg\r\n`,
   kernBalance: (value) => `${value.padStart(12)} kg \r\n`,
   kernKet: (value) => `SI   ${value.padStart(10)} kg \r\n`,
   casValue: (value) => `${value.padStart(8, '0')}\r\n`,

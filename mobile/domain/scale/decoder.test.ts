@@ -32,9 +32,11 @@ describe('weights', () => {
     ['diniArgeo', 'ST,GS,   18.75,Kg\r\n', createWeight('18.75', 'kg', true, false)],
     [
       'diniArgeo',
-      'US,2,     18.75Kg,        1.20Kg\r\n',
+      'US,2,     18.75Kg,        0.00Kg\r\n',
       createWeight('18.75', 'kg', false, false),
     ],
+    ['diniArgeo', 'ST,1,     18.75Kg,PT      1.20Kg\r\n', createWeight('17.55', 'kg', true, true)],
+    ['diniArgeo', 'ST,1,      0.00Kg,        1.20Kg\r\n', createWeight('-1.20', 'kg', true, true)],
     [
       'diniArgeo',
       createNetAndTareFrame('ST', '17.55', '1.20'),
@@ -80,6 +82,7 @@ describe('frames that are not weights', () => {
     ['statusHeader', 'ST,+000087.5  %\r\n', 'error'],
     ['diniArgeo', 'OL,1,    310.05Kg,PT      1.20Kg\r\n', 'overload'],
     ['diniArgeo', createNetAndTareFrame('UL', '-9.00', '0.00'), 'underload'],
+    ['diniArgeo', 'ST,1,     18.75Kg,PT      1200 g\r\n', 'error'],
     ['kernBalance', '          48 pcs\r\n', 'error'],
     ['kernKet', 'SI         87.5 %  \r\n', 'error'],
     ['casValue', '8.75\r\n', 'error'],

@@ -34,3 +34,9 @@ test.each([
 test("a frame without a unit takes the paired scale's unit", () => {
   expect(getLastReading([{ unit: null }]).weight).toEqual({ value: '20.50', unit: 'lb' });
 });
+
+test('a frame without a unit keeps the unit that the scale last stated', () => {
+  const reading = getLastReading([{ unit: 'g' }, { unit: null, isStable: false }]);
+
+  expect(reading.weight).toEqual({ value: '20.50', unit: 'g' });
+});

@@ -16,6 +16,8 @@ export function createStabilityFilter(
   defaultUnit: MassUnit,
 ): (frame: ScaleFrame, time: number) => ScaleReading {
   let samples: { frame: WeightFrame; time: number }[] = [];
+  // Kern omits its unit from unstable frames only.
+  let lastUnit = defaultUnit;
 
   return (frame, time) => {
     if (frame.kind !== 'weight') {
@@ -25,7 +27,8 @@ export function createStabilityFilter(
     const earlierSamples = samples.filter((sample) => isSameWeight(sample.frame, frame));
     samples = frame.isStable === false ? [] : [...earlierSamples, { frame, time }];
 
-    const weight = { value: frame.value, unit: frame.unit ?? defaultUnit };
+    lastUnit = frame.unit ?? lastUnit;
+    const weight = { value: frame.value, unit: lastUnit };
     const isNet = frame.isNet === true;
     const firstSample = samples.at(-STABLE_FRAME_COUNT);
     if (!firstSample) return { status: 'unstable', weight, isNet };

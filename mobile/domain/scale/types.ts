@@ -38,7 +38,7 @@ export interface ScaleTarget {
   name: string;
   /** Null during pairing, until the protocol is detected or chosen. */
   protocol: ProtocolId | null;
-  /** Applies to frames that state no unit. */
+  /** Applies until a frame states its unit. */
   unit: MassUnit;
 }
 
