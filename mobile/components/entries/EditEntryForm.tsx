@@ -22,6 +22,7 @@ import { WorkerSearchModal } from '../common/WorkerSearchModal';
 import { useRefusalMessage } from '../sync/useRefusalMessage';
 import { EntryDetailList } from './EntryDetailList';
 import { Quantity } from './Quantity';
+import { useEditedPrice } from './useEditedPrice';
 import { useLeaveGuard } from './useLeaveGuard';
 import { VoidEntryButton } from './VoidEntryButton';
 
@@ -45,11 +46,16 @@ export function EditEntryForm({ entry, session }: EditEntryFormProps): ReactNode
   const storedQuantity = new Big(entry.quantity).toString().replace('.', decimalSeparator);
   const quantity = typedQuantity ?? storedQuantity;
   const decimals = getEntryDecimals(entry, session);
-  const isQuantityValid = 'quantity' in parseQuantity(quantity, decimals);
+  const parsed = parseQuantity(quantity, decimals);
+  const isQuantityValid = 'quantity' in parsed;
   const workerId = newWorker?.id ?? entry.workerId;
   const workerName = newWorker?.fullName ?? entry.workerName;
   const hasChanges = quantity !== storedQuantity || workerId !== entry.workerId;
   const isVoided = entry.status === 'voided';
+  const price = useEditedPrice(entry, {
+    quantity: isQuantityValid ? parsed.quantity : null,
+    workerId,
+  });
   const { leaveScreen, discardDialog } = useLeaveGuard(hasChanges);
 
   const saveChanges = () =>
@@ -121,7 +127,7 @@ export function EditEntryForm({ entry, session }: EditEntryFormProps): ReactNode
           }
         />
       )}
-      <EntryDetailList entry={entry} unit={session.unit} />
+      <EntryDetailList entry={entry} price={price} unit={session.unit} />
       {!isVoided && <VoidEntryButton entry={entry} onVoid={leaveScreen} />}
       <WorkerSearchModal
         isVisible={isSearchVisible}

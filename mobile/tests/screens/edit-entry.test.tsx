@@ -57,6 +57,20 @@ describe('a pending entry', () => {
     expect(await screen.findByRole('button', { name: /Rosa Quispe/ })).toHaveTextContent(/8 box/);
   });
 
+  test('shows the amount of a typed quantity before it is saved', async () => {
+    await typeText('Quantity', '10');
+
+    expect(await screen.findByText(/^\D*10\.00$/)).toBeOnTheScreen();
+  });
+
+  test("shows the amount at a chosen worker's rate before it is saved", async () => {
+    await pressButton('Change worker');
+    await typeText('Name, ID or code', '12345673');
+    await pressButton(/Inés Mamani/);
+
+    expect(await screen.findByText(/^\D*14\.40$/)).toBeOnTheScreen();
+  });
+
   test.each(['0', '10001'])('refuses a quantity of %s', async (quantity) => {
     await typeText('Quantity', quantity);
 
