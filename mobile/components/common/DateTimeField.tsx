@@ -1,7 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Button } from './Button';
 import { FieldValue } from './FieldValue';
 import { FormField } from './FormField';
+import { Sheet } from './Sheet';
 import { useFormatters } from './useFormatters';
 import { useServices } from './useServices';
 
@@ -24,9 +28,11 @@ export function DateTimeField({
   onChange,
   className,
 }: DateTimeFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { DatePicker } = useServices();
   const { formatDay, formatTime } = useFormatters();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const closePicker = () => setIsPickerVisible(false);
   return (
     <FormField label={isLabelInline ? undefined : label} className={className}>
       <FieldValue
@@ -42,10 +48,16 @@ export function DateTimeField({
           value={value}
           maximumDate={maximumDate}
           onSelect={(selectedValue) => {
-            setIsPickerVisible(false);
+            closePicker();
             onChange(selectedValue);
           }}
-          onDismiss={() => setIsPickerVisible(false)}
+          onDismiss={closePicker}
+          renderSheet={(picker, onConfirm) => (
+            <Sheet isVisible title={label} onClose={closePicker}>
+              <View className="items-center">{picker}</View>
+              <Button label={t('actions.done')} onPress={onConfirm} />
+            </Sheet>
+          )}
         />
       )}
     </FormField>

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Button, Platform } from 'react-native';
 
 import { createI18n } from '../../i18n/i18n';
 import { DatePicker } from './DatePicker';
@@ -25,6 +25,12 @@ function createPicker() {
         value={new Date(2027, 0, 10)}
         onSelect={onSelect}
         onDismiss={jest.fn()}
+        renderSheet={(picker, onConfirm) => (
+          <>
+            {picker}
+            <Button title="Done" onPress={onConfirm} />
+          </>
+        )}
       />
     </I18nextProvider>
   );

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 export interface DatePickerProps {
   mode: 'date' | 'time';
@@ -6,6 +6,8 @@ export interface DatePickerProps {
   maximumDate?: Date;
   onSelect: (value: Date) => void;
   onDismiss: () => void;
+  /** Puts `picker` in the app's own sheet, on a platform that has no picker dialog. */
+  renderSheet: (picker: ReactNode, onConfirm: () => void) => ReactNode;
 }
 
 /** The platform's picker, open while it is mounted. */

@@ -29,6 +29,17 @@ describe('starting a session', () => {
     ]);
   });
 
+  test("takes the date of an inline picker from the app's sheet", async () => {
+    phone.services.DatePicker = ({ renderSheet, onSelect }) =>
+      renderSheet(null, () => onSelect(new Date(Date.now() - DAY_MILLISECONDS)));
+    await phone.renderApp();
+
+    await pressButton('Date: Today');
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', { name: 'Date: Yesterday' })).toBeOnTheScreen();
+  });
+
   test('needs a task', async () => {
     await phone.renderApp();
 
