@@ -18,6 +18,9 @@ export type RuleErrorCode =
   | 'shift_too_long'
   | 'sign_in_expired';
 
+/** Why a write was not stored. */
+export type SaveErrorCode = RuleErrorCode | 'disk_full' | 'storage_error';
+
 /** A write that a business rule refuses. Screens translate `code`. */
 export class RuleError extends Error {
   constructor(

@@ -1,10 +1,8 @@
-import { addListener, removeListener, type UnknownAction } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isManual } from '../../domain/capture/rules';
 import type { CaptureState } from '../../domain/capture/types';
-import { captureApi } from '../../store/api/capture';
 import { useAppStore } from '../../store/hooks';
 import { showToast } from '../common/toast';
 import { useFeedback } from '../common/useFeedback';
@@ -20,7 +18,7 @@ export function useCaptureAlerts(): void {
   const getSaveErrorText = useSaveErrorText();
 
   const announceChange = useEffectEvent((state: CaptureState, previous: CaptureState) => {
-    const { cue, lastSaved, refusal, delivery } = state;
+    const { cue, lastSaved, refusal, saveError, delivery } = state;
     if (cue && cue !== previous.cue) playFeedback(cue.kind);
 
     if (lastSaved && lastSaved !== previous.lastSaved) {
@@ -30,11 +28,10 @@ export function useCaptureAlerts(): void {
     if (refusal && refusal !== previous.refusal && isManual(delivery)) {
       showToast({ tone: 'danger', ...getRefusalText(refusal) });
     }
+    if (saveError && saveError !== previous.saveError) {
+      showToast({ tone: 'danger', ...getSaveErrorText(saveError) });
+    }
   });
-
-  const announceSaveError = useEffectEvent((error: unknown) =>
-    showToast({ tone: 'danger', ...getSaveErrorText(error) }),
-  );
 
   useEffect(() => {
     let previous = store.getState().capture;
@@ -43,15 +40,5 @@ export function useCaptureAlerts(): void {
       announceChange(capture, previous);
       previous = capture;
     });
-  }, [store]);
-
-  // The capture state records that a save failed. Only the rejected mutation has the cause.
-  useEffect(() => {
-    const listener = {
-      matcher: captureApi.endpoints.recordDelivery.matchRejected,
-      effect: ({ payload }: UnknownAction) => announceSaveError(payload),
-    };
-    store.dispatch(addListener(listener));
-    return () => void store.dispatch(removeListener(listener));
   }, [store]);
 }

@@ -130,7 +130,7 @@ describe('fixed quantity', () => {
   });
 
   test('a failed save waits for the supervisor', () => {
-    const state = run(identify(rosa), events.saveFailed());
+    const state = run(identify(rosa), events.saveFailed('disk_full'));
 
     expect(state.delivery).toMatchObject({ isAutomatic: false, error: 'not_saved' });
   });
@@ -168,6 +168,15 @@ describe('weighing', () => {
 
   test("a weight that arrives after a second worker's tap needs a tap on Save", () => {
     const state = run(identify(rosa), identify(mateo), events.weightStabilized(WEIGHT));
+
+    expect(state.delivery).toMatchObject({ workers: [rosa], measurement: WEIGHT, isSaving: false });
+  });
+
+  test.each([
+    ['an inactive worker', identify(createWorker('Mateo', { active: false }))],
+    ['an unknown tag', events.identificationRefused({ reason: 'unknownTag', tag: null })],
+  ])('a weight that arrives after the tap of %s needs a tap on Save', (_, refusedTap) => {
+    const state = run(identify(rosa), refusedTap, events.weightStabilized(WEIGHT));
 
     expect(state.delivery).toMatchObject({ workers: [rosa], measurement: WEIGHT, isSaving: false });
   });

@@ -8,6 +8,7 @@
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { SaveErrorCode } from '../errors';
 import type { SessionDetails, Tag, WorkerDetails } from '../records';
 import type { Measurement } from '../scale/weighing';
 import { applyKey, type KeypadKey } from './keypad';
@@ -20,6 +21,7 @@ import {
   endDelivery,
   getEditableDelivery,
   isBusy,
+  refuseIdentification,
   requireSaveForWeight,
   serveQueue,
   serveWorker,
@@ -42,6 +44,7 @@ const initialState: CaptureState = {
   question: null,
   queue: [],
   refusal: null,
+  saveError: null,
   lastSaved: null,
   lastTeam: [],
   workerCheck: null,
@@ -77,7 +80,7 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
 
     workerIdentified(state, { payload: worker }: PayloadAction<IdentifiedWorker>) {
       if (!worker.active) {
-        setRefusal(state, { reason: 'inactiveWorker', workerName: worker.fullName });
+        refuseIdentification(state, { reason: 'inactiveWorker', workerName: worker.fullName });
       } else if (isBusy(state)) {
         deferWorker(state, worker);
       } else {
@@ -97,7 +100,7 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
         state.cue = { kind: 'identified' };
         return;
       }
-      setRefusal(state, refusal);
+      refuseIdentification(state, refusal);
       if (state.workerCheck) state.workerCheck.worker = null;
     },
     refusalDismissed(state) {
@@ -201,8 +204,9 @@ export const { actions: captureEvents, reducer: captureReducer } = createSlice({
       state.cue = { kind: 'saved' };
       endDelivery(state);
     },
-    saveFailed(state) {
+    saveFailed(state, { payload: code }: PayloadAction<SaveErrorCode>) {
       if (!state.delivery) return;
+      state.saveError = { code };
       state.delivery.isSaving = false;
       state.delivery.isAutomatic = false;
       state.delivery.error = 'not_saved';

@@ -48,6 +48,12 @@ export function requireSaveForWeight({ delivery }: CaptureState): void {
   if (isAwaitingWeight(delivery)) delivery.isAutomatic = false;
 }
 
+/** Refuses a tap. Whoever tapped may still put a load on the scale. */
+export function refuseIdentification(state: CaptureState, refusal: Refusal): void {
+  setRefusal(state, refusal);
+  requireSaveForWeight(state);
+}
+
 /** Whether a worker who is identified now has to wait. */
 export function isBusy({ question, delivery }: CaptureState): boolean {
   return question !== null || (delivery !== null && delivery.step !== 'team');
@@ -93,8 +99,7 @@ export function deferWorker(state: CaptureState, worker: IdentifiedWorker): void
 
   if (state.settings.mode === 'weigh' && state.delivery?.step !== 'team') {
     // By the time a queued worker was served, the scale could hold somebody else's load.
-    setRefusal(state, { reason: 'scaleBusy', workerName: worker.fullName });
-    requireSaveForWeight(state);
+    refuseIdentification(state, { reason: 'scaleBusy', workerName: worker.fullName });
     return;
   }
   state.queue.push(worker);

@@ -1,5 +1,6 @@
 /** The state of the Capture screen. Quantities are decimal strings in the task's unit. */
 
+import type { SaveErrorCode } from '../errors';
 import type { QuantityError } from '../quantity';
 import type { CaptureMode, SessionDetails, Tag, WorkerDetails } from '../records';
 import type { Measurement } from '../scale/weighing';
@@ -61,6 +62,8 @@ export interface CaptureState {
   /** Workers identified while a delivery or a question was in progress, oldest first. */
   queue: IdentifiedWorker[];
   refusal: Refusal | null;
+  /** Why the latest failed save failed. A new object is a new failure. */
+  saveError: { code: SaveErrorCode } | null;
   lastSaved: SavedDelivery | null;
   lastTeam: IdentifiedWorker[];
   /** Set during a worker check, when an identification shows a worker's day and records nothing. */

@@ -1,12 +1,12 @@
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 
-import { RuleError, type RuleErrorCode } from '../../domain/errors';
+import { RuleError, type SaveErrorCode } from '../../domain/errors';
 import { advanceLifetime, getValidity } from '../../domain/sign-in-lifetime';
 import type { Database, Queries, WriteContext } from '../../services/database/database';
 import type { ThunkExtra, ThunkState } from '../thunk';
 
 export interface DataError {
-  code: RuleErrorCode | 'disk_full' | 'storage_error';
+  code: SaveErrorCode;
   /** For developers. Screens translate `code`. */
   message: string;
 }

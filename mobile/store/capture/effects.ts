@@ -11,6 +11,7 @@ import { captureEvents } from '../../domain/capture/reducer';
 import { isAwaitingWeight, joinNames } from '../../domain/capture/rules';
 import { getRecordedWeight, recordLoad, type SavedWeight } from '../../domain/scale/load';
 import { storeCaptureSettings } from '../../services/capture/settings-storage';
+import type { DataError } from '../api/base';
 import { captureApi } from '../api/capture';
 import { observeClock } from '../auth-thunks';
 import { scaleLoadRecorded, selectScaleStatus } from '../scale-slice';
@@ -54,8 +55,10 @@ async function saveDelivery(_: UnknownAction, effectApi: EffectApi): Promise<voi
   if (hasScreenBeenLeft) return;
 
   if (!result) {
-    dispatch(captureEvents.saveFailed());
-    if (error && 'code' in error && error.code === 'worker_inactive') {
+    // `createCaptureWrite` catches every exception, so RTK Query never serializes one.
+    const { code } = error as DataError;
+    dispatch(captureEvents.saveFailed(code));
+    if (code === 'worker_inactive') {
       const workerName = joinNames(delivery.workers);
       dispatch(captureEvents.identificationRefused({ reason: 'inactiveWorker', workerName }));
     }
