@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { getStableLoad } from '../../domain/scale/load';
 import type { Mass } from '../../domain/scale/mass';
+import { hasNetMark } from '../../domain/scale/protocols';
 import type { ScaleDevice } from '../../domain/scale/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectScale, tareChanged } from '../../store/scale-slice';
@@ -45,7 +46,7 @@ export function PairedScale({ device }: { device: ScaleDevice }): ReactNode {
         </View>
       </LiveWeightCard>
       {tare && isNet && <Notice tone="danger" title={t('refusal.doubleTare')} />}
-      {device.protocol === 'mtSics' && <Notice tone="info" title={t('tare.netUnknown')} />}
+      {!hasNetMark(device.protocol) && <Notice tone="info" title={t('tare.netUnknown')} />}
       {isTareSheetOpen && (
         <TareSheet unit={device.unit} onSave={setTare} onClose={() => setIsTareSheetOpen(false)} />
       )}

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { storePairedScale } from '../../../dev/mobile/fakes';
+import { saveScaleSettings } from '../../services/scale/scale-storage';
 import { advanceTime, pressButton, pressControl, typeText } from '../support/actions';
 import { TestPhone } from '../support/phone';
 
@@ -85,6 +86,19 @@ describe('pairing', () => {
 
     expect(screen.getByText('20.50')).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['kernBalance', 1],
+  ['casValue', 1],
+  ['statusHeader', 0],
+])('the %s format shows %i warnings that it hides a tare', async (protocol, expectedCount) => {
+  const device = { id: 'scale-1', name: 'Platform', protocol, unit: 'kg', lastConnected: null };
+  await saveScaleSettings(phone.services.storage, { device, tare: null });
+
+  await openScalePairing();
+
+  expect(screen.queryAllByText(/subtracts its own tare/)).toHaveLength(expectedCount);
 });
 
 describe('a paired scale', () => {

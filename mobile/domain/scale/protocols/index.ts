@@ -53,3 +53,17 @@ export function getPollCommand(protocolId: ProtocolId | null): string | undefine
   if (protocolId === 'weightService') return undefined;
   return serialProtocols[protocolId ?? 'mtSics'].pollCommand;
 }
+
+const PROTOCOLS_WITH_NET_MARK: ProtocolId[] = [
+  'statusHeader',
+  'aAndD',
+  'diniArgeo',
+  'ohaus',
+  'adam',
+  'yaohuaA12',
+];
+
+/** Whether frames of `protocolId` can state that the scale has subtracted a tare. */
+export function hasNetMark(protocolId: ProtocolId): boolean {
+  return PROTOCOLS_WITH_NET_MARK.includes(protocolId);
+}
