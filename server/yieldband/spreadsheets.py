@@ -4,13 +4,13 @@ import codecs
 from collections.abc import Iterator, Sequence
 from contextlib import closing
 from functools import partial
-from gzip import GzipFile
 from io import BufferedWriter
 from tempfile import TemporaryFile
 from typing import IO, Annotated, Any, Literal
 
 from fastapi import Depends, Request
 from fastapi.responses import StreamingResponse
+from isal.igzip import IGzipFile
 from sqlalchemy import ColumnElement, Select, Text, cast, func, literal, select
 from sqlmodel import Session
 
@@ -60,6 +60,8 @@ def copy_rows(
     session: Session, rows: Select[*tuple[Any, ...]], file: IO[bytes], delimiter: str
 ) -> None:
     connection = session.connection()
+    # An export looks each key up once, so caching the lookups would only cost time.
+    connection.execute(select(func.set_config("enable_memoize", "off", True)))
     query = rows.compile(connection, compile_kwargs={"render_postcompile": True})
     statement = f"COPY ({query}) TO STDOUT (FORMAT csv, DELIMITER '{delimiter}')"
     cursor = connection.connection.cursor()
@@ -74,9 +76,9 @@ def write_csv(
     rows: Select[*tuple[Any, ...]],
     csv_format: CsvFormat,
 ) -> None:
-    """Write gzip. Compressing while PostgreSQL produces the next rows adds almost no time."""
+    """Write gzip. ISA-L compresses faster than PostgreSQL produces rows; zlib does not."""
     heading_row = select(*(escape_formulas(literal(heading)) for heading in headings))
-    with BufferedWriter(GzipFile(fileobj=file, mode="wb", compresslevel=1), CHUNK_BYTES) as output:
+    with BufferedWriter(IGzipFile(fileobj=file, mode="wb", compresslevel=1), CHUNK_BYTES) as output:
         # Without the byte order mark, Excel decodes the file as Windows-1252.
         output.write(codecs.BOM_UTF8)
         copy_rows(session, heading_row, output, csv_format.delimiter)
@@ -95,5 +97,5 @@ def build_csv_response(request: Request, file: IO[bytes], file_name: str) -> Csv
         headers["Content-Encoding"] = "gzip"
         read_chunk = partial(file.read, CHUNK_BYTES)
     else:
-        read_chunk = partial(GzipFile(fileobj=file, mode="rb").read, CHUNK_BYTES)
+        read_chunk = partial(IGzipFile(fileobj=file, mode="rb").read, CHUNK_BYTES)
     return CsvResponse(iter(read_chunk, b""), headers=headers)
