@@ -33,10 +33,18 @@ export function useTagLinking(untaggedWorkers: WorkerDetails[]): TagLinking {
   const save = useSave(() => playFeedback('refused'));
   const [findHolder] = useLazyFindWorkerByTagQuery();
   const [linkTag] = useLinkTagMutation();
-  const [worker, selectWorker] = useState<WorkerDetails | null>(null);
+  const [worker, setWorker] = useState<WorkerDetails | null>(null);
   const [conflict, setConflict] = useState<TagConflict | null>(null);
+  // `untaggedWorkers` reloads after a link, and lists that link's worker until it has.
+  const [lastLinkedId, setLastLinkedId] = useState<string | null>(null);
   const isBusy = useRef(false);
-  const nextWorker = worker && getNextWorker(untaggedWorkers, worker);
+  const waitingWorkers = untaggedWorkers.filter(({ id }) => id !== lastLinkedId);
+  const nextWorker = worker && getNextWorker(waitingWorkers, worker);
+
+  function selectWorker(selectedWorker: WorkerDetails | null): void {
+    setLastLinkedId(null);
+    setWorker(selectedWorker);
+  }
 
   function showRefusal(content: Omit<ToastContent, 'tone'>): void {
     playFeedback('refused');
@@ -58,7 +66,8 @@ export function useTagLinking(untaggedWorkers: WorkerDetails[]): TagLinking {
     await linkTag({ ...tag, workerId: owner.id, expectedHolderId: holder?.id ?? null }).unwrap();
     playFeedback('saved');
     showToast({ tone: 'success', title: t(`${tag.kind}.linked`, { name: owner.fullName }) });
-    selectWorker(nextWorker);
+    setLastLinkedId(owner.id);
+    setWorker(nextWorker);
   }
 
   async function checkAndLink(tag: Tag): Promise<void> {
@@ -77,7 +86,7 @@ export function useTagLinking(untaggedWorkers: WorkerDetails[]): TagLinking {
     worker,
     conflict,
     selectWorker,
-    skipWorker: nextWorker ? () => selectWorker(nextWorker) : undefined,
+    skipWorker: nextWorker ? () => setWorker(nextWorker) : undefined,
     readTag(tag) {
       if (conflict) playFeedback('refused');
       else void runExclusively(() => checkAndLink(tag));

@@ -6,6 +6,7 @@ import { TestPhone } from '../support/phone';
 
 const WRISTBAND = '04FFEEDDCCBB80';
 const SYNC_DELAY_MILLISECONDS = 10_000;
+const SLOW_QUERY_MILLISECONDS = 5000;
 
 let phone, ana;
 beforeEach(async () => {
@@ -64,6 +65,19 @@ test('the last link completes the list', async () => {
 
   await tapWristband(phone, WRISTBAND);
   await tapWristband(phone, '04FFEEDDCCBB81');
+
+  expect(screen.getByText('Everyone has a wristband')).toBeOnTheScreen();
+});
+
+test('a worker who was just linked does not come up again while the list reloads', async () => {
+  await selectAna();
+  phone.beforeStatement = (sql) =>
+    sql.includes('"nfc_uid" is null') &&
+    new Promise((resolve) => setTimeout(resolve, SLOW_QUERY_MILLISECONDS));
+
+  await tapWristband(phone, WRISTBAND);
+  await tapWristband(phone, '04FFEEDDCCBB81');
+  await advanceTime(3 * SLOW_QUERY_MILLISECONDS);
 
   expect(screen.getByText('Everyone has a wristband')).toBeOnTheScreen();
 });
