@@ -27,6 +27,10 @@ test('Hours', async ({ office, adminApi, farm, translateOffice: t }) => {
   await openLoadedPage(office, '/hours');
   await office.getByRole('checkbox').nth(2).check();
   await saveScreenshot(office, 'hours');
+  await office.getByRole('checkbox').nth(1).check();
+  await office.getByRole('link', { name: t('hours:correctSelection', { count: 2 }) }).click();
+  await office.getByRole('dialog').waitFor();
+  await saveScreenshot(office, 'hours-selection');
 
   await openLoadedPage(office, `/hours/${rosa.id}/${day.workDate}`);
   await office.getByRole('button', { name: t('common:actions.save') }).click();

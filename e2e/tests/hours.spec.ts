@@ -75,6 +75,22 @@ test('the office corrects missing clock-outs in one step', async ({ office, farm
   await expect(findRow(office, /Corrected.*8:00/)).toHaveCount(2);
 });
 
+test('a correction names a selected day that the search hides', async ({ office, farm }) => {
+  for (const worker of [farm.workers.rosa, farm.workers.mateo]) {
+    await uploadClockEvents(farm, worker, getDate(-2), { clockIn: '06:00' });
+  }
+  await office.goto('/hours');
+  await findRow(office, /Rosa Quispe/)
+    .getByRole('checkbox')
+    .check();
+  await office.getByRole('searchbox').fill('Mateo');
+  await findRow(office, /Rosa Quispe/).waitFor({ state: 'detached' });
+
+  await office.getByRole('link', { name: 'Correct 1 day' }).click();
+
+  await expect(office.getByRole('dialog')).toContainText('Rosa Quispe');
+});
+
 test('undoing a correction returns to the clocked hours', async ({ office, farm, adminApi }) => {
   const { rosa } = farm.workers;
   await uploadClockEvents(farm, rosa, YESTERDAY, { clockIn: '06:00', clockOut: '13:30' });

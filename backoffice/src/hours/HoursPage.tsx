@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, List, Stack, Title } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,6 +47,22 @@ function HoursTotals({ totals }: { totals: Schemas['WorkedDayList'] }): ReactNod
         caption={t('totals.incompleteHint')}
       />
     </StatGrid>
+  );
+}
+
+/** The selection outlives the page and the filters, so the table may not show all of it. */
+function SelectedDayList({ days }: { days: WorkedDay[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Stack gap={8}>
+      <Title order={2}>{t('selection.count', { count: days.length })}</Title>
+      <List size="sm" spacing={4}>
+        {days.map(({ id, workerName, workDate }) => (
+          <List.Item key={id}>{`${workerName} · ${format.day(workDate)}`}</List.Item>
+        ))}
+      </List>
+    </Stack>
   );
 }
 
@@ -125,6 +141,7 @@ export function HoursPage(): ReactNode {
           <HoursForm
             days={selectedDays}
             header={<Banner tone="info">{t('form.selectionHint')}</Banner>}
+            footer={<SelectedDayList days={selectedDays} />}
             onSaved={finishSelection}
             onCancel={closeForm}
           />
