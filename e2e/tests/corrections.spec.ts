@@ -37,6 +37,20 @@ test('entries on every page move to another worker, and back', async ({ office, 
   await expect(report.getTotal('Amount')).toContainText('$26.00');
 });
 
+test('an error toast does not cover the selection bar', async ({ office, farm }) => {
+  await Promise.all(Array.from({ length: 26 }, () => uploadEntry(farm, { quantity: '1' })));
+  await new YieldReport(office).open('view=entries');
+  await office.getByRole('checkbox', { name: 'Select this page' }).check();
+  await office.route('**/admin/**', (route) => route.abort());
+  await getButton(office, 'Select all pages').click();
+  await office.getByRole('alert').getByRole('button', { name: 'Close' }).waitFor();
+
+  const toast = await office.getByRole('alert').boundingBox();
+  const bar = await office.getByRole('group').filter({ hasText: '25 selected' }).boundingBox();
+
+  expect(toast!.y + toast!.height).toBeLessThanOrEqual(bar!.y);
+});
+
 test('an excluded entry names who excluded it and why', async ({ office, farm }) => {
   const entryId = await uploadEntry(farm, { quantity: '5' });
   await office.goto(`/yield?entryId=${entryId}`);

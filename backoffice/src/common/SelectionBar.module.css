@@ -11,3 +11,8 @@
   background: var(--color-surface);
   box-shadow: var(--mantine-shadow-lg);
 }
+
+/* A toast would otherwise cover the bar, and an error toast stays until it is closed. */
+body:has(.bar) :global(.mantine-Notifications-root[data-position='bottom-center']) {
+  bottom: 80px;
+}
