@@ -136,6 +136,14 @@ test('a meal break that nobody ended is fixed from the review list', async ({
   await expect(office.getByText('Nothing to review')).toBeVisible();
 });
 
+test('the review list shows the half hour of a long shift', async ({ office, farm, adminApi }) => {
+  await uploadClockEvents(farm, farm.workers.rosa, date, { clockIn: '05:00', clockOut: '22:30' });
+
+  await office.goto(`/pay/${await createPayPeriod(adminApi, FIRST_WEEK)}?tab=review`);
+
+  await expect(office.getByText('hours paid')).toHaveText('17.5 hours paid, from 05:00');
+});
+
 test('overlapping dates are refused at their field', async ({ office, adminApi }) => {
   await createPayPeriod(adminApi, SECOND_WEEK);
   await office.goto(`/pay/new?dateFrom=${date}&dateTo=${SECOND_WEEK.dateFrom}`);

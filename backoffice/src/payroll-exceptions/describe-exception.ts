@@ -10,7 +10,8 @@ function formatDuration(seconds: number, locale: string): string {
   const [unit, size] = Object.entries(SECONDS_BY_UNIT).find(
     ([, unitSeconds]) => seconds >= 2 * unitSeconds,
   ) ?? ['second', 1];
-  return Math.round(seconds / size).toLocaleString(locale, {
+  return (seconds / size).toLocaleString(locale, {
+    maximumFractionDigits: 1,
     style: 'unit',
     unit,
     unitDisplay: 'long',
