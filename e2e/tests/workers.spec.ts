@@ -36,7 +36,7 @@ test('a QR code decoded from the printed page identifies its worker', async ({
   await phone.pressButton('capture:identify.scanCard');
   await phone.controls.showCard(qrCode);
 
-  await expect(phone.page.getByText(fullName)).toBeVisible();
+  await expect(phone.page.getByRole('heading', { name: fullName })).toBeVisible();
 });
 
 test('a wristband read by a USB reader moves only after a question', async ({ office, farm }) => {
