@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { resolveFromRoot } from '../../dev/tooling/paths';
+import { uploadClockEvents } from '../support/crew-clock';
 import { uploadEntry } from '../support/farm';
 import { expect, test } from '../support/fixtures';
 import { openLoadedPage } from '../support/office-loading';
@@ -55,4 +58,28 @@ test('pay pages of a new company', async ({ office, farm, adminApi }) => {
   await uploadEntry(farm, { quantity: '12', date: FIRST_WEEK.dateFrom });
   await openLoadedPage(office, '/pay');
   await saveScreenshot(office, 'pay-periods-uncovered');
+});
+
+test('a statement after paid corrections were undone', async ({ office, farm, adminApi }) => {
+  const date = FIRST_WEEK.dateFrom;
+  const day = { workerId: farm.workers.rosa.id, workDate: date };
+  const entryIds = [await uploadEntry(farm, { quantity: '12', date })];
+  await uploadClockEvents(farm, farm.workers.rosa, date, { clockIn: '06:00', clockOut: '14:00' });
+  await adminApi.POST('/admin/corrections/exclusions', {
+    body: { requestId: randomUUID(), reason: 'Entered twice', entryIds },
+  });
+  await adminApi.POST('/admin/hours/corrections', {
+    body: { days: [{ ...day, paidSeconds: 6 * 3600 }], reason: 'Left early' },
+  });
+  const id = await createPayPeriod(adminApi, FIRST_WEEK);
+  await adminApi.POST('/admin/pay-periods/{id}/close', { params: { path: { id } } });
+  await adminApi.POST('/admin/corrections/restorations', {
+    body: { requestId: randomUUID(), reason: 'It was a second delivery', entryIds },
+  });
+  await adminApi.POST('/admin/hours/corrections', {
+    body: { days: [{ ...day, paidSeconds: null }], reason: 'Wrong worker' },
+  });
+
+  await openLoadedPage(office, `/statements/${await createPayPeriod(adminApi, SECOND_WEEK)}`);
+  await saveScreenshot(office, 'pay-statement-undone-corrections');
 });

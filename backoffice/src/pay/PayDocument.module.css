@@ -95,6 +95,7 @@ body:has(.sheet) {
 }
 
 .date {
+  width: 1%;
   white-space: nowrap;
 }
 

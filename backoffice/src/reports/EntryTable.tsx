@@ -58,7 +58,7 @@ function EntrySource({ entry }: { entry: ReportEntry }): ReactNode {
 function EntryStatus({ entry }: { entry: ReportEntry }): ReactNode {
   const { correctedBy, correctionReason, isExcluded, isOfficeEntry } = entry;
   return (
-    <Box maw={160}>
+    <Box maw={{ base: 160, xl: 280 }}>
       <EntryBadges entry={entry} />
       {(isExcluded || isOfficeEntry) && (
         <Text size="xs" c="dimmed" lineClamp={isExcluded ? 1 : 2}>

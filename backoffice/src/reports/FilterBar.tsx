@@ -36,16 +36,19 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
         getLabel={getName}
         extraOption={{ value: OWN_WORKERS, label: t('common:ownWorkers') }}
       />
-      <RecordFilter
-        {...getFilterProps('worker')}
-        path="/admin/workers"
-        getLabel={(worker) => worker.fullName}
-      />
-      {hasRecordFilters(filters) && (
-        <Button variant="subtle" onClick={() => onChange(pickRecordFilters({}))}>
-          {t('common:filters.clear')}
-        </Button>
-      )}
+      {/* The button wraps with the last filter, never onto a line of its own. */}
+      <Group gap={8} wrap="nowrap">
+        <RecordFilter
+          {...getFilterProps('worker')}
+          path="/admin/workers"
+          getLabel={(worker) => worker.fullName}
+        />
+        {hasRecordFilters(filters) && (
+          <Button variant="subtle" onClick={() => onChange(pickRecordFilters({}))}>
+            {t('common:filters.clear')}
+          </Button>
+        )}
+      </Group>
     </Group>
   );
 }

@@ -41,6 +41,11 @@ body {
   font-weight: 700;
 }
 
+/* Mantine centres the spinner in its transition, which reduced motion turns off. */
+.mantine-Button-loader {
+  transform: translate(-50%, -50%);
+}
+
 /* A toast usually lies over a white card. */
 .mantine-Notification-root {
   width: fit-content;
