@@ -5,6 +5,9 @@ import { expect, test } from '../support/fixtures';
 import { pairScale } from '../support/scale';
 import { findWorker, saveQuantity } from '../support/session-entries';
 
+// A wide window also shows the control panel, which lists workers' names.
+test.use({ phoneViewport: { width: 390, height: 844 } });
+
 const NEW_WRISTBAND = '04FFEEDDCCBB80';
 
 // A save is uploaded after a short delay, or after the back-off of a failed sync.
