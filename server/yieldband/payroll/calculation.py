@@ -10,12 +10,12 @@ from typing import NamedTuple, TypeVar
 from uuid import UUID
 
 from yieldband.field_types import PRICE_STEP
+from yieldband.grouping import group_by
 from yieldband.models.payroll import WageTestBasis
 from yieldband.payroll.lines import (
     SECONDS_PER_HOUR,
     ZERO,
     PayLine,
-    group_by,
     merge_lines,
     round_amount,
     sum_amounts,

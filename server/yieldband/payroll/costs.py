@@ -5,8 +5,9 @@ from collections.abc import Iterator, Sequence
 from decimal import Decimal
 from uuid import UUID
 
+from yieldband.grouping import group_by
 from yieldband.payroll.directory import Directory
-from yieldband.payroll.lines import ZERO, PayLine, group_by, round_amount
+from yieldband.payroll.lines import ZERO, PayLine, round_amount
 from yieldband.payroll.schemas import FieldCost
 
 # Field, cost centre and currency.

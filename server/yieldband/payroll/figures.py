@@ -4,8 +4,9 @@ from collections.abc import Sequence
 from decimal import Decimal
 from typing import Any
 
+from yieldband.grouping import group_by
 from yieldband.payroll.directory import Directory
-from yieldband.payroll.lines import ZERO, PayLine, group_by, sum_amounts
+from yieldband.payroll.lines import ZERO, PayLine, sum_amounts
 from yieldband.payroll.schemas import WorkerPay
 
 FIGURE_BY_KIND = {

@@ -1,20 +1,17 @@
 """The pay line, from which every statement, settlement and export is added up."""
 
-from collections import defaultdict
-from collections.abc import Callable, Hashable, Iterable
+from collections.abc import Iterable
 from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
-from typing import NamedTuple, TypeVar
+from typing import NamedTuple
 from uuid import UUID
 
 from yieldband.field_types import AMOUNT_STEP
+from yieldband.grouping import group_by
 from yieldband.models.payroll import PayLineKind
 
 ZERO = Decimal("0.00")
 SECONDS_PER_HOUR = 3600
-
-ItemT = TypeVar("ItemT")
-KeyT = TypeVar("KeyT", bound=Hashable)
 
 
 class PayLine(NamedTuple):
@@ -62,13 +59,6 @@ def round_amount(amount: Decimal) -> Decimal:
 def sum_amounts(lines: Iterable[PayLine]) -> Decimal:
     """The caller passes lines of one currency."""
     return sum((line.amount for line in lines), ZERO)
-
-
-def group_by(items: Iterable[ItemT], get_key: Callable[[ItemT], KeyT]) -> dict[KeyT, list[ItemT]]:
-    groups: dict[KeyT, list[ItemT]] = defaultdict(list)
-    for item in items:
-        groups[get_key(item)].append(item)
-    return dict(groups)
 
 
 def sum_by_currency(lines: Iterable[PayLine]) -> dict[str, Decimal]:

@@ -2,9 +2,10 @@
 
 from collections.abc import Sequence
 
+from yieldband.grouping import group_by
 from yieldband.payroll.directory import Directory
 from yieldband.payroll.figures import add_total, list_currencies
-from yieldband.payroll.lines import ZERO, PayLine, group_by, sum_amounts
+from yieldband.payroll.lines import ZERO, PayLine, sum_amounts
 from yieldband.payroll.schemas import Settlement, WorkerPay
 
 

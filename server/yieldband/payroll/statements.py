@@ -6,13 +6,14 @@ from uuid import UUID
 from pydantic import Field
 from sqlmodel import Session
 
+from yieldband.grouping import group_by
 from yieldband.master_data.listing import PageParameters, RecordList
 from yieldband.models import PayPeriod
 from yieldband.payroll.correction_notes import list_correction_notes
 from yieldband.payroll.directory import AnyRow, Directory
 from yieldband.payroll.figures import add_figures, group_by_currency
 from yieldband.payroll.inputs import list_work_payees
-from yieldband.payroll.lines import Payee, PayLine, group_by
+from yieldband.payroll.lines import Payee, PayLine
 from yieldband.payroll.period_lines import list_adjustments, list_period_lines
 from yieldband.payroll.schemas import CorrectionNote, PayFigures, Statement, StatementNote
 from yieldband.payroll.stored_lines import list_paid_payees

@@ -3,11 +3,12 @@
 from collections.abc import Sequence
 from functools import cache, partial
 
+from yieldband.grouping import group_by
 from yieldband.payroll.calculation import WageTerms, find_terms
 from yieldband.payroll.costs import list_costs
 from yieldband.payroll.directory import Directory
 from yieldband.payroll.figures import add_total, list_currencies, list_worker_pay
-from yieldband.payroll.lines import PayLine, group_by
+from yieldband.payroll.lines import PayLine
 from yieldband.payroll.schemas import PaySummary, PayTotal, WorkerPay
 from yieldband.payroll.settlements import list_settlements
 

@@ -12,12 +12,8 @@ from sqlalchemy import text
 from sqlmodel import Session
 
 from yieldband.errors import ErrorCode
-from yieldband.pricing.prices import (
-    PaidWorker,
-    Work,
-    find_prices,
-    load_paid_workers,
-)
+from yieldband.grouping import group_by
+from yieldband.pricing.prices import PaidWorker, Work, find_prices, load_paid_workers
 from yieldband.sync.batches import OTHER_DEVICE_REFUSAL, EntryOwner, Refusal, Refusals
 from yieldband.sync.entry_statements import (
     DELETE_EMPTY_SUMMARY_ROWS,
@@ -55,13 +51,9 @@ def load_sessions(
     return {row.id: StoredSession(*row) for row in rows}
 
 
-def group_by_references(entries: Sequence[EntryUpload]) -> list[list[EntryUpload]]:
-    groups: dict[tuple[int, ...], list[EntryUpload]] = defaultdict(list)
-    for entry in entries:
-        # Integers, since hashing or comparing a UUID is a Python call.
-        key = entry.session_id.int, entry.worker_id.int, entry.task_id.int, entry.unit_id.int
-        groups[key].append(entry)
-    return list(groups.values())
+def get_reference_key(entry: EntryUpload) -> tuple[int, ...]:
+    """Use integers, since hashing or comparing a UUID is a Python call."""
+    return entry.session_id.int, entry.worker_id.int, entry.task_id.int, entry.unit_id.int
 
 
 def resolve_work(
@@ -132,7 +124,7 @@ def store_entries(
     session: Session, owner: EntryOwner, entries: Sequence[EntryUpload], session_refusals: Refusals
 ) -> Refusals:
     # Most entries share their references with others, so each combination is resolved once.
-    groups = group_by_references(entries)
+    groups = group_by(entries, get_reference_key).values()
     first_entries = [group[0] for group in groups]
     outcomes = resolve_works(session, owner.company_id, first_entries, session_refusals)
 
