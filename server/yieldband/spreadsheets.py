@@ -60,8 +60,6 @@ def copy_rows(
     session: Session, rows: Select[*tuple[Any, ...]], file: IO[bytes], delimiter: str
 ) -> None:
     connection = session.connection()
-    # An export looks each key up once, so caching the lookups would only cost time.
-    connection.execute(select(func.set_config("enable_memoize", "off", True)))
     query = rows.compile(connection, compile_kwargs={"render_postcompile": True})
     statement = f"COPY ({query}) TO STDOUT (FORMAT csv, DELIMITER '{delimiter}')"
     cursor = connection.connection.cursor()

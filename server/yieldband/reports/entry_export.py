@@ -157,4 +157,6 @@ def write_entries(
     rows = select_entries(company.id, filters, csv_format)
     labels = get_labels(csv_format.language)
     session.connection().execute(select(func.set_config("TimeZone", company.time_zone, True)))
+    # Each summary row's entries are looked up once, so caching the lookups would only cost time.
+    session.connection().execute(select(func.set_config("enable_memoize", "off", True)))
     write_csv(session, file, [labels[name] for name in COLUMN_NAMES], rows, csv_format)
